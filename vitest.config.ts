@@ -1,0 +1,23 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['packages/domain/test/**/*.test.ts'] } },
+      { extends: true, test: { name: 'adapters', include: ['apps/server/test/adapters/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['apps/server/test/**/*.test.ts'],
+          exclude: ['apps/server/test/adapters/**'],
+          globalSetup: 'apps/server/test/support/globalSetup.ts',
+          setupFiles: 'apps/server/test/support/setUpTestFile.ts',
+        },
+      },
+    ],
+  },
+});
