@@ -1,0 +1,45 @@
+import { getLocalDate } from '@groundworks/domain/common/dates';
+import { createCompany } from '../../src/features/companies/createCompany';
+import type { ServerContext } from '../../src/ServerContext';
+import { demoEmails } from './demoAccounts';
+import type { DemoContext } from './DemoContext';
+import { seedJobs } from './seedJobs';
+import { seedReferenceData } from './seedReferenceData';
+
+const COMPANY_NAME = 'Bergs Mark & Schakt AB';
+const TIME_ZONE = 'Europe/Stockholm';
+
+async function findOrCreateCompany(context: ServerContext): Promise<{ companyId: string; adminId: string }> {
+  const company = await context.database
+    .selectFrom('companies')
+    .innerJoin('users', 'users.company_id', 'companies.id')
+    .select(['companies.id as companyId', 'users.id as adminId'])
+    .where('companies.name', '=', COMPANY_NAME)
+    .where('users.role', '=', 'admin')
+    .executeTakeFirst();
+  if (company) return company;
+
+  return createCompany(context, {
+    name: COMPANY_NAME,
+    admin_name: 'Anna Berg',
+    admin_email: demoEmails.admin,
+    country: 'SE',
+    time_zone: TIME_ZONE,
+    language: 'en',
+  });
+}
+
+/** Runs at every start. Each step adds only what is missing, so the demo has work today whatever the date. */
+export async function seedDemoCompany(serverContext: ServerContext): Promise<DemoContext> {
+  const { companyId, adminId } = await findOrCreateCompany(serverContext);
+  const context: DemoContext = {
+    ...serverContext,
+    companyId,
+    admin: { id: adminId, role: 'admin' },
+    today: getLocalDate(serverContext.clock.getCurrentTime(), TIME_ZONE),
+  };
+
+  await seedReferenceData(context);
+  await seedJobs(context);
+  return context;
+}

@@ -1,0 +1,63 @@
+import { AssetInputSchema } from '@groundworks/domain/assets/schemas';
+import { addDaysToDate } from '@groundworks/domain/common/dates';
+import { ProjectInputSchema } from '@groundworks/domain/projects/schemas';
+import * as v from 'valibot';
+import type { TenantScope } from '../../src/database/transactions';
+import { saveAsset } from '../../src/features/assets/queries';
+import { hashPassword } from '../../src/features/auth/passwords';
+import { selectChecklistTemplates } from '../../src/features/checks/queries';
+import { saveProject } from '../../src/features/projects/saveProject';
+import { findUser, markInvitationAccepted, upsertUser } from '../../src/features/users/queries';
+import { DEMO_PASSWORD } from './demoAccounts';
+import { type DemoContext, writeAsUser } from './DemoContext';
+import { demoAssets, demoProjects, demoUsers } from './demoRecords';
+
+const templateNamesByAssetId = {
+  [demoAssets.loader.id]: 'Wheel loader',
+  [demoAssets.truck.id]: 'Truck',
+  [demoAssets.secondTruck.id]: 'Truck',
+};
+
+async function insertUsers(scope: TenantScope): Promise<void> {
+  for (const { id, ...user } of Object.values(demoUsers)) {
+    await upsertUser(scope, id, { ...user, language: 'en', is_active: true, updated_at: scope.now.toISOString() });
+    await markInvitationAccepted(scope, id);
+  }
+}
+
+async function insertAssets(scope: TenantScope, today: string): Promise<void> {
+  const templates = await selectChecklistTemplates(scope).execute();
+  for (const asset of Object.values(demoAssets)) {
+    const template = templates.find(({ name }) => name === templateNamesByAssetId[asset.id]);
+    const inspection_due_date = addDaysToDate(today, asset === demoAssets.secondTruck ? -6 : 140);
+    await saveAsset(
+      scope,
+      asset.id,
+      v.parse(AssetInputSchema, { ...asset, checklist_id: template?.id, inspection_due_date }),
+    );
+  }
+}
+
+async function insertProjects(scope: TenantScope, today: string): Promise<void> {
+  const { sewer, schoolYard, drainage } = demoProjects;
+  const utilityMarking = { utility_locate_reference: 'LK-48213', utility_locate_expiry_date: addDaysToDate(today, 3) };
+  for (const project of [{ ...sewer, ...utilityMarking }, schoolYard, drainage]) {
+    await saveProject(scope, project.id, v.parse(ProjectInputSchema, project));
+  }
+}
+
+export async function seedReferenceData(context: DemoContext): Promise<void> {
+  await writeAsUser(context, context.admin, async (scope) => {
+    if (await findUser(scope, demoUsers.erik.id)) return;
+    await insertUsers(scope);
+    await insertAssets(scope, context.today);
+    await insertProjects(scope, context.today);
+  });
+
+  await context.database
+    .updateTable('accounts')
+    .set({ password_hash: await hashPassword(DEMO_PASSWORD) })
+    .where('email', 'like', '%@bergsmark.example')
+    .where('password_hash', 'is', null)
+    .execute();
+}

@@ -1,0 +1,29 @@
+import type { KeyObject } from 'node:crypto';
+import type { Logger } from 'pino';
+import type { DatabaseConnection } from './database/connectDatabase';
+import type { Clock } from './ports/Clock';
+import type { ErrorReporter } from './ports/ErrorReporter';
+import type { Mailer } from './ports/Mailer';
+import type { PushSender } from './ports/PushSender';
+
+interface ServerSettings {
+  jwtSecret: string;
+  /** Addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string[];
+  mapStyleUrl: string;
+}
+
+/** What an entry point passes to `createServer`. */
+export interface ServerDependencies extends DatabaseConnection {
+  settings: ServerSettings;
+  logger: Logger;
+  clock: Clock;
+  errorReporter: ErrorReporter;
+  mailer: Mailer;
+  pushSender: PushSender;
+}
+
+/** What routes and tasks receive. */
+export interface ServerContext extends ServerDependencies {
+  accessTokenKey: KeyObject;
+}

@@ -1,0 +1,7 @@
+import type { Clock } from '../ports/Clock';
+
+export class SystemClock implements Clock {
+  getCurrentTime(): Date {
+    return new Date();
+  }
+}

@@ -1,0 +1,57 @@
+import { config as loadEnvironmentFile } from 'dotenv';
+import * as v from 'valibot';
+
+export const DEFAULT_MAP_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
+
+// Each check has its own message, because valibot's default one would print the value, which may be a secret.
+function createUrlSchema(protocols: string[]): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check(
+      (url) => URL.canParse(url) && protocols.includes(new URL(url).protocol),
+      `must be a URL with the protocol ${protocols.join(' or ')}`,
+    ),
+  );
+}
+
+export const CommandConfigurationSchema = v.object(
+  {
+    DATABASE_URL: createUrlSchema(['postgres:', 'postgresql:']),
+    SMTP_URL: createUrlSchema(['smtp:', 'smtps:']),
+    MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must hold an e-mail address')),
+  },
+  'is missing',
+);
+
+export const ServerConfigurationSchema = v.object(
+  {
+    ...CommandConfigurationSchema.entries,
+    JWT_SECRET: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),
+    STORAGE_DIRECTORY: v.string(),
+    HOST: v.optional(v.string(), '0.0.0.0'),
+    PORT: v.pipe(
+      v.optional(v.string(), '3000'),
+      v.digits('must be an integer'),
+      v.transform(Number),
+      v.maxValue(65_535, 'must be at most 65535'),
+    ),
+    LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error']), 'info'),
+    TRUSTED_PROXIES: v.pipe(
+      v.optional(v.string(), 'loopback'),
+      v.transform((list) => list.split(',').map((address) => address.trim())),
+    ),
+    MAP_STYLE_URL: v.optional(createUrlSchema(['https:', 'http:']), DEFAULT_MAP_STYLE_URL),
+  },
+  'is missing',
+);
+
+/** Reads the environment and `.env`. Exits with one line for each variable that is missing or invalid. */
+export function readConfiguration<Configuration>(schema: v.GenericSchema<unknown, Configuration>): Configuration {
+  loadEnvironmentFile({ quiet: true });
+  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+  const result = v.safeParse(schema, variables);
+  if (result.success) return result.output;
+
+  for (const issue of result.issues) console.error(`${v.getDotPath(issue) ?? 'configuration'} ${issue.message}`);
+  process.exit(1);
+}

@@ -1,0 +1,21 @@
+import { CursorSchema } from '@groundworks/domain/common/lists';
+import { SyncPageSchema } from '@groundworks/domain/sync/schemas';
+import * as v from 'valibot';
+import { runReadTransaction } from '../../database/transactions';
+import type { App } from '../../http/App';
+import type { ServerContext } from '../../ServerContext';
+import { readSyncPage } from './readSyncPage';
+
+export function registerSyncRoutes(app: App, context: ServerContext): void {
+  app.get(
+    '/sync',
+    {
+      schema: {
+        summary: 'Read the changes after a cursor, or without one the first page of a first pull',
+        querystring: v.object({ cursor: CursorSchema }),
+        response: { 200: SyncPageSchema },
+      },
+    },
+    ({ actor, query }) => runReadTransaction(context, actor, (scope) => readSyncPage(scope, query.cursor)),
+  );
+}

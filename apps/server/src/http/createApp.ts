@@ -1,0 +1,37 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import type { ServerContext } from '../ServerContext';
+import type { App, ValibotTypeProvider } from './App';
+import { registerAuthentication } from './authentication';
+import { registerErrorResponses, sendError } from './errorResponses';
+import { HttpError } from './HttpError';
+import { registerOpenApi } from './openApi';
+import { registerValidation } from './validation';
+
+// Holds a check of 60 items that all have the longest note.
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+const MAX_SOCKET_FRAME_BYTES = 4096;
+
+/** Returns a Fastify instance with everything that all routes share. */
+export async function createApp(context: ServerContext): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: context.settings.trustedProxies,
+    frameworkErrors: (error, _request, reply) => {
+      sendError(reply, new HttpError(400, 'invalid_request', `request URL is malformed (${error.code})`));
+    },
+  }).withTypeProvider<ValibotTypeProvider>();
+
+  registerValidation(app);
+  registerErrorResponses(app, context.errorReporter);
+  await app.register(helmet);
+  await app.register(compress, { globalDecompression: false });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  registerAuthentication(app, context);
+  await registerOpenApi(app);
+  return app;
+}

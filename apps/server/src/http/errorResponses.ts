@@ -1,0 +1,55 @@
+import type { ErrorResponse } from '@groundworks/domain/common/errors';
+import type { FastifyError, FastifyReply } from 'fastify';
+import { DatabaseError } from 'pg';
+import type { ErrorReporter } from '../ports/ErrorReporter';
+import type { App } from './App';
+import { HttpError } from './HttpError';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
+
+const codesByStatus: Record<number, string> = {
+  413: 'payload_too_large',
+  415: 'unsupported_media_type',
+  429: 'rate_limited',
+};
+
+function convertDatabaseError({ code, constraint = '' }: DatabaseError): HttpError | null {
+  if (code === FOREIGN_KEY_VIOLATION) {
+    return new HttpError(404, 'not_found', `a referenced record does not exist (${constraint})`);
+  }
+  // Upserts conflict on (company_id, id), so a primary key violation means that another company has this id.
+  if (code === UNIQUE_VIOLATION && constraint.endsWith('_pkey')) {
+    return new HttpError(404, 'not_found', 'id does not belong to a record of this company');
+  }
+  return null;
+}
+
+/** Returns null for an error that the request did not cause. */
+function convertExpectedError(error: FastifyError | DatabaseError): HttpError | null {
+  if (error instanceof HttpError) return error;
+  if (error instanceof DatabaseError) return convertDatabaseError(error);
+  const { statusCode = 500 } = error;
+  if (statusCode >= 500) return null;
+  return new HttpError(statusCode, codesByStatus[statusCode] ?? 'invalid_request', error.message);
+}
+
+export function sendError(reply: FastifyReply, { statusCode, headers, code, message }: HttpError): FastifyReply {
+  const body: ErrorResponse = { error: { code, message } };
+  return reply.status(statusCode).headers(headers).type('application/json').send(body);
+}
+
+export function registerErrorResponses(app: App, errorReporter: ErrorReporter): void {
+  app.setNotFoundHandler((request, reply) =>
+    sendError(reply, new HttpError(404, 'route_not_found', `no route matches this ${request.method} request`)),
+  );
+
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const expectedError = convertExpectedError(error);
+    if (expectedError) return sendError(reply, expectedError);
+
+    request.log.error({ err: error }, 'request failed');
+    errorReporter.reportError(error, { companyId: request.companyId });
+    return sendError(reply, new HttpError(500, 'internal_error', `request ${request.id} failed on the server`));
+  });
+}

@@ -1,0 +1,36 @@
+import { Logger, parseCronItems, type RunnerOptions } from 'graphile-worker';
+import * as v from 'valibot';
+import type { ServerContext } from '../ServerContext';
+import type { Task } from './Task';
+
+const CONCURRENT_TASK_COUNT = 6;
+
+const TenantPayloadSchema = v.object({ companyId: v.string() });
+
+// The worker logs every completed task at its info level.
+const logLevels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+
+async function runTask(context: ServerContext, task: Task, payload: unknown): Promise<void> {
+  try {
+    await task.run(context, v.parse(task.payloadSchema, payload));
+  } catch (error) {
+    const companyId = v.is(TenantPayloadSchema, payload) ? payload.companyId : null;
+    context.errorReporter.reportError(error, { companyId });
+    throw error;
+  }
+}
+
+export function createRunnerOptions(context: ServerContext, tasks: Task[]): RunnerOptions {
+  return {
+    pgPool: context.pool,
+    concurrency: CONCURRENT_TASK_COUNT,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => context.logger[logLevels[level]](message)),
+    taskList: Object.fromEntries(
+      tasks.map((task) => [task.name, (payload: unknown) => runTask(context, task, payload)]),
+    ),
+    parsedCronItems: parseCronItems(
+      tasks.flatMap(({ name, schedule }) => (schedule === undefined ? [] : [{ task: name, match: schedule }])),
+    ),
+  };
+}

@@ -1,0 +1,1 @@
+export { assertDatabaseServerAnswers as setup } from '../../dev/databases';

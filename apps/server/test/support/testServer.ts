@@ -1,0 +1,14 @@
+import { runOnce } from 'graphile-worker';
+import { startTestServer } from './startTestServer';
+
+// Vitest evaluates this module once for each test file, so each file has its own server and database.
+export const testServer = await startTestServer();
+export const { server, clock, errorReporter, mailer, pushSender } = testServer;
+
+process.env.TEST_SERVER_URL = testServer.serverUrl;
+process.env.TEST_CONTROL_URL = testServer.controlUrl;
+
+/** Runs every task that is due, and those that they enqueue. No task runs by itself in a server test. */
+export async function runPendingTasks() {
+  await runOnce({ ...server.runnerOptions, concurrency: 1 });
+}

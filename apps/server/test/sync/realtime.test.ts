@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { createAsset, createCompanyAdmin, createCrew, updateUser } from '../support/fixtures';
+import { openSocket } from '../support/openSocket';
+
+test('announces a change to the sockets of that company only', async () => {
+  const { admin, operator } = await createCrew();
+  const strangerSocket = await openSocket(await createCompanyAdmin());
+  const operatorSocket = await openSocket(operator);
+
+  await createAsset(admin);
+
+  await expect.poll(() => operatorSocket.events).toEqual([{ channel: 'record_changes' }]);
+  expect(strangerSocket.events).toEqual([]);
+});
+
+test('closes a socket whose first frame has an invalid token', async () => {
+  const { closeCode } = await openSocket({ accessToken: 'invalid' });
+
+  expect(await closeCode).toBe(4401);
+});
+
+test.each([{ is_active: false }, { role: 'foreman' }])("closes the user's socket on %j", async (changes) => {
+  const { admin, operator } = await createCrew();
+  const { closeCode } = await openSocket(operator);
+
+  await updateUser(admin, operator, changes);
+
+  expect(await closeCode).toBe(4401);
+});
