@@ -1,0 +1,21 @@
+import { addEventListener } from '@react-native-community/netinfo';
+import type { Network } from '../ports/Network';
+import { openWebSocket } from './openWebSocket';
+
+export class NativeNetwork implements Network {
+  readonly openSocket = openWebSocket;
+
+  sendRequest(url: string, options: RequestInit): Promise<Response> {
+    return fetch(url, options);
+  }
+
+  subscribeToConnectivity(listener: () => void): () => void {
+    // NetInfo also reports the current state on subscription, and every change of signal strength.
+    let previousConnection: string | undefined;
+    return addEventListener(({ type, isConnected }) => {
+      const connection: string = isConnected ? type : 'none';
+      if (previousConnection !== undefined && connection !== previousConnection) listener();
+      previousConnection = connection;
+    });
+  }
+}

@@ -1,0 +1,34 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { ApiError, NetworkError } from './errors';
+
+const messagesByCode: Record<string, MessageDescriptor> = {
+  invalid_credentials: msg`The e-mail address or the password is wrong.`,
+  no_company: msg`Your company has not set up access.`,
+  invalid_code: msg`The code is wrong or has expired. Check it, or ask for a new one.`,
+  rate_limited: msg`Too many attempts. Wait a few minutes and try again.`,
+  forbidden: msg`You don't have permission to do this.`,
+  not_found: msg`This no longer exists, or you no longer have access to it.`,
+  record_deleted: msg`Someone has deleted this.`,
+  invalid_request: msg`Some of the details were not accepted. Check them and try again.`,
+  payload_too_large: msg`This is too large to send.`,
+  email_in_use: msg`Another user already has this e-mail address.`,
+  email_locked: msg`The e-mail address can't be changed after the person has signed in.`,
+  last_admin: msg`The company needs an admin. Make someone else an admin first.`,
+  deletion_requested: msg`This person has asked for their data to be deleted, and can't be changed.`,
+  invitation_not_pending: msg`This person has already signed in, or is deactivated.`,
+  tracker_in_use: msg`Another machine or vehicle already has this tracker ID.`,
+  project_closed: msg`The project is closed and takes no new jobs.`,
+  user_inactive: msg`This person is deactivated.`,
+  asset_inactive: msg`This machine or vehicle is deactivated.`,
+};
+
+export function getErrorCodeMessage(code: string): MessageDescriptor {
+  return messagesByCode[code] ?? msg`The server couldn't do this. Try again in a moment.`;
+}
+
+export function getErrorMessage(error: unknown): MessageDescriptor {
+  if (error instanceof ApiError) return getErrorCodeMessage(error.code);
+  if (error instanceof NetworkError) return msg`No contact with the server. Try again when you have coverage.`;
+  return msg`Something went wrong on this phone. Check that it has free storage, and try again.`;
+}

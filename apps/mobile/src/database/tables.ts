@@ -1,0 +1,59 @@
+import { recordSchemas, type SyncRecords } from '@groundworks/domain/sync/records';
+import * as v from 'valibot';
+import { type Upload, UploadSchema } from './Upload';
+
+/** The tables that can be written without a connection. */
+const QueuedTableSchema = v.picklist([
+  'users',
+  'checks',
+  'deviations',
+  'trips',
+  'odometer_readings',
+  'diary_entries',
+  'work_lines',
+  'members',
+  'messages',
+]);
+export type QueuedTable = v.InferOutput<typeof QueuedTableSchema>;
+
+const OutboxEntrySchema = v.object({
+  /** The record's id, so there is one entry per record. */
+  id: v.string(),
+  table_name: QueuedTableSchema,
+  operation: v.picklist(['save', 'delete']),
+  /** The server's last known version, which discarding restores. Null when the server has none. */
+  server_copy: v.unknown(),
+  /** Increases with each local edit. */
+  revision: v.number(),
+  /** The order of sending, independent of the device's clock. */
+  queue_index: v.number(),
+  queued_at: v.string(),
+  /** The server's error code, once it has rejected the entry. */
+  rejection_code: v.nullable(v.string()),
+});
+export type OutboxEntry = v.InferOutput<typeof OutboxEntrySchema>;
+
+const SyncStateSchema = v.object({ id: v.string(), cursor: v.string(), last_synced_at: v.nullable(v.string()) });
+
+const DraftSchema = v.object({ id: v.string(), value: v.unknown() });
+
+export interface LocalRecords extends SyncRecords {
+  outbox_entries: OutboxEntry;
+  sync_state: v.InferOutput<typeof SyncStateSchema>;
+  drafts: v.InferOutput<typeof DraftSchema>;
+  uploads: Upload;
+}
+export type LocalTable = keyof LocalRecords;
+
+export const localSchemas: { [Table in LocalTable]: v.GenericSchema<unknown, LocalRecords[Table]> } = {
+  ...recordSchemas,
+  outbox_entries: OutboxEntrySchema,
+  sync_state: SyncStateSchema,
+  drafts: DraftSchema,
+  uploads: UploadSchema,
+};
+
+export function parseRecord<Table extends LocalTable>(table: Table, value: unknown): LocalRecords[Table] {
+  const schema: v.GenericSchema<unknown, LocalRecords[Table]> = localSchemas[table];
+  return v.parse(schema, value);
+}

@@ -1,0 +1,32 @@
+import type { Job } from '@groundworks/domain/planning/schemas';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useReferenceData } from '../../session/ReferenceData';
+import { Card } from '../../ui/Card';
+import { IconText } from '../../ui/IconText';
+import { Text } from '../../ui/Text';
+import { assetIcons } from '../assets/assetIcons';
+
+export function JobCard({ job }: { job: Job }): ReactNode {
+  const { projectsById, assetsById } = useReferenceData();
+  const project = projectsById.get(job.project_id);
+  const asset = assetsById.get(job.asset_id);
+  if (!project) return null;
+
+  return (
+    <Card>
+      <View>
+        <Text variant="detail" color="textMuted">{`${job.start_time}–${job.end_time}`}</Text>
+        <Text variant="title">{project.name}</Text>
+        {project.site_address !== '' && (
+          <Text variant="detail" color="textMuted">
+            {project.site_address}
+          </Text>
+        )}
+      </View>
+      {asset && <IconText variant="label" icon={assetIcons[asset.kind]} text={asset.name} />}
+      {job.notes !== '' && <IconText icon={StickyNote} text={job.notes} />}
+    </Card>
+  );
+}

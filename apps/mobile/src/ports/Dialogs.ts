@@ -1,0 +1,13 @@
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface Dialogs {
+  /** Resolves to true when the user confirms. */
+  requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+  showToast(title: string, kind?: 'success' | 'error'): void;
+}

@@ -1,0 +1,8 @@
+import type { ApiClient } from '../api/ApiClient';
+import type { LocalDatabase } from '../database/openDatabase';
+import type { Dependencies } from '../ports/Dependencies';
+
+export interface SyncContext extends Pick<Dependencies, 'appLifecycle' | 'clock' | 'errorReporter' | 'network'> {
+  api: ApiClient;
+  database: LocalDatabase;
+}

@@ -1,0 +1,82 @@
+import { Q } from '@nozbe/watermelondb';
+import { ApiError, isRejection } from '../api/errors';
+import { NoContentSchema } from '../api/HttpClient';
+import { queryRecord, queryRecords } from '../database/queryRecords';
+import { localSchemas, type OutboxEntry } from '../database/tables';
+import { createDeletion, createUpsert, writeChanges } from '../database/writeChanges';
+import { getDelivery, getRecordPath } from './outboxRoutes';
+import type { SyncContext } from './SyncContext';
+
+function storeResponse({ database }: SyncContext, sentEntry: OutboxEntry, record: object | null): Promise<void> {
+  const { id, table_name: table } = sentEntry;
+  return writeChanges(database, async () => {
+    const entry = await queryRecord(database, 'outbox_entries', id);
+    const wasEditedMeanwhile = entry && entry.revision !== sentEntry.revision;
+    if (wasEditedMeanwhile) return [createUpsert('outbox_entries', { ...entry, server_copy: record })];
+    return [createDeletion('outbox_entries', id), { table, id, record }];
+  });
+}
+
+function storeRejection({ database }: SyncContext, sentEntry: OutboxEntry, code: string): Promise<void> {
+  return writeChanges(database, async () => {
+    const entry = await queryRecord(database, 'outbox_entries', sentEntry.id);
+    if (entry?.revision !== sentEntry.revision) return [];
+    return [createUpsert('outbox_entries', { ...entry, rejection_code: code })];
+  });
+}
+
+async function sendDeletion({ api }: SyncContext, entry: OutboxEntry): Promise<null> {
+  try {
+    await api.fetchJson({ method: 'DELETE', path: getRecordPath(entry.table_name, entry.id) }, NoContentSchema);
+  } catch (error) {
+    const isAlreadyAbsent = error instanceof ApiError && ['not_found', 'record_deleted'].includes(error.code);
+    if (!isAlreadyAbsent) throw error;
+  }
+  return null;
+}
+
+async function hasPendingUploads({ database }: SyncContext, attachmentIds: string[]): Promise<boolean> {
+  if (attachmentIds.length === 0) return false;
+  const uploads = await queryRecords(database, 'uploads', [Q.where('id', Q.oneOf(attachmentIds))]);
+  return uploads.length > 0;
+}
+
+async function flushEntry(context: SyncContext, id: string, deferredOrderKeys: Set<string>): Promise<void> {
+  // The entry is read before the record, so the revision is never newer than the content that is sent.
+  const entry = await queryRecord(context.database, 'outbox_entries', id);
+  if (entry?.rejection_code !== null) return;
+  const record = await queryRecord(context.database, entry.table_name, id);
+  const delivery = record && getDelivery(entry.table_name, record);
+  if (!delivery && entry.operation === 'save') return;
+
+  const orderKey = delivery?.orderKey ?? id;
+  if (deferredOrderKeys.has(orderKey) || (await hasPendingUploads(context, delivery?.attachmentIds ?? []))) return;
+
+  try {
+    const storedRecord = delivery
+      ? await context.api.fetchJson<object>(delivery.request, localSchemas[entry.table_name])
+      : await sendDeletion(context, entry);
+    await storeResponse(context, entry, storedRecord);
+  } catch (error) {
+    if (isRejection(error)) return storeRejection(context, entry, error.code);
+    deferredOrderKeys.add(orderKey);
+    // A 500 may be particular to this record. Any other failure would hit the next entries too.
+    if (!(error instanceof ApiError && error.status === 500)) throw error;
+  }
+}
+
+/**
+ * Sends the queued entries in order. An entry that fails in a way that a retry can cure adds its order key to
+ * `deferredOrderKeys`, and entries with a key in that set are skipped.
+ */
+export async function flushOutbox(
+  context: SyncContext,
+  deferredOrderKeys: Set<string>,
+  signal: AbortSignal,
+): Promise<void> {
+  const entries = await queryRecords(context.database, 'outbox_entries', [Q.sortBy('queue_index')]);
+  for (const { id } of entries) {
+    if (signal.aborted) return;
+    await flushEntry(context, id, deferredOrderKeys);
+  }
+}

@@ -1,0 +1,17 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from './theme';
+
+/** Two buttons side by side. They stack when their labels don't fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
+});

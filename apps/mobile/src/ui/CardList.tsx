@@ -1,0 +1,86 @@
+import { useLingui } from '@lingui/react/macro';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { EmptyState } from './EmptyState';
+import { matchesSearch } from './matchesSearch';
+import { SearchField } from './SearchField';
+import { SyncRefreshControl } from './SyncRefreshControl';
+import { contentWidth, radius, spacing, useColors } from './theme';
+
+const MAX_COUNT_WITHOUT_SEARCH = 10;
+
+interface CardListProps<Item> {
+  items: Item[];
+  /** Returns a `ListRow`. */
+  renderItem: (item: Item) => ReactNode;
+  /** Adds a search field when there are more than ten items. */
+  getSearchText?: (item: Item) => string;
+  emptyState: ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  isRefreshable?: boolean;
+}
+
+/** A virtualized list whose rows form one card. Its screen passes `isScrollable={false}`. */
+export function CardList<Item extends { id: string }>({
+  items,
+  renderItem,
+  getSearchText,
+  emptyState,
+  header,
+  footer,
+  isRefreshable = true,
+}: CardListProps<Item>): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const [searchText, setSearchText] = useState('');
+  const hasSearch = getSearchText !== undefined && items.length > MAX_COUNT_WITHOUT_SEARCH;
+  const visibleItems = hasSearch ? items.filter((item) => matchesSearch(getSearchText(item), searchText)) : items;
+  const noMatchState = <EmptyState icon={SearchX} title={t`No matches`} message={t`Try a shorter search.`} />;
+
+  return (
+    <>
+      {hasSearch && (
+        <View style={styles.search}>
+          <SearchField value={searchText} onChange={setSearchText} />
+        </View>
+      )}
+      <FlatList
+        data={visibleItems}
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              styles.row,
+              { backgroundColor: colors.surface, borderColor: colors.border },
+              index === 0 && styles.firstRow,
+              index === visibleItems.length - 1 && styles.lastRow,
+            ]}
+          >
+            {renderItem(item)}
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
+        ListEmptyComponent={items.length > 0 ? noMatchState : emptyState}
+        refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+        contentContainerStyle={styles.content}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { ...contentWidth, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  content: { ...contentWidth, padding: spacing.lg, paddingTop: spacing.md },
+  header: { gap: spacing.md, marginBottom: spacing.md },
+  footer: { gap: spacing.md, marginTop: spacing.md },
+  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});

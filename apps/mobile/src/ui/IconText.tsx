@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { spacing, useColors } from './theme';
+
+interface IconTextProps {
+  icon: LucideIcon;
+  text: string;
+  variant?: 'body' | 'label';
+}
+
+export function IconText({ icon: Icon, text, variant = 'body' }: IconTextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.row}>
+      <View style={styles.icon}>
+        <Icon size={20} color={variant === 'label' ? colors.text : colors.textMuted} />
+      </View>
+      <Text variant={variant}>{text}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  icon: { paddingTop: 1 },
+});

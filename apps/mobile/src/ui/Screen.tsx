@@ -1,0 +1,73 @@
+import { type ReactNode, use, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SessionContext } from '../session/SessionContext';
+import { type ScreenHeaderProps, StackHeader, TabHeader } from './ScreenHeader';
+import { SyncBanner } from './SyncBanner';
+import { SyncRefreshControl } from './SyncRefreshControl';
+import { contentWidth, spacing, useColors } from './theme';
+
+interface ScreenProps extends ScreenHeaderProps {
+  children?: ReactNode;
+  /** The primary action. It stays above the keyboard. */
+  footer?: ReactNode;
+  /** A tab's first screen has a large title and no native header. */
+  isTabRoot?: boolean;
+  /** Pass false when the content is a list or a map that scrolls by itself. */
+  isScrollable?: boolean;
+  /** Adds pull-to-refresh, which syncs. */
+  isRefreshable?: boolean;
+}
+
+/** The frame of every screen: header, safe areas, keyboard handling, the sync banner and the primary action. */
+export function Screen({
+  children,
+  footer,
+  isTabRoot = false,
+  isScrollable = true,
+  isRefreshable = false,
+  ...header
+}: ScreenProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isSignedIn = use(SessionContext) !== null;
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The tab bar covers the bottom inset, and a native header the top one.
+  const bottomInset = isTabRoot ? 0 : insets.bottom;
+  const safeArea = { paddingTop: isTabRoot ? insets.top : 0, paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
+      {isTabRoot ? <TabHeader {...header} /> : <StackHeader {...header} />}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          style={styles.fill}
+          contentContainerStyle={styles.content}
+          bottomOffset={footerHeight + spacing.xl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      <KeyboardStickyView enabled={!isTabRoot} offset={{ opened: bottomInset }}>
+        <View
+          style={{ paddingBottom: bottomInset, backgroundColor: colors.background }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {isSignedIn && <SyncBanner />}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { ...contentWidth, padding: spacing.lg, paddingTop: spacing.md, gap: spacing.lg },
+  footer: { ...contentWidth, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
+});

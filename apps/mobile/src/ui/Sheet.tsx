@@ -1,0 +1,94 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { contentWidth, radius, spacing, useColors } from './theme';
+
+interface SheetProps {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  /** iOS only: the sheet has gone, so another modal or a system picker can be presented. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
+  const { t } = useLingui();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <IconButton label={t`Close`} icon={X} onPress={onClose} />
+    </View>
+  );
+}
+
+/** A bottom sheet as tall as its content, for a few choices or one field. */
+export function Sheet({ title, isVisible, onClose, onDismiss, children }: SheetProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <Pressable accessible={false} onPress={onClose} style={[styles.fill, { minHeight: insets.top + spacing.xl }]} />
+        <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+          <SheetHeader title={title} onClose={onClose} />
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" bounces={false}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** The system's full-height sheet, for a list that scrolls by itself. */
+export function PageSheet({ title, isVisible, onClose, onDismiss, children }: SheetProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Modal
+      visible={isVisible}
+      presentationStyle="pageSheet"
+      animationType="slide"
+      allowSwipeDismissal
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      {/* A modal is a window of its own, with its own insets. */}
+      <SafeAreaProvider>
+        <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
+          <SheetHeader title={title} onClose={onClose} />
+          {children}
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { ...contentWidth, flexShrink: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  header: {
+    ...contentWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+  content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+});

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { type ColorName, typography, useColors } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
+  const colors = useColors();
+  // flexShrink makes long text wrap inside a row.
+  return <NativeText {...props} style={[typography[variant], { color: colors[color], flexShrink: 1 }, style]} />;
+}

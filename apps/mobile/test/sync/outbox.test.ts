@@ -1,0 +1,128 @@
+import { waitFor } from '@testing-library/react-native';
+import { createWorkDay, updateUser } from '../../../server/test/support/fixtures';
+import { fetchBody } from '../../../server/test/support/requests';
+import { queryRecord, queryRecords } from '../../src/database/queryRecords';
+import { createPhone, startHeadlessApp } from '../support/phones';
+import { queueCheck } from '../support/queueCheck';
+
+/** Without a socket, nothing syncs unless the test causes it. */
+async function startOperatorApp() {
+  const workDay = await createWorkDay();
+  const phone = createPhone();
+  phone.network.setSocketsBlocked(true);
+  return { ...workDay, ...(await startHeadlessApp(workDay.operator, phone)) };
+}
+
+async function fetchCheckIds(user) {
+  return (await fetchBody(user, 'GET', '/checks')).items.map((check) => check.id);
+}
+
+function queueSettings(session, settings) {
+  return session.outbox.updateRecord('users', session.userId, (user) => ({ ...user, ...settings }));
+}
+
+test('sends a queued record at once on reconnect', async () => {
+  const { phone, session, asset, foreman } = await startOperatorApp();
+  phone.network.setOnline(false);
+  const checkId = await queueCheck(session, asset);
+  await session.sync.runner.requestFlush();
+
+  phone.network.setOnline(true);
+
+  await waitFor(async () => expect(await fetchCheckIds(foreman)).toEqual([checkId]));
+});
+
+test('sends a deferred record at once when the app returns to the foreground', async () => {
+  const { phone, session, asset, foreman } = await startOperatorApp();
+  phone.network.answerWithError(/^PUT/, 503, 'unavailable', 1);
+  const checkId = await queueCheck(session, asset);
+  await session.sync.runner.requestFlush();
+
+  phone.appLifecycle.setForeground(true);
+
+  await waitFor(async () => expect(await fetchCheckIds(foreman)).toEqual([checkId]));
+});
+
+test.each([429, 500, 503])('waits 2 s before it retries after status %d', async (status) => {
+  const { phone, session, asset } = await startOperatorApp();
+  phone.network.answerWithError(/^PUT/, status, 'unavailable', 1);
+  await queueCheck(session, asset);
+  await session.sync.runner.requestFlush();
+
+  const requestCounts = [];
+  for (const durationMs of [1999, 1]) {
+    phone.clock.advanceTime(durationMs);
+    await session.sync.runner.requestFlush();
+    requestCounts.push(phone.network.countRequests(/^PUT/));
+  }
+
+  expect(requestCounts).toEqual([1, 2]);
+});
+
+test.each([200, 403])('keeps the entry pending when a captive portal answers with status %d', async (status) => {
+  const { phone, session, asset } = await startOperatorApp();
+  phone.network.interceptRequests(/^PUT/, async () => new Response('<html>Accept the terms</html>', { status }));
+
+  await queueCheck(session, asset);
+  await session.sync.runner.requestFlush();
+
+  expect(await queryRecords(session.database, 'outbox_entries')).toMatchObject([{ rejection_code: null }]);
+});
+
+test.each([400, 500])('sends later records past one that fails with status %d', async (status) => {
+  const { phone, session, asset, foreman } = await startOperatorApp();
+  phone.network.setOnline(false);
+  const failingId = await queueCheck(session, asset);
+  const laterId = await queueCheck(session, asset);
+  phone.network.answerWithError(new RegExp(failingId), status, 'failed');
+
+  phone.network.setOnline(true);
+
+  await waitFor(async () => expect(await fetchCheckIds(foreman)).toEqual([laterId]));
+});
+
+test('keeps an edit made while the previous version was being sent', async () => {
+  const { phone, session, operator } = await startOperatorApp();
+  phone.network.interceptRequests(
+    /^PATCH/,
+    async (forwardRequest) => {
+      await queueSettings(session, { notify_plan: false });
+      return forwardRequest();
+    },
+    1,
+  );
+
+  await queueSettings(session, { language: 'sv' });
+
+  await waitFor(async () => {
+    expect(await fetchBody(operator, 'PATCH', '/me', {})).toMatchObject({ language: 'sv', notify_plan: false });
+  });
+});
+
+describe('when a pull brings a newer version of a record with a rejected edit', () => {
+  async function createConflict() {
+    const { phone, session, admin, operator } = await startOperatorApp();
+    phone.network.answerWithError(/^PATCH/, 400, 'invalid_request');
+    await queueSettings(session, { language: 'sv' });
+    await updateUser(admin, operator, { name: 'Erik L' });
+    await session.sync.runner.requestPull();
+    return session;
+  }
+
+  test('leaves the local edit alone', async () => {
+    const session = await createConflict();
+
+    expect(await queryRecord(session.database, 'users', session.userId)).toMatchObject({ language: 'sv' });
+  });
+
+  test('restores the pulled version on discard', async () => {
+    const session = await createConflict();
+
+    await session.outbox.discardEntry(session.userId);
+
+    expect(await queryRecord(session.database, 'users', session.userId)).toMatchObject({
+      language: 'en',
+      name: 'Erik L',
+    });
+  });
+});
