@@ -1,0 +1,62 @@
+import type { Language } from '@groundworks/domain/common/fields';
+import type { Content, PageOrientation, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { Piscina } from 'piscina';
+import { PAGE_MARGIN, pdfColors, pdfStyles } from './pdfStyles';
+
+const MAX_THREAD_COUNT = 2;
+const THREAD_IDLE_TIMEOUT_MS = 60_000;
+
+const pageLabels = { en: { page: 'Page', of: 'of' }, sv: { page: 'Sida', of: 'av' } };
+
+export interface PdfDefinition {
+  /** The title in the file's metadata. */
+  title: string;
+  language: Language;
+  /** Shown on every page, beside the page number. */
+  footerText: string;
+  /** JSON values only, because it is passed to another thread. It may name the styles of `pdfStyles`. */
+  content: Content;
+  /** Data URLs, by the name that an `image` node uses. */
+  images?: Record<string, string>;
+  pageOrientation?: PageOrientation;
+}
+
+export interface PdfTask {
+  definition: TDocumentDefinitions;
+  footerText: string;
+  pageLabels: { page: string; of: string };
+  ruleColor: string;
+  sideMargin: number;
+}
+
+/** Renders A4 documents in worker threads, because pdfmake blocks the event loop for seconds on a large one. */
+export class PdfRenderer {
+  private readonly pool = new Piscina<PdfTask, Uint8Array>({
+    filename: new URL('./pdfWorker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: MAX_THREAD_COUNT,
+    idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+  });
+
+  async renderPdf({ title, footerText, ...definition }: PdfDefinition): Promise<Buffer> {
+    const bytes = await this.pool.run({
+      definition: {
+        ...definition,
+        info: { title, creator: 'Groundworks' },
+        pageSize: 'A4',
+        pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN + 12],
+        defaultStyle: { fontSize: 9.5, lineHeight: 1.15, color: pdfColors.text },
+        styles: pdfStyles,
+      },
+      footerText,
+      pageLabels: pageLabels[definition.language],
+      ruleColor: pdfColors.border,
+      sideMargin: PAGE_MARGIN,
+    });
+    return Buffer.from(bytes);
+  }
+
+  stopThreads(): Promise<void> {
+    return this.pool.destroy();
+  }
+}
