@@ -1,42 +1,81 @@
-import type { Conversation, Member, Message } from '@groundworks/domain/chat/schemas';
-import type { SelectQueryBuilder } from 'kysely';
+import { type Conversation, type Member, type Message, MESSAGE_PAGE_SIZE } from '@groundworks/domain/chat/schemas';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { DB } from '../../database/generatedTableTypes';
-import type { SyncSource } from '../../database/SyncSource';
-import type { ActorScope } from '../../database/transactions';
-import { selectAttachmentJson } from '../attachments/selectAttachmentJson';
+import type { SyncSource, VersionRange } from '../../database/SyncSource';
+import type { Actor, ActorScope } from '../../database/transactions';
+import {
+  selectConversations,
+  selectMembers,
+  selectMessages,
+  selectOwnConversationIds,
+  selectOwnConversations,
+} from './queries';
 
-function selectOwnConversationIds(scope: ActorScope): SelectQueryBuilder<DB, 'members', { conversation_id: string }> {
-  return scope.transaction
-    .selectFrom('members')
-    .select('conversation_id')
-    .where('company_id', '=', scope.companyId)
-    .where('user_id', '=', scope.userId);
+type ConversationIdQuery = SelectQueryBuilder<DB, 'members', { conversation_id: string }>;
+
+function selectJoinedConversationIds(scope: ActorScope, range: VersionRange): ConversationIdQuery {
+  return selectOwnConversationIds(scope)
+    .where('joined_sync_version', '>', range.afterVersion)
+    .where('joined_sync_version', '<=', range.throughVersion);
+}
+
+/** Reads one page of index entries for each conversation, however long its history. Closed projects are left out. */
+function filterLatestMessages(scope: ActorScope, conversationIds: ConversationIdQuery): Expression<SqlBool> {
+  return sql`messages.id = ANY(ARRAY(
+    SELECT latest_messages.id
+    FROM conversations
+    LEFT JOIN projects ON projects.company_id = conversations.company_id AND projects.id = conversations.project_id
+    CROSS JOIN LATERAL (
+      SELECT id FROM messages
+      WHERE company_id = conversations.company_id AND conversation_id = conversations.id
+      ORDER BY sequence_number DESC LIMIT ${MESSAGE_PAGE_SIZE}
+    ) AS latest_messages
+    WHERE conversations.company_id = ${scope.companyId} AND conversations.id IN ${conversationIds}
+      AND projects.status IS DISTINCT FROM 'closed'
+  ))`;
+}
+
+/** The subquery is null for a non-member. Messages from more than a page before joining load on demand. */
+function selectSyncedMessages(scope: ActorScope): ReturnType<typeof selectMessages> {
+  return selectMessages(scope).where(
+    sql<boolean>`sequence_number > (
+      SELECT joined_sequence_number - ${MESSAGE_PAGE_SIZE} FROM members
+      WHERE company_id = ${scope.companyId} AND conversation_id = messages.conversation_id AND user_id = ${scope.userId}
+    )`,
+  );
+}
+
+function redactMember(member: Member, actor: Actor): Member {
+  return member.user_id === actor.userId ? member : { ...member, muted: undefined, unread: undefined };
 }
 
 export const conversationSyncSource: SyncSource<Conversation> = {
-  selectVisible: (scope) =>
-    scope.transaction
-      .selectFrom('conversations')
-      .selectAll()
-      .where('company_id', '=', scope.companyId)
-      .where('id', 'in', selectOwnConversationIds(scope)),
+  selectVisible: selectOwnConversations,
+  accessGrant: {
+    table: 'members',
+    queryGrantedRecords: (scope, range) =>
+      selectConversations(scope).where('id', 'in', selectJoinedConversationIds(scope, range)).execute(),
+  },
 };
 
 export const memberSyncSource: SyncSource<Member> = {
-  selectVisible: (scope) =>
-    scope.transaction
-      .selectFrom('members')
-      .selectAll()
-      .where('company_id', '=', scope.companyId)
-      .where('conversation_id', 'in', selectOwnConversationIds(scope)),
+  selectVisible: (scope) => selectMembers(scope).where('conversation_id', 'in', selectOwnConversationIds(scope)),
+  redactRecord: redactMember,
+  accessGrant: {
+    table: 'members',
+    queryGrantedRecords: (scope, range) =>
+      selectMembers(scope).where('conversation_id', 'in', selectJoinedConversationIds(scope, range)).execute(),
+  },
 };
 
 export const messageSyncSource: SyncSource<Message> = {
-  selectVisible: (scope) =>
-    scope.transaction
-      .selectFrom('messages')
-      .selectAll()
-      .select(selectAttachmentJson('messages').as('attachment'))
-      .where('company_id', '=', scope.companyId)
-      .where('conversation_id', 'in', selectOwnConversationIds(scope)),
+  selectVisible: selectSyncedMessages,
+  getInitialFilter: (_windowStartDate, scope) => filterLatestMessages(scope, selectOwnConversationIds(scope)),
+  accessGrant: {
+    table: 'members',
+    queryGrantedRecords: (scope, range) =>
+      selectMessages(scope)
+        .where(filterLatestMessages(scope, selectJoinedConversationIds(scope, range)))
+        .execute(),
+  },
 };
