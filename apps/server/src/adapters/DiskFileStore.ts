@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { type FileStore, MissingFileError } from '../ports/FileStore';
+
+export class DiskFileStore implements FileStore {
+  constructor(private readonly rootDirectory: string) {}
+
+  async readFile(key: string): Promise<Readable> {
+    try {
+      const file = await open(join(this.rootDirectory, key));
+      return file.createReadStream();
+    } catch (error) {
+      const isMissing = error instanceof Error && 'code' in error && error.code === 'ENOENT';
+      throw isMissing ? new MissingFileError(key) : error;
+    }
+  }
+
+  async writeFile(key: string, content: Buffer | AsyncIterable<Uint8Array>): Promise<void> {
+    const path = join(this.rootDirectory, key);
+    const temporaryPath = `${path}.${randomUUID()}.tmp`;
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      await writeFile(temporaryPath, content, { flush: true });
+      await rename(temporaryPath, path);
+    } finally {
+      await rm(temporaryPath, { force: true });
+    }
+  }
+
+  deleteFile(key: string): Promise<void> {
+    return rm(join(this.rootDirectory, key), { force: true });
+  }
+
+  deleteDirectory(directory: string): Promise<void> {
+    return rm(join(this.rootDirectory, directory), { recursive: true, force: true });
+  }
+}
