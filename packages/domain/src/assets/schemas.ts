@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { AttachmentSchema } from '../attachments/schemas';
 import {
   DateSchema,
+  IdSchema,
   NameSchema,
   NullableNameSchema,
   OptionalIdSchema,
@@ -27,7 +28,6 @@ export const AssetSchema = v.object({
 });
 export type Asset = v.InferOutput<typeof AssetSchema>;
 
-/** `out_of_service` is a status, so a `PUT` never changes it. */
 export const AssetInputSchema = v.object({
   kind: AssetKindSchema,
   name: NameSchema,
@@ -36,10 +36,16 @@ export const AssetInputSchema = v.object({
   checklist_id: OptionalIdSchema,
   default_driver_id: OptionalIdSchema,
   inspection_due_date: v.nullish(DateSchema, null),
+  /** When left out, a new asset is in service and a stored asset keeps the stored value. */
+  out_of_service: v.optional(v.boolean()),
   is_active: v.optional(v.boolean(), true),
   updated_at: v.optional(TimestampSchema),
 });
 export type AssetInput = v.InferOutput<typeof AssetInputSchema>;
+
+export const AssetStatusInputSchema = v.object({ out_of_service: v.boolean() });
+
+export const MAX_ASSET_DOCUMENT_COUNT = 30;
 
 export const AssetDocumentSchema = v.object({
   ...recordEntries,
@@ -48,3 +54,6 @@ export const AssetDocumentSchema = v.object({
   created_at: v.string(),
 });
 export type AssetDocument = v.InferOutput<typeof AssetDocumentSchema>;
+
+export const AssetDocumentInputSchema = v.object({ asset_id: IdSchema, attachment_id: IdSchema });
+export type AssetDocumentInput = v.InferOutput<typeof AssetDocumentInputSchema>;

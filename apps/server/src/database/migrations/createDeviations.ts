@@ -18,6 +18,7 @@ CREATE TABLE deviations (
   status deviation_status NOT NULL DEFAULT 'open',
   close_comment text,
   status_changes jsonb NOT NULL DEFAULT '[]',
+  date date NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   UNIQUE (company_id, id),
@@ -26,6 +27,10 @@ CREATE TABLE deviations (
   FOREIGN KEY (company_id, reporter_id) REFERENCES users (company_id, id)
 );
 CREATE INDEX ON deviations (company_id, created_at, id);
+CREATE INDEX ON deviations (company_id, date);
+CREATE INDEX ON deviations (company_id, reporter_id, created_at);
+CREATE INDEX ON deviations (company_id, asset_id, created_at);
+CREATE INDEX ON deviations (company_id, project_id, created_at);
 CREATE INDEX ON deviations (company_id) WHERE status <> 'closed';
 CALL enable_tenancy('deviations');
 CALL enable_sync('deviations');

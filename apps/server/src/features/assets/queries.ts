@@ -40,6 +40,17 @@ export async function saveAsset(scope: TenantScope, id: string, input: AssetInpu
   }
 }
 
+/** Leaves `updated_at` alone, so that a status change never beats an admin's edit. */
+export function setOutOfService(scope: TenantScope, id: string, isOutOfService: boolean): Promise<Asset> {
+  return scope.transaction
+    .updateTable('assets')
+    .set({ out_of_service: isOutOfService })
+    .where('company_id', '=', scope.companyId)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new NotFoundError('asset', id));
+}
+
 export function selectAssetDocuments(scope: TenantScope): SelectQueryBuilder<DB, 'asset_documents', AssetDocument> {
   return scope.transaction
     .selectFrom('asset_documents')

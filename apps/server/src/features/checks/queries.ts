@@ -5,6 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { getUpdatedAt, isStaleWrite } from '../../database/conflicts';
 import type { DB } from '../../database/generatedTableTypes';
 import { queryListPage } from '../../database/queryListPage';
+import { assertNotDeleted } from '../../database/tombstones';
 import type { ActorScope, TenantScope } from '../../database/transactions';
 import { HttpError } from '../../http/HttpError';
 
@@ -20,6 +21,7 @@ export async function saveChecklistTemplate(
   input: ChecklistTemplateInput,
 ): Promise<ChecklistTemplate> {
   const storedTemplate = await selectChecklistTemplates(scope).where('id', '=', id).executeTakeFirst();
+  if (!storedTemplate) await assertNotDeleted(scope, 'checklist_templates', id);
   if (storedTemplate && isStaleWrite(input, storedTemplate)) return storedTemplate;
   if (storedTemplate?.is_default && input.asset_kind !== storedTemplate.asset_kind) {
     const message = `asset_kind of default template ${id} must stay ${storedTemplate.asset_kind}`;

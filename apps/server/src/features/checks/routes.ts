@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import { runReadTransaction, runWriteTransaction } from '../../database/transactions';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
+import { deleteChecklistTemplate } from './deleteChecklistTemplate';
 import { listChecks, saveChecklistTemplate } from './queries';
 import { submitCheck } from './submitCheck';
 
@@ -27,6 +28,15 @@ export function registerCheckRoutes(app: App, context: ServerContext): void {
     },
     ({ actor, params, body }) =>
       runWriteTransaction(context, actor, (scope) => saveChecklistTemplate(scope, params.id, body)),
+  );
+
+  app.delete(
+    '/checklist-templates/:id',
+    { config: { access: 'admin' }, schema: { summary: 'Delete an unused checklist template', params: IdParamsSchema } },
+    async ({ actor, params }, reply) => {
+      await runWriteTransaction(context, actor, (scope) => deleteChecklistTemplate(scope, params.id));
+      return reply.status(204).send();
+    },
   );
 
   app.get(

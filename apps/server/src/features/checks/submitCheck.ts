@@ -3,6 +3,7 @@ import type { Check, CheckInput, CheckResult } from '@groundworks/domain/checks/
 import type { ActorScope } from '../../database/transactions';
 import { HttpError } from '../../http/HttpError';
 import { getAsset } from '../assets/queries';
+import { claimAttachments } from '../attachments/claimAttachments';
 import { insertCheck, selectChecklistTemplates, selectVisibleChecks } from './queries';
 
 /** A result's own label wins, because the template may have changed while the check was queued. */
@@ -26,6 +27,8 @@ export async function submitCheck(scope: ActorScope, id: string, input: CheckInp
   if (storedCheck?.user_id === scope.userId) return storedCheck;
   if (storedCheck) throw new HttpError(403, 'forbidden', `check ${id} belongs to another user`);
 
+  const photoIds = input.results.flatMap((result) => result.photo_id ?? []);
+  await claimAttachments(scope, 'checks', id, photoIds, { requiresImages: true });
   return insertCheck(scope, {
     id,
     asset_id: input.asset_id,
