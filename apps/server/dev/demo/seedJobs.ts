@@ -2,7 +2,8 @@ import { addDaysToDate } from '@groundworks/domain/common/dates';
 import { isWeekend, parseISO } from 'date-fns';
 import { isDeleted } from '../../src/database/tombstones';
 import type { TenantScope } from '../../src/database/transactions';
-import { findJob, publishDraftJobs, upsertJob } from '../../src/features/planning/queries';
+import { publishPlan } from '../../src/features/planning/publishPlan';
+import { findJob, upsertJob } from '../../src/features/planning/queries';
 import { type DemoContext, writeAsUser } from './DemoContext';
 import { demoAssets, demoProjects, demoUsers, getDemoId } from './demoRecords';
 
@@ -50,7 +51,7 @@ export async function seedJobs(context: DemoContext): Promise<void> {
   await writeAsUser(context, demoUsers.karin, async (scope) => {
     for (const date of [...getPastWorkDates(context.today), context.today]) {
       await insertMissingJobs(scope, date);
-      await publishDraftJobs(scope, date);
+      await publishPlan(scope, date);
     }
     await insertMissingJobs(scope, addDaysToDate(context.today, 1));
   });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { countDaysBetween } from '../common/dates';
 import {
   DateSchema,
   IdSchema,
@@ -8,6 +9,9 @@ import {
   TimeSchema,
   TimestampSchema,
 } from '../common/fields';
+import { WORK_WEEKDAYS } from './calendar';
+
+export const MAX_REPEAT_DAY_COUNT = 62;
 
 export const JobSchema = v.object({
   ...recordEntries,
@@ -43,3 +47,20 @@ export const JobInputSchema = v.pipe(
 export type JobInput = v.InferOutput<typeof JobInputSchema>;
 
 export const PublishResultSchema = v.object({ published_count: v.number() });
+
+const WeekdaySchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7));
+
+export const RepeatInputSchema = v.object({
+  to: DateSchema,
+  /** 1 is Monday and 7 is Sunday. */
+  weekdays: v.optional(v.pipe(v.array(WeekdaySchema), v.minLength(1), v.maxLength(7)), WORK_WEEKDAYS),
+});
+export type RepeatInput = v.InferOutput<typeof RepeatInputSchema>;
+
+export function isRepeatRangeValid(jobDate: string, lastDate: string): boolean {
+  const dayCount = countDaysBetween(jobDate, lastDate);
+  return dayCount >= 1 && dayCount <= MAX_REPEAT_DAY_COUNT;
+}
+
+export const CopyResultSchema = v.object({ created_count: v.number(), skipped_count: v.number() });
+export type CopyResult = v.InferOutput<typeof CopyResultSchema>;

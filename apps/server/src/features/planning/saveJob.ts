@@ -2,27 +2,11 @@ import type { Job, JobInput } from '@groundworks/domain/planning/schemas';
 import { getUpdatedAt, isStaleWrite } from '../../database/conflicts';
 import { assertNotDeleted } from '../../database/tombstones';
 import type { TenantScope } from '../../database/transactions';
-import { HttpError } from '../../http/HttpError';
-import { getAsset } from '../assets/queries';
-import { getProject } from '../projects/queries';
-import { getUser } from '../users/queries';
+import { assertAssignable } from './assertAssignable';
+import { propagateJobChanges } from './propagateJobChanges';
 import { findJob, upsertJob } from './queries';
 
-/** Checks only the references that change, so that an old job stays editable. */
-async function assertAssignable(scope: TenantScope, input: JobInput, storedJob: Job | undefined): Promise<void> {
-  if (input.project_id !== storedJob?.project_id) {
-    const project = await getProject(scope, input.project_id);
-    if (project.status === 'closed') throw new HttpError(409, 'project_closed', `project ${project.id} is closed`);
-  }
-  if (input.user_id !== storedJob?.user_id) {
-    const user = await getUser(scope, input.user_id);
-    if (!user.is_active) throw new HttpError(409, 'user_inactive', `user ${user.id} is deactivated`);
-  }
-  if (input.asset_id !== null && input.asset_id !== storedJob?.asset_id) {
-    const asset = await getAsset(scope, input.asset_id);
-    if (!asset.is_active) throw new HttpError(409, 'asset_inactive', `asset ${asset.id} is deactivated`);
-  }
-}
+const EDITABLE_FIELDS = ['project_id', 'date', 'start_time', 'end_time', 'user_id', 'asset_id', 'notes'] as const;
 
 export async function saveJob(scope: TenantScope, id: string, input: JobInput): Promise<Job> {
   const storedJob = await findJob(scope, id);
@@ -30,5 +14,9 @@ export async function saveJob(scope: TenantScope, id: string, input: JobInput): 
   if (storedJob && isStaleWrite(input, storedJob)) return storedJob;
 
   await assertAssignable(scope, input, storedJob);
-  return upsertJob(scope, id, { ...input, updated_at: getUpdatedAt(input, storedJob, scope.now) });
+  const job = await upsertJob(scope, id, { ...input, updated_at: getUpdatedAt(input, storedJob, scope.now) });
+  if (storedJob && EDITABLE_FIELDS.some((field) => job[field] !== storedJob[field])) {
+    await propagateJobChanges(scope, [storedJob, job]);
+  }
+  return job;
 }

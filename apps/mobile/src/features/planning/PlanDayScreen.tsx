@@ -1,0 +1,73 @@
+import { addDaysToDate } from '@groundworks/domain/common/dates';
+import { getWeekStartDate } from '@groundworks/domain/planning/calendar';
+import { SYNC_WINDOW_DAYS } from '@groundworks/domain/sync/schemas';
+import { hasRole } from '@groundworks/domain/users/hasRole';
+import { useLingui } from '@lingui/react/macro';
+import { Redirect, router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import { type ReactNode, useState } from 'react';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useReferenceData } from '../../session/ReferenceData';
+import { useToday } from '../../session/useCurrentTime';
+import { useHistory } from '../../sync/useHistory';
+import { LoadingState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { ErrorNotice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { CopyDaySheet } from './CopyDaySheet';
+import { DayPlanList } from './DayPlanList';
+import { PlanAction } from './PlanAction';
+import { useJobsBetween, useNextWorkDay } from './queries';
+import { useDateParameter } from './useDateParameter';
+import { WeekStrip } from './WeekStrip';
+
+function PlanDay({ date }: { date: string }): ReactNode {
+  const { t } = useLingui();
+  const { formatDatePattern } = useFormatters();
+  const today = useToday();
+  const [isCopyOpen, setIsCopyOpen] = useState(false);
+  const weekNumber = formatDatePattern(date, 'I');
+
+  // The week, and a day on each side for night shifts that cross into or out of it.
+  const from = addDaysToDate(getWeekStartDate(date), -1);
+  const to = addDaysToDate(from, 8);
+  const nearbyJobs = useJobsBetween(from, to);
+  const history = useHistory({
+    table: 'jobs',
+    path: '/jobs',
+    parameters: { from, to },
+    isEnabled: from < addDaysToDate(today, -SYNC_WINDOW_DAYS),
+    loadsAllPages: true,
+  });
+  const isLoaded = nearbyJobs !== undefined && !history.isLoading;
+
+  return (
+    <Screen
+      title={t`Plan Day`}
+      subtitle={t`Week ${weekNumber}`}
+      isScrollable={false}
+      headerAction={
+        <IconButton variant="header" label={t`Copy a day`} icon={Copy} onPress={() => setIsCopyOpen(true)} />
+      }
+      footer={isLoaded && <PlanAction key={date} date={date} nearbyJobs={nearbyJobs} />}
+    >
+      <WeekStrip
+        selectedDate={date}
+        weekJobs={nearbyJobs ?? []}
+        onSelect={(selectedDate) => router.setParams({ date: selectedDate })}
+      />
+      <ErrorNotice error={history.error} onRetry={history.loadNextPage} />
+      {history.isLoading && <LoadingState />}
+      {isLoaded && <DayPlanList key={date} date={date} nearbyJobs={nearbyJobs} />}
+      <CopyDaySheet targetDate={date} isVisible={isCopyOpen} onClose={() => setIsCopyOpen(false)} />
+    </Screen>
+  );
+}
+
+export function PlanDayScreen(): ReactNode {
+  const { currentUser } = useReferenceData();
+  const nextWorkDay = useNextWorkDay(useToday());
+  const date = useDateParameter() ?? nextWorkDay?.date;
+  if (!hasRole(currentUser, 'foreman')) return <Redirect href="/schedule" />;
+  return date !== undefined && <PlanDay date={date} />;
+}
