@@ -1,23 +1,25 @@
+import { redactTrip } from '@groundworks/domain/trips/redactTrip';
 import type { GazetteerEntry, OdometerReading, Trip } from '@groundworks/domain/trips/schemas';
 import { sql } from 'kysely';
 import type { SyncSource } from '../../database/SyncSource';
+import { selectGazetteerEntries } from './gazetteer';
+import { selectOdometerReadings } from './odometerReadings';
+import { selectVisibleTrips } from './queries';
 
 export const tripSyncSource: SyncSource<Trip> = {
-  selectVisible: (scope) =>
-    scope.transaction
-      .selectFrom('trips')
-      .selectAll()
-      .where('company_id', '=', scope.companyId)
-      .where('user_id', '=', scope.userId),
+  selectVisible: selectVisibleTrips,
+  redactRecord: redactTrip,
   getInitialFilter: (windowStartDate) => sql`(state = 'unconfirmed' OR date >= ${windowStartDate})`,
 };
 
 export const odometerReadingSyncSource: SyncSource<OdometerReading> = {
-  selectVisible: (scope) =>
-    scope.transaction.selectFrom('odometer_readings').selectAll().where('company_id', '=', scope.companyId),
+  selectVisible: selectOdometerReadings,
+  // Each vehicle's latest reading. Earlier ones load on demand.
+  getInitialFilter: (_windowStartDate, { companyId }) => sql`id = ANY(ARRAY(
+    SELECT (
+      SELECT id FROM odometer_readings WHERE company_id = ${companyId} AND asset_id = assets.id ORDER BY at DESC LIMIT 1
+    ) FROM assets WHERE company_id = ${companyId}
+  ))`,
 };
 
-export const gazetteerSyncSource: SyncSource<GazetteerEntry> = {
-  selectVisible: (scope) =>
-    scope.transaction.selectFrom('gazetteer_entries').selectAll().where('company_id', '=', scope.companyId),
-};
+export const gazetteerSyncSource: SyncSource<GazetteerEntry> = { selectVisible: selectGazetteerEntries };

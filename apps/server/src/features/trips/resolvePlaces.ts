@@ -1,0 +1,45 @@
+import { getPlaceName, parseCoordinates, type Place } from '@groundworks/domain/trips/placeNames';
+import type { Trip } from '@groundworks/domain/trips/schemas';
+import type { TripTimes } from '@groundworks/domain/trips/timeRanges';
+import type { TenantScope } from '../../database/transactions';
+import { findPosition } from './queryTrack';
+
+export interface VehicleScope extends TenantScope {
+  assetId: string;
+  gazetteer: Place[];
+}
+
+type TripPlaces = Pick<Trip, 'start_place' | 'end_place'>;
+
+async function findPlaceName(scope: VehicleScope, at: string): Promise<string | undefined> {
+  const position = await findPosition(scope, scope.assetId, at);
+  return position && getPlaceName(position, scope.gazetteer);
+}
+
+async function resolvePlace(
+  scope: VehicleScope,
+  at: string,
+  versions: { text: string; at: string }[],
+): Promise<string> {
+  const filledVersions = versions.filter(({ text }) => text !== '');
+  for (const version of filledVersions) {
+    const isTyped =
+      parseCoordinates(version.text) === null && version.text !== (await findPlaceName(scope, version.at));
+    if (isTyped) return version.text;
+  }
+  return (await findPlaceName(scope, at)) ?? filledVersions[0]?.text ?? '';
+}
+
+/** For each end of `trip`, returns the first text in `versions` that a driver typed, else the name of its position. */
+export async function resolvePlaces(
+  scope: VehicleScope,
+  trip: TripTimes,
+  versions: (TripTimes & TripPlaces)[],
+): Promise<TripPlaces> {
+  const starts = versions.map((version) => ({ text: version.start_place, at: version.started_at }));
+  const ends = versions.map((version) => ({ text: version.end_place, at: version.ended_at }));
+  return {
+    start_place: await resolvePlace(scope, trip.started_at, starts),
+    end_place: await resolvePlace(scope, trip.ended_at, ends),
+  };
+}

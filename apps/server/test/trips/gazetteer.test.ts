@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { createCrew } from '../support/fixtures';
+import { createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
+import { confirmTrip, createKnownPlace, getPointAtKm, listTrips } from '../support/tripFixtures';
+import { createDetectedTrip } from './detectRecords';
+
+test("names an unconfirmed trip's end when it is saved as a known place", async () => {
+  const { foreman, trip } = await createDetectedTrip();
+
+  await createKnownPlace(foreman, 'Gravel pit', await fetchBody(foreman, 'GET', `/trips/${trip.id}/end-position`));
+
+  expect(await listTrips(foreman)).toEqual([{ ...trip, end_place: 'Gravel pit' }]);
+});
+
+test("leaves a confirmed trip's places alone", async () => {
+  const { foreman, operator, trip } = await createDetectedTrip();
+  const confirmedTrip = await confirmTrip(operator, trip);
+
+  await createKnownPlace(foreman, 'Gravel pit', getPointAtKm(10));
+
+  expect(await listTrips(operator)).toEqual([confirmedTrip]);
+});
+
+test("refuses an operator's known place", async () => {
+  const { operator } = await createCrew();
+  const input = { name: 'Yard', ...getPointAtKm(0) };
+
+  const response = await sendRequest(operator, 'PUT', `/gazetteer-entries/${randomUUID()}`, input);
+
+  expect(response).toMatchObject(createRefusal(403, 'forbidden'));
+});
+
+test('removes a deleted place from phones', async () => {
+  const { foreman, operator } = await createCrew();
+  const place = await createKnownPlace(foreman, 'Yard', getPointAtKm(0));
+  const { cursor } = await pullChanges(operator);
+
+  await fetchBody(foreman, 'DELETE', `/gazetteer-entries/${place.id}`);
+
+  expect((await pullChanges(operator, cursor)).getDeletedIds('gazetteer_entries')).toEqual([place.id]);
+});

@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+import { detectTrips } from '@groundworks/domain/trips/detectTrips';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { legsArbitrary } from '../../../../packages/domain/test/trips/legsArbitrary';
+import { createAsset } from '../support/fixtures';
+import { createRefusal, pullChanges, sendRequest } from '../support/requests';
+import {
+  confirmTrip,
+  createDrive,
+  createStop,
+  createTrackedVehicle,
+  createTrackRecords,
+  listTrips,
+  saveTrip,
+  summarizeTrips,
+  TRACK_START,
+} from '../support/tripFixtures';
+import { detectRecords } from './detectRecords';
+
+/** Detects the first 5 km of a 10 km drive. */
+async function createPartialTrip() {
+  const { operator, token } = await createTrackedVehicle();
+  const records = createTrackRecords([createDrive(10), createStop(6)]);
+  await detectRecords(token, records.slice(0, 11));
+  const [trip] = await listTrips(operator);
+  return { operator, trip, detectLateRecords: () => detectRecords(token, records.slice(11)) };
+}
+
+/** Detects one drive of 16 km as two trips, because the positions of an 8-minute loop are missing. */
+async function createSplitTrip() {
+  const { foreman, operator, token } = await createTrackedVehicle();
+  const records = createTrackRecords([
+    createDrive(9),
+    createDrive(4, { speedKmh: -60 }),
+    createDrive(3),
+    createStop(6),
+  ]);
+  await detectRecords(token, [...records.slice(0, 11), ...records.slice(26)]);
+  const [firstTrip, secondTrip] = await listTrips(operator);
+  const detectLateRecords = () => detectRecords(token, records.slice(11, 26));
+  return { foreman, operator, firstTrip, secondTrip, detectLateRecords };
+}
+
+test('gives the same trips for any batches in any order, with detection between them', async () => {
+  const { admin, token } = await createTrackedVehicle();
+
+  await fc.assert(
+    fc.asyncProperty(legsArbitrary, fc.constantFrom(1, 7, 25, 70), fc.gen(), async (legs, chunkSize, generate) => {
+      const tracker_id = randomUUID();
+      const vehicle = await createAsset(admin, { kind: 'vehicle', tracker_id });
+      const records = createTrackRecords(legs).map((record) => ({ ...record, tracker_id }));
+
+      for (const batchIndex of generate(fc.shuffledSubarray, [0, 1, 2, 3, 0], { minLength: 5 })) {
+        const batch = records.filter((_, index) => Math.floor(index / chunkSize) % 4 === batchIndex);
+        if (batch.length > 0) await detectRecords(token, batch);
+      }
+
+      const trips = (await listTrips(admin)).filter((trip) => trip.asset_id === vehicle.id);
+      expect(trips).toMatchObject(detectTrips(records));
+    }),
+    { seed: 1, numRuns: 40 },
+  );
+});
+
+test('extends an unconfirmed trip in place, keeping its id and what the driver typed', async () => {
+  const { operator, trip, detectLateRecords } = await createPartialTrip();
+  const editedTrip = await saveTrip(operator, trip, { purpose: 'Fetch pipes', end_place: 'Pipe depot' });
+
+  await detectLateRecords();
+
+  expect(await listTrips(operator)).toEqual([{ ...editedTrip, km: 10, ended_at: expect.stringContaining('T06:10') }]);
+});
+
+test('leaves a confirmed trip alone, and makes the driving after it a new trip', async () => {
+  const { operator, trip, detectLateRecords } = await createPartialTrip();
+  const confirmedTrip = await confirmTrip(operator, trip);
+
+  await detectLateRecords();
+
+  expect(await listTrips(operator)).toMatchObject([confirmedTrip, { started_at: trip.ended_at, km: 5 }]);
+});
+
+test('keeps the new end of a trip whose confirmation was queued before it was extended', async () => {
+  const { operator, trip, detectLateRecords } = await createPartialTrip();
+  const updated_at = new Date().toISOString();
+  await detectLateRecords();
+
+  const confirmedTrip = await confirmTrip(operator, trip, { purpose: 'Fetch pipes', updated_at });
+
+  expect(confirmedTrip).toMatchObject({ purpose: 'Fetch pipes', km: 10, end_place: '59.28993, 18.00000' });
+});
+
+test('merges two trips into the first, with what the driver typed on both', async () => {
+  const { operator, firstTrip, secondTrip, detectLateRecords } = await createSplitTrip();
+  await saveTrip(operator, firstTrip, { purpose: 'Fetch pipes' });
+  await saveTrip(operator, secondTrip, { purpose: 'Site meeting', contact_name: 'Åsa' });
+
+  await detectLateRecords();
+
+  expect(await listTrips(operator)).toMatchObject([
+    { id: firstTrip.id, km: 16, purpose: 'Fetch pipes; Site meeting', contact_name: 'Åsa' },
+  ]);
+});
+
+test.each([
+  ['first', [0, 1]],
+  ['last', [1, 0]],
+])('keeps the text of both queued confirmations when the surviving trip is sent %s', async (_name, order) => {
+  const { operator, firstTrip, secondTrip, detectLateRecords } = await createSplitTrip();
+  const queuedTrips = [
+    { ...firstTrip, purpose: 'Fetch pipes' },
+    { ...secondTrip, purpose: 'Site meeting', end_place: 'Site office' },
+  ];
+  await detectLateRecords();
+
+  for (const index of order) await confirmTrip(operator, queuedTrips[index]);
+
+  expect(await listTrips(operator)).toMatchObject([
+    { km: 16, state: 'confirmed', purpose: 'Fetch pipes; Site meeting', end_place: 'Site office' },
+  ]);
+});
+
+test('deletes a merged trip from the phone again after its queued confirmation', async () => {
+  const { operator, secondTrip, detectLateRecords } = await createSplitTrip();
+  await detectLateRecords();
+  const { cursor } = await pullChanges(operator);
+
+  await confirmTrip(operator, secondTrip);
+
+  expect((await pullChanges(operator, cursor)).getDeletedIds('trips')).toEqual([secondTrip.id]);
+});
+
+test("answers 410 when someone else writes to a driver's merged trip", async () => {
+  const { foreman, secondTrip, detectLateRecords } = await createSplitTrip();
+  await detectLateRecords();
+
+  const response = await sendRequest(foreman, 'PUT', `/trips/${secondTrip.id}`, secondTrip);
+
+  expect(response).toMatchObject(createRefusal(410, 'record_deleted'));
+});
+
+test('restores a removed trip when its queued confirmation arrives', async () => {
+  const { operator, token } = await createTrackedVehicle();
+  const towLegs = [createDrive(0.5, { speedKmh: 12 }), createDrive(10, { ignition: false }), createStop(0.5)];
+  const records = createTrackRecords(towLegs);
+  await detectRecords(token, [records[0], records.at(-1)]);
+  const [trip] = await listTrips(operator);
+  await detectRecords(token, records);
+  expect(await listTrips(operator)).toEqual([]);
+
+  await confirmTrip(operator, trip, { purpose: 'To the workshop' });
+
+  expect(await listTrips(operator)).toMatchObject([{ id: trip.id, km: trip.km, purpose: 'To the workshop' }]);
+});
+
+test('splits a trip when late positions show a stop in it', async () => {
+  const { operator, token } = await createTrackedVehicle();
+  const records = createTrackRecords([createDrive(5), createStop(7), createDrive(5), createStop(6)]);
+  await detectRecords(token, [...records.slice(0, 4), ...records.slice(30)]);
+
+  await detectRecords(token, records.slice(4, 30));
+
+  expect(summarizeTrips(TRACK_START, await listTrips(operator))).toEqual([
+    [0, 5, 5],
+    [12, 17, 5],
+  ]);
+});

@@ -1,0 +1,25 @@
+import { getDistanceMeters } from '../positions/getDistanceMeters';
+import type { Coordinates } from '../positions/schemas';
+import type { GazetteerEntry } from './schemas';
+
+export type Place = Pick<GazetteerEntry, 'name' | 'lat' | 'lon' | 'radius_m'>;
+
+const COORDINATES_PATTERN = /^(-?\d+\.\d{5}), (-?\d+\.\d{5})$/;
+
+export function formatCoordinates({ lat, lon }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
+/** Returns null unless `text` is a result of `formatCoordinates`. */
+export function parseCoordinates(text: string): Coordinates | null {
+  const match = COORDINATES_PATTERN.exec(text);
+  return match && { lat: Number(match[1]), lon: Number(match[2]) };
+}
+
+/** Returns the name of the nearest place whose radius holds `point`, else the coordinates as text. */
+export function getPlaceName(point: Coordinates, gazetteer: Place[]): string {
+  const [nearestPlace] = gazetteer
+    .filter((place) => getDistanceMeters(place, point) <= place.radius_m)
+    .sort((first, second) => getDistanceMeters(first, point) - getDistanceMeters(second, point));
+  return nearestPlace?.name ?? formatCoordinates(point);
+}
