@@ -1,6 +1,6 @@
 import { AttachmentSchema } from '@groundworks/domain/attachments/schemas';
 import * as v from 'valibot';
 
-/** An attachment that the server doesn't have yet. The row is deleted when its upload completes. */
-export const UploadSchema = v.object({ ...AttachmentSchema.entries });
+/** A picked file. The row is deleted when the server has stored a record that holds it, or when nothing names it. */
+export const UploadSchema = v.object({ ...AttachmentSchema.entries, is_uploaded: v.boolean() });
 export type Upload = v.InferOutput<typeof UploadSchema>;

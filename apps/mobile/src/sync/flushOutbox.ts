@@ -2,7 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 import { ApiError, isRejection } from '../api/errors';
 import { NoContentSchema } from '../api/HttpClient';
 import { queryRecord, queryRecords } from '../database/queryRecords';
-import { localSchemas, type OutboxEntry } from '../database/tables';
+import { localSchemas, type OutboxEntry, parseRecord, type QueuedTable } from '../database/tables';
 import { createDeletion, createUpsert, writeChanges } from '../database/writeChanges';
 import { getDelivery, getRecordPath } from './outboxRoutes';
 import type { SyncContext } from './SyncContext';
@@ -35,10 +35,25 @@ async function sendDeletion({ api }: SyncContext, entry: OutboxEntry): Promise<n
   return null;
 }
 
-async function hasPendingUploads({ database }: SyncContext, attachmentIds: string[]): Promise<boolean> {
-  if (attachmentIds.length === 0) return false;
-  const uploads = await queryRecords(database, 'uploads', [Q.where('id', Q.oneOf(attachmentIds))]);
-  return uploads.length > 0;
+function getAttachmentIds(table: QueuedTable, record: unknown): string[] {
+  return record ? getDelivery(table, parseRecord(table, record)).attachmentIds : [];
+}
+
+/** The server now keeps the stored record's files, and the phone needs none that the edit removed. */
+async function settleAttachments({ uploads }: SyncContext, entry: OutboxEntry, storedRecord: unknown): Promise<void> {
+  const storedIds = getAttachmentIds(entry.table_name, storedRecord);
+  const previousIds = getAttachmentIds(entry.table_name, entry.server_copy);
+  await uploads.removeUploads(storedIds);
+  await uploads.deleteAttachments(previousIds.filter((id) => !storedIds.includes(id)));
+}
+
+/**
+ * The server deletes a file that no record has claimed for a week, and a restored backup lacks the newest ones. Its
+ * refusal names the id. Returns true when that file is being uploaded again.
+ */
+function restartMissingUpload({ uploads }: SyncContext, error: unknown, attachmentIds: string[]): boolean {
+  if (!(error instanceof ApiError && error.code === 'attachment_not_found')) return false;
+  return attachmentIds.some((id) => error.message.includes(id) && uploads.restartUpload(id));
 }
 
 async function flushEntry(context: SyncContext, id: string, deferredOrderKeys: Set<string>): Promise<void> {
@@ -50,14 +65,18 @@ async function flushEntry(context: SyncContext, id: string, deferredOrderKeys: S
   if (!delivery && entry.operation === 'save') return;
 
   const orderKey = delivery?.orderKey ?? id;
-  if (deferredOrderKeys.has(orderKey) || (await hasPendingUploads(context, delivery?.attachmentIds ?? []))) return;
+  const attachmentIds = delivery?.attachmentIds ?? [];
+  if (deferredOrderKeys.has(orderKey)) return;
 
   try {
+    if (!context.uploads.checkUploaded(attachmentIds)) return;
     const storedRecord = delivery
       ? await context.api.fetchJson<object>(delivery.request, localSchemas[entry.table_name])
       : await sendDeletion(context, entry);
     await storeResponse(context, entry, storedRecord);
+    await settleAttachments(context, entry, storedRecord);
   } catch (error) {
+    if (restartMissingUpload(context, error, attachmentIds)) return;
     if (isRejection(error)) return storeRejection(context, entry, error.code);
     deferredOrderKeys.add(orderKey);
     // A 500 may be particular to this record. Any other failure would hit the next entries too.

@@ -1,0 +1,51 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import type { FileStorage } from '../ports/FileStorage';
+
+function prepareDestination(path: string): File {
+  const destination = new File(Paths.document, path);
+  destination.parentDirectory.create({ intermediates: true, idempotent: true });
+  return destination;
+}
+
+/** Stores under the documents directory, which the system never clears to free space. */
+export class ExpoFileStorage implements FileStorage {
+  findFileUri(path: string): string | null {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.uri : null;
+  }
+
+  getFileSize(uri: string): number {
+    return new File(uri).size;
+  }
+
+  readHeader(uri: string, byteCount: number): Promise<Uint8Array> {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      return Promise.resolve(handle.readBytes(byteCount));
+    } finally {
+      handle.close();
+    }
+  }
+
+  async moveFile(uri: string, path: string): Promise<string> {
+    const destination = prepareDestination(path);
+    await new File(uri).move(destination, { overwrite: true });
+    return destination.uri;
+  }
+
+  async copyFile(uri: string, path: string): Promise<string> {
+    const destination = prepareDestination(path);
+    await new File(uri).copy(destination, { overwrite: true });
+    return destination.uri;
+  }
+
+  deleteFile(uri: string): void {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  }
+
+  deleteDirectory(directoryPath: string): void {
+    const directory = new Directory(Paths.document, directoryPath);
+    if (directory.exists) directory.delete();
+  }
+}

@@ -1,0 +1,76 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describePhoto } from '../../sync/files/LocalFiles';
+import { radius, spacing, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useConfirmation } from '../../ui/useConfirmation';
+import { PhotoViewer } from './PhotoViewer';
+import { Thumbnail } from './Thumbnail';
+
+function RemoveButton({ photoNumber, onRemove }: { photoNumber: number; onRemove: () => void }): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const confirmAction = useConfirmation();
+  const confirmation = { title: t`Remove this photo?`, confirmLabel: t`Remove`, isDestructive: true };
+  return (
+    <Touchable
+      aria-label={t`Remove photo ${photoNumber}`}
+      onPress={() => confirmAction(confirmation, onRemove)}
+      style={styles.removeButton}
+    >
+      <View style={[styles.removeIcon, { backgroundColor: colors.surface }]}>
+        <X size={18} color={colors.text} />
+      </View>
+    </Touchable>
+  );
+}
+
+interface PhotoStripProps {
+  photoIds: string[];
+  /** Adds a button to each photo. It is called after the user has confirmed. */
+  onRemove?: (photoId: string) => void;
+}
+
+/** Thumbnails that wrap, show their upload's progress, and open the viewer. */
+export function PhotoStrip({ photoIds, onRemove }: PhotoStripProps): ReactNode {
+  const { t } = useLingui();
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const photoCount = photoIds.length;
+  if (photoCount === 0) return null;
+
+  return (
+    <View style={styles.strip}>
+      {photoIds.map((id, index) => {
+        const photoNumber = index + 1;
+        return (
+          <View key={id}>
+            <Thumbnail
+              attachmentId={id}
+              label={t`Photo ${photoNumber} of ${photoCount}`}
+              style={styles.thumbnail}
+              onPress={() => setViewerIndex(index)}
+            />
+            {onRemove && <RemoveButton photoNumber={photoNumber} onRemove={() => onRemove(id)} />}
+          </View>
+        );
+      })}
+      {viewerIndex !== null && (
+        <PhotoViewer
+          photos={photoIds.map(describePhoto)}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  thumbnail: { width: 102, height: 102 },
+  // Smaller than other targets, so that the middle of the thumbnail still opens the photo.
+  removeButton: { position: 'absolute', right: 0, width: 48, height: 48, alignItems: 'flex-end', padding: spacing.xs },
+  removeIcon: { padding: 6, borderRadius: radius.pill },
+});
