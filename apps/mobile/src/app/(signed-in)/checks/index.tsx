@@ -1,0 +1,1 @@
+export { DayChecksScreen as default } from '../../../features/checks/DayChecksScreen';

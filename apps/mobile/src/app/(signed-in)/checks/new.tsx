@@ -1,0 +1,1 @@
+export { CheckFormScreen as default } from '../../../features/checks/CheckFormScreen';

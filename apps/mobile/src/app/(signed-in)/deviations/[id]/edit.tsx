@@ -1,0 +1,1 @@
+export { EditDeviationScreen as default } from '../../../../features/deviations/EditDeviationScreen';

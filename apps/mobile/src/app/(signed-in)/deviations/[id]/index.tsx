@@ -1,0 +1,1 @@
+export { DeviationScreen as default } from '../../../../features/deviations/DeviationScreen';

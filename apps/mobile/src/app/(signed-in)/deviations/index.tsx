@@ -1,0 +1,1 @@
+export { DeviationListScreen as default } from '../../../features/deviations/DeviationListScreen';

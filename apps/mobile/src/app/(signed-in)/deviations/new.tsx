@@ -1,0 +1,1 @@
+export { NewDeviationScreen as default } from '../../../features/deviations/NewDeviationScreen';

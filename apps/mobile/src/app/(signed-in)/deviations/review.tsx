@@ -1,0 +1,1 @@
+export { DeviationReviewScreen as default } from '../../../features/deviations/DeviationReviewScreen';

@@ -1,0 +1,1 @@
+export { AssetChecksScreen as default } from '../../../../features/checks/AssetChecksScreen';

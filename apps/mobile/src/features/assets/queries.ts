@@ -1,0 +1,16 @@
+import type { AssetDocument } from '@groundworks/domain/assets/schemas';
+import type { Job } from '@groundworks/domain/planning/schemas';
+import { Q } from '@nozbe/watermelondb';
+import { useRecords } from '../../database/useRecords';
+
+/** Newest first. */
+export function useAssetDocuments(assetId: string): AssetDocument[] {
+  const documents = useRecords('asset_documents', [Q.where('asset_id', assetId)]) ?? [];
+  return [...documents].sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at));
+}
+
+/** In the order of their start times. */
+export function usePublishedJobs(date: string): Job[] | undefined {
+  const jobs = useRecords('jobs', [Q.where('date', date), Q.where('published', true)]);
+  return jobs && [...jobs].sort((first, second) => first.start_time.localeCompare(second.start_time));
+}

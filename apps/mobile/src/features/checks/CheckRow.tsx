@@ -1,0 +1,43 @@
+import { getFailedResults } from '@groundworks/domain/checks/getFailedResults';
+import type { Check } from '@groundworks/domain/checks/schemas';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useOutboxEntry } from '../../sync/OutboxEntriesContext';
+import { Badge, BadgeRow } from '../../ui/Badge';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { OutboxBadge } from '../../ui/OutboxBadge';
+import { Text } from '../../ui/Text';
+import { answerLabels } from './answerLabels';
+import { useLabelLanguage } from './useLabelLanguage';
+
+export function CheckRow({ check, title, subtitle }: { check: Check; title: string; subtitle: string }): ReactNode {
+  const { t } = useLingui();
+  const language = useLabelLanguage();
+  const isUnsent = useOutboxEntry(check.id) !== undefined;
+  const failedLabels = getFailedResults(check).map((result) => result.label[language]);
+  const { message, icon, tone } = answerLabels[failedLabels.length > 0 ? 'not_ok' : 'ok'];
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<Badge label={t(message)} tone={tone} />}
+      statusLabel={[t(message), ...failedLabels, ...(isUnsent ? [t`Not sent`] : [])].join(', ')}
+      onPress={() => router.navigate(`/checks/${check.id}`)}
+    >
+      {failedLabels.length > 0 && (
+        <Text variant="detail" color="danger" numberOfLines={2}>
+          {failedLabels.join(' · ')}
+        </Text>
+      )}
+      {isUnsent && (
+        <BadgeRow>
+          <OutboxBadge recordId={check.id} />
+        </BadgeRow>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,60 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+import { useSession } from '../../session/SessionContext';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { ChoiceField } from '../../ui/forms/ChoiceField';
+import { Screen } from '../../ui/Screen';
+import { ShowOlderButton } from '../../ui/ShowOlderButton';
+import { DeviationList } from './DeviationList';
+import { useFilteredDeviations } from './useFilteredDeviations';
+
+export function DeviationListScreen(): ReactNode {
+  const { t } = useLingui();
+  const { userId } = useSession();
+  const [scope, setScope] = useState<'own' | 'all'>('own');
+  const { deviations, olderRecords } = useFilteredDeviations(scope === 'own' ? { reporter_id: userId } : {});
+
+  return (
+    <Screen
+      title={t`Deviations`}
+      isScrollable={false}
+      footer={
+        <Button
+          variant="primary"
+          icon={TriangleAlert}
+          label={t`Report deviation`}
+          onPress={() => router.navigate('/deviations/new')}
+        />
+      }
+    >
+      {deviations && (
+        <DeviationList
+          deviations={deviations}
+          header={
+            <ChoiceField
+              label={t`Reported by`}
+              isLabelHidden
+              choices={[
+                { value: 'own', label: t`My reports` },
+                { value: 'all', label: t`All reports` },
+              ]}
+              value={scope}
+              onChange={setScope}
+            />
+          }
+          emptyState={
+            <EmptyState
+              icon={TriangleAlert}
+              title={t`No recent deviations`}
+              message={t`Report damage, risks and delays as they happen. It works without coverage.`}
+            />
+          }
+          footer={<ShowOlderButton olderRecords={olderRecords} />}
+        />
+      )}
+    </Screen>
+  );
+}

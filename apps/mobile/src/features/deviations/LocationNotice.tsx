@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import Locate from 'lucide-react-native/icons/locate';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactNode } from 'react';
+import { Notice } from '../../ui/Notice';
+import type { ReportLocation } from './useReportLocation';
+
+export function LocationNotice({ location, isLocating, requestLocation, removeLocation }: ReportLocation): ReactNode {
+  const { t } = useLingui();
+  if (location) {
+    return (
+      <Notice
+        tone="success"
+        icon={MapPin}
+        message={t`Your location is attached.`}
+        action={{ label: t`Remove`, onPress: removeLocation }}
+      />
+    );
+  }
+  if (isLocating) return <Notice icon={Locate} message={t`Finding your location. You can send without it.`} />;
+  return (
+    <Notice
+      icon={MapPinOff}
+      message={t`No location. You can send without it.`}
+      action={{ label: t`Retry`, onPress: requestLocation }}
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import { getLocalDate } from '@groundworks/domain/common/dates';
+import type { DeviationInput } from '@groundworks/domain/deviations/schemas';
+import { useLingui } from '@lingui/react/macro';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Send from 'lucide-react-native/icons/send';
+import { type ReactNode, useState } from 'react';
+import { useDependencies } from '../../ports/Dependencies';
+import { useReferenceData } from '../../session/ReferenceData';
+import { useSession } from '../../session/SessionContext';
+import { useIsOnline } from '../../sync/useSyncStatus';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { useConfirmation } from '../../ui/useConfirmation';
+import { useFinishScreen } from '../../ui/useFinishScreen';
+import { DeviationFormFields } from './DeviationFormFields';
+import { LocationNotice } from './LocationNotice';
+import { useActiveJob } from './useActiveJob';
+import { type PrefilledFields, useNewDeviationForm } from './useNewDeviationForm';
+
+function useReportDeviation(onQueued: () => void): UseMutationResult<void, Error, DeviationInput> {
+  const { clock, idGenerator } = useDependencies();
+  const { company } = useReferenceData();
+  const { outbox, userId } = useSession();
+  const [id] = useState(() => idGenerator.generateId());
+
+  return useMutation({
+    mutationFn(input: DeviationInput): Promise<void> {
+      const timestamp = clock.getCurrentTime().toISOString();
+      return outbox.saveRecord('deviations', {
+        ...input,
+        id,
+        company_id: company.id,
+        reporter_id: userId,
+        status: 'open',
+        close_comment: null,
+        status_changes: [],
+        date: getLocalDate(timestamp, company.time_zone),
+        created_at: timestamp,
+        updated_at: timestamp,
+      });
+    },
+    onSuccess: onQueued,
+  });
+}
+
+function NewDeviationForm({
+  draftId,
+  prefilledFields,
+}: {
+  draftId: string;
+  prefilledFields: PrefilledFields;
+}): ReactNode {
+  const { t } = useLingui();
+  const confirmAction = useConfirmation();
+  const finishScreen = useFinishScreen();
+  const isOnline = useIsOnline();
+  const { form, reportLocation } = useNewDeviationForm(draftId, prefilledFields);
+  const mutation = useReportDeviation(() =>
+    closeDraft(isOnline ? t`Deviation reported` : t`Saved until you have coverage`),
+  );
+
+  function closeDraft(toastTitle: string): void {
+    form.deleteDraft();
+    finishScreen(toastTitle);
+  }
+
+  function sendDeviation(): void {
+    form.submitForm((input) => mutation.mutate({ ...input, lat: null, lon: null, ...reportLocation.location }));
+  }
+
+  function confirmDiscard(): void {
+    confirmAction({ title: t`Discard this deviation?`, confirmLabel: t`Discard`, isDestructive: true }, () =>
+      closeDraft(t`Draft discarded`),
+    );
+  }
+
+  return (
+    <Screen
+      title={t`Report deviation`}
+      footer={<SubmitButton icon={Send} label={t`Send deviation`} mutation={mutation} onPress={sendDeviation} />}
+    >
+      {form.isDraftRestored && (
+        <Notice
+          icon={PencilLine}
+          message={t`This draft is not sent yet.`}
+          action={{ label: t`Discard`, onPress: confirmDiscard }}
+        />
+      )}
+      <DeviationFormFields form={form} />
+      <LocationNotice {...reportLocation} />
+    </Screen>
+  );
+}
+
+export function NewDeviationScreen(): ReactNode {
+  const { t } = useLingui();
+  const { assetId, draftId = assetId ?? 'manual' } = useLocalSearchParams<{ assetId?: string; draftId?: string }>();
+  const job = useActiveJob(assetId);
+  if (job === undefined) return <Screen title={t`Report deviation`} />;
+
+  const prefilledFields = { project_id: job?.project_id ?? null, asset_id: assetId ?? job?.asset_id ?? null };
+  return <NewDeviationForm key={draftId} draftId={draftId} prefilledFields={prefilledFields} />;
+}

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { createAsset, createCrew, createWorkDay, getDate } from '../../../server/test/support/fixtures';
+import { reportDeviation } from '../../../server/test/support/reportDeviation';
+import { fetchBody } from '../../../server/test/support/requests';
+import { submitCheck } from '../../../server/test/support/submitCheck';
+import { enterText, pressButton } from '../support/interactions';
+import { launchSignedIn } from '../support/launchApp';
+
+test("finds one of 80 assets by the name of today's user", async () => {
+  const { admin, foreman } = await createWorkDay();
+  for (let number = 1; number < 80; number++) await createAsset(admin, { name: `Dumper ${number}` });
+  await launchSignedIn(foreman, '/fleet');
+
+  await enterText('Search', 'erik');
+
+  expect(await screen.findByLabelText('Excavator 22 t, Erik Operator')).toBeOnTheScreen();
+  expect(screen.queryByText('Dumper 1')).toBeNull();
+});
+
+test('narrows the list to the assets with a warning', async () => {
+  const { admin, foreman, asset } = await createWorkDay();
+  await createAsset(admin, { name: 'Loader', inspection_due_date: getDate(-1) });
+  await launchSignedIn(foreman, '/fleet');
+
+  await pressButton('With warnings (1)', 'radio');
+
+  expect(await screen.findByLabelText('Loader, Inspection overdue')).toBeOnTheScreen();
+  expect(screen.queryByText(asset.name)).toBeNull();
+});
+
+test("shows today's user of an asset", async () => {
+  const { foreman, operator, asset } = await createWorkDay();
+
+  await launchSignedIn(foreman, `/fleet/${asset.id}`);
+
+  expect(await screen.findByText(operator.name)).toBeOnTheScreen();
+  expect(screen.getByText('Today 07:00–16:00 · Storängen sewer')).toBeOnTheScreen();
+});
+
+test("loads an asset's old checks on demand", async () => {
+  const { foreman, operator, asset } = await createWorkDay();
+  await submitCheck(operator, asset.id, { date: getDate(-40) });
+  await launchSignedIn(foreman, `/fleet/${asset.id}`);
+
+  await pressButton('Check history, No recent checks');
+  await pressButton('Show older');
+
+  expect(await screen.findByLabelText(/Erik Operator · \d\d:\d\d, OK$/)).toBeOnTheScreen();
+});
+
+test('puts an asset back in service after asking', async () => {
+  const { admin, foreman } = await createCrew();
+  const asset = await createAsset(admin, { out_of_service: true });
+  const phone = await launchSignedIn(foreman, `/fleet/${asset.id}`);
+
+  await pressButton('Put back in service');
+
+  await screen.findByLabelText('Take out of service');
+  expect(phone.dialogs.confirmations).toMatchObject([{ title: 'Put Excavator 22 t back in service?' }]);
+});
+
+test.each([
+  ['My Day', () => '/'],
+  ['the pre-start check', (assetId) => `/checks/new?assetId=${assetId}`],
+])('shows on %s that the machine is out of service, and why', async (_screenName, getHref) => {
+  const { foreman, operator, asset } = await createWorkDay();
+  await reportDeviation(foreman, { asset_id: asset.id, text: 'Cracked boom' });
+  await fetchBody(foreman, 'POST', `/assets/${asset.id}/status`, { out_of_service: true });
+
+  await launchSignedIn(operator, getHref(asset.id));
+
+  expect(await screen.findByText('Out of service')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1 open deviation, Cracked boom')).toBeOnTheScreen();
+});

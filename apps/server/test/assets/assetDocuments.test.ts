@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_ASSET_DOCUMENT_COUNT } from '@groundworks/domain/assets/schemas';
+import { expect, test } from 'vitest';
+import { addAssetDocument } from '../support/addAssetDocument';
+import { createCompanyAdmin, createWorkDay } from '../support/fixtures';
+import { createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
+import { downloadAttachment, uploadAttachment } from '../support/uploadAttachment';
+
+async function createDocumentedAsset() {
+  const workDay = await createWorkDay();
+  const document = await addAssetDocument(workDay.foreman, workDay.asset.id);
+  const body = { asset_id: workDay.asset.id, attachment_id: document.attachment.id };
+  return { ...workDay, document, body, path: `/asset-documents/${document.id}` };
+}
+
+test('syncs a document with its file name to operators', async () => {
+  const { operator, asset } = await createDocumentedAsset();
+
+  expect((await pullChanges(operator)).getRecords('asset_documents')).toMatchObject([
+    { asset_id: asset.id, attachment: { file_name: 'Certificate.pdf' } },
+  ]);
+});
+
+test('lets an operator download a document', async () => {
+  const { operator, document } = await createDocumentedAsset();
+
+  expect((await downloadAttachment(operator, document.attachment.id)).status).toBe(200);
+});
+
+test("ends an operator's access to a removed document", async () => {
+  const { foreman, operator, document, path } = await createDocumentedAsset();
+
+  await fetchBody(foreman, 'DELETE', path);
+
+  expect((await downloadAttachment(operator, document.attachment.id)).status).toBe(404);
+});
+
+test('answers a repeated PUT with the stored document', async () => {
+  const { foreman, document, path, body } = await createDocumentedAsset();
+
+  expect(await fetchBody(foreman, 'PUT', path, body)).toEqual(document);
+});
+
+test('accepts a repeated DELETE', async () => {
+  const { foreman, path } = await createDocumentedAsset();
+  await fetchBody(foreman, 'DELETE', path);
+
+  expect((await sendRequest(foreman, 'DELETE', path)).status).toBe(204);
+});
+
+test.each(['PUT', 'DELETE'])('refuses a %s from an operator', async (method) => {
+  const { operator, path, body } = await createDocumentedAsset();
+
+  expect(await sendRequest(operator, method, path, body)).toMatchObject(createRefusal(403, 'forbidden'));
+});
+
+test("answers 404 to another company's DELETE", async () => {
+  const { path } = await createDocumentedAsset();
+
+  expect(await sendRequest(await createCompanyAdmin(), 'DELETE', path)).toMatchObject(createRefusal(404, 'not_found'));
+});
+
+test('refuses an attachment that the foreman cannot read', async () => {
+  const { foreman, operator, asset } = await createWorkDay();
+  const body = { asset_id: asset.id, attachment_id: await uploadAttachment(operator) };
+
+  const response = await sendRequest(foreman, 'PUT', `/asset-documents/${randomUUID()}`, body);
+
+  expect(response).toMatchObject(createRefusal(404, 'attachment_not_found'));
+});
+
+test('refuses a document beyond the limit', async () => {
+  const { foreman, body } = await createDocumentedAsset();
+  for (let count = 1; count < MAX_ASSET_DOCUMENT_COUNT; count++) {
+    await fetchBody(foreman, 'PUT', `/asset-documents/${randomUUID()}`, body);
+  }
+
+  const response = await sendRequest(foreman, 'PUT', `/asset-documents/${randomUUID()}`, body);
+
+  expect(response).toMatchObject(createRefusal(409, 'too_many_documents'));
+});
