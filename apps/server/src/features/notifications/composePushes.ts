@@ -1,3 +1,4 @@
+import { isImageMime } from '@groundworks/domain/attachments/mimeTypes';
 import { getLocalDate } from '@groundworks/domain/common/dates';
 import type { Deviation } from '@groundworks/domain/deviations/schemas';
 import type { PushData } from '@groundworks/domain/notifications/schemas';
@@ -26,7 +27,7 @@ export async function composeMessagePush(
   const message = await findUnreadMessage(scope, recipient.id, messageId);
   if (!message) return null;
 
-  const attachmentText = message.mime?.startsWith('image/')
+  const attachmentText = isImageMime(message.mime ?? '')
     ? `📷 ${message.body || pushTexts[recipient.language].photo}`
     : `📎 ${message.body || message.file_name}`;
   const text = message.mime === null ? message.body : attachmentText;

@@ -4,6 +4,10 @@ import type { Actor } from '../../database/transactions';
 
 // These queries run as the tables' owner: a push_id has one owner across all companies.
 
+export interface StoredDevice extends Device {
+  company_id: string;
+}
+
 /** Replaces the device of the actor's token family, and takes `push_id` from whoever had it. */
 export function saveDevice(database: Database, actor: Actor, device: Device): Promise<void> {
   const values = { ...device, company_id: actor.companyId, token_family_id: actor.tokenFamilyId };
@@ -29,14 +33,14 @@ export function saveDevice(database: Database, actor: Actor, device: Device): Pr
   });
 }
 
-export function queryDevices(database: Database, userId: string): Promise<Device[]> {
+export function queryDevices(database: Database, userId: string): Promise<StoredDevice[]> {
   return database
     .selectFrom('users')
     .innerJoin('token_families', (join) =>
       join.onRef('token_families.company_id', '=', 'users.company_id').onRef('token_families.user_id', '=', 'users.id'),
     )
     .innerJoin('devices', 'devices.token_family_id', 'token_families.id')
-    .select(['devices.push_id', 'devices.platform'])
+    .select(['devices.push_id', 'devices.platform', 'devices.company_id'])
     .where('users.id', '=', userId)
     .execute();
 }

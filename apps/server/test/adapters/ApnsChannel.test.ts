@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { startApnsServer } from '../support/pushServers';
+
+const message = { title: 'Åsa', body: 'Grus 08:30', data: { conversation_id: 'c1' }, groupId: 'c1' };
+
+test('sends an alert with the data where expo-notifications reads it', async () => {
+  const apns = await startApnsServer();
+
+  expect(await apns.channel.deliverMessage('a1b2', message)).toEqual({ status: 'accepted' });
+
+  expect(apns.requests).toMatchObject([
+    {
+      headers: { ':method': 'POST', ':path': '/3/device/a1b2', 'apns-topic': 'app.example', 'apns-push-type': 'alert' },
+      body: {
+        aps: { alert: { title: 'Åsa', body: 'Grus 08:30' }, sound: 'default', 'thread-id': 'c1' },
+        body: { conversation_id: 'c1' },
+      },
+    },
+  ]);
+});
+
+test('keeps a token inside its path segment', async () => {
+  const apns = await startApnsServer();
+
+  await apns.channel.deliverMessage('a/b?c', message);
+
+  expect(apns.requests[0].headers[':path']).toBe('/3/device/a%2Fb%3Fc');
+});
+
+test.each([
+  [410, 'Unregistered', 'unregistered'],
+  [400, 'BadDeviceToken', 'refused'],
+  [403, 'InvalidProviderToken', 'refused'],
+])('reads %i %s as %s', async (status, reason, expected) => {
+  const apns = await startApnsServer();
+  apns.answer = { status, body: { reason } };
+
+  expect(await apns.channel.deliverMessage('a1b2', message)).toMatchObject({ status: expected });
+});
+
+test.each([
+  [429, 'TooManyRequests'],
+  [500, 'InternalServerError'],
+  [503, 'ServiceUnavailable'],
+])('rejects on %i, so that the task retries', async (status, reason) => {
+  const apns = await startApnsServer();
+  apns.answer = { status, body: { reason } };
+
+  await expect(apns.channel.deliverMessage('a1b2', message)).rejects.toThrow(`status ${status}`);
+});
