@@ -1,0 +1,45 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { activateLanguage } from '../../i18n/activateLanguage';
+import { useDependencies } from '../../ports/Dependencies';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { navigateBack } from '../../ui/navigateBack';
+import { contentWidth, spacing, useColors } from '../../ui/theme';
+
+/** Replaces the whole app when a layout throws, so it uses none of the root layout's providers. */
+export function AppErrorScreen({ error, retry, children }: ErrorBoundaryProps & { children?: ReactNode }): ReactNode {
+  const { errorReporter, deviceLanguage } = useDependencies();
+  const colors = useColors();
+  useEffect(() => errorReporter.reportError(error), [errorReporter, error]);
+  if (i18n.locale === '') activateLanguage(deviceLanguage);
+
+  return (
+    <ScrollView style={{ backgroundColor: colors.background }} contentContainerStyle={styles.content}>
+      <EmptyState
+        icon={CircleAlert}
+        title={t`Something went wrong`}
+        message={t`What you have written is still on this phone.`}
+      />
+      <Button variant="primary" label={t`Try again`} onPress={() => void retry()} />
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Replaces one screen. The other screens and the sync keep running. */
+export function RouteErrorScreen(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <AppErrorScreen {...props}>
+      {router.canGoBack() && <Button label={t`Go back`} onPress={navigateBack} />}
+    </AppErrorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...contentWidth, flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+});
