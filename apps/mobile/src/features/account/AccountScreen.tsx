@@ -3,6 +3,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useSession, useSessionManager } from '../../session/SessionContext';
@@ -11,11 +12,13 @@ import { RowGroup } from '../../ui/Card';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { Avatar } from '../../ui/IconTile';
+import { LinkRow } from '../../ui/LinkRow';
 import { ListRow } from '../../ui/ListRow';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useConfirmation } from '../../ui/useConfirmation';
+import { NotificationSettings } from '../notifications/NotificationSettings';
 import { languageChoices } from '../users/languageChoices';
 import { roleLabels } from '../users/roleLabels';
 
@@ -67,6 +70,12 @@ export function AccountScreen(): ReactNode {
           value={currentUser.language}
           onChange={(language) => settingsMutation.mutate({ language })}
         />
+      </Section>
+      <NotificationSettings onChange={settingsMutation.mutate} />
+      <Section title={t`Your data`}>
+        <RowGroup>
+          <LinkRow href="/data-deletion" icon={UserX} title={t`Request data deletion`} />
+        </RowGroup>
       </Section>
       <SignOutButton />
     </Screen>
