@@ -1,5 +1,86 @@
 import type { ExpoConfig } from 'expo/config';
 
+const APPLICATION_ID = 'app.groundworks.fleet';
+const PRIMARY_COLOR = '#FFC400';
+
+const environment: Record<string, string | undefined> = process.env;
+const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_SERVER_URL = '', SENTRY_ORG, SENTRY_PROJECT } = environment;
+
+// A local release build in Xcode or Gradle bundles with `expo export:embed`.
+const isReleaseBuild =
+  EAS_BUILD_PROFILE !== 'development' ||
+  (process.argv.includes('export:embed') && environment.NODE_ENV === 'production');
+
+if (isReleaseBuild && !/^https:\/\/[^\s/]\S*$/.test(EXPO_PUBLIC_SERVER_URL)) {
+  throw new Error(
+    `EXPO_PUBLIC_SERVER_URL must be an https URL in a release build, received "${EXPO_PUBLIC_SERVER_URL}"`,
+  );
+}
+
+const permissionTexts = {
+  en: {
+    NSCameraUsageDescription: 'Groundworks uses the camera for photos in checks, deviations, the site diary and chat.',
+    NSPhotoLibraryUsageDescription: 'Groundworks attaches the photos that you choose to a report or a message.',
+    NSLocationWhenInUseUsageDescription:
+      'Groundworks adds your position to a deviation that you report, and can place a site pin where you stand.',
+  },
+  sv: {
+    NSCameraUsageDescription: 'Groundworks använder kameran för foton i tillsyn, avvikelser, dagbok och chatt.',
+    NSPhotoLibraryUsageDescription: 'Groundworks bifogar de foton som du väljer till en rapport eller ett meddelande.',
+    NSLocationWhenInUseUsageDescription:
+      'Groundworks lägger till din position när du rapporterar en avvikelse och kan sätta en kartnål där du står.',
+  },
+};
+
+// Expo's template or a library declares each of these, and the app uses none.
+const blockedPermissions = [
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+].map((name) => `android.permission.${name}`);
+
+const plugins: ExpoConfig['plugins'] = [
+  'expo-router',
+  '@maplibre/maplibre-react-native',
+  // Without scene support, an app built with Xcode 27 crashes at launch.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+  ['expo-dev-client', { addGeneratedScheme: !isReleaseBuild }],
+  ['expo-image-picker', { microphonePermission: false }],
+  ['expo-localization', { supportedLocales: ['en', 'sv'] }],
+  [
+    'expo-location',
+    { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false, motionUsagePermission: false },
+  ],
+  [
+    'expo-notifications',
+    {
+      icon: './assets/notification-icon.png',
+      color: PRIMARY_COLOR,
+      defaultChannel: 'messages',
+      mode: isReleaseBuild ? 'production' : 'development',
+    },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/splash-icon.png',
+      imageWidth: 120,
+      backgroundColor: '#F3F4F6',
+      dark: { image: './assets/splash-icon.png', backgroundColor: '#101215' },
+    },
+  ],
+];
+
+// The plugin only uploads source maps and debug symbols, and fails a build that has no Sentry project.
+if (SENTRY_ORG && SENTRY_PROJECT) {
+  plugins.push(['@sentry/react-native/expo', { organization: SENTRY_ORG, project: SENTRY_PROJECT }]);
+}
+
 const config: ExpoConfig = {
   name: 'Groundworks',
   slug: 'groundworks',
@@ -7,9 +88,31 @@ const config: ExpoConfig = {
   version: '0.1.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.groundworks.fleet', supportsTablet: true },
-  android: { package: 'app.groundworks.fleet', allowBackup: false },
-  plugins: ['expo-router', 'expo-localization', ['expo-build-properties', { ios: { enableSceneSupport: true } }]],
+  icon: './assets/icon.png',
+  locales: { en: { ios: permissionTexts.en }, sv: { ios: permissionTexts.sv } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      ...permissionTexts.en,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !isReleaseBuild },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    googleServicesFile: environment.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PRIMARY_COLOR,
+    },
+    permissions: ['android.permission.CAMERA', 'android.permission.POST_NOTIFICATIONS'],
+    blockedPermissions,
+  },
+  plugins,
+  extra: { eas: { projectId: environment.EAS_PROJECT_ID } },
 };
 
 export default config;
