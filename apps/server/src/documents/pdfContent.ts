@@ -50,7 +50,7 @@ export function createPdfLetterhead(companyName: string, documentType: string): 
           { text: companyName, fontSize: 14, bold: true },
           { text: documentType, fontSize: 11, style: 'muted', alignment: 'right', margin: [0, 3, 0, 0] },
         ],
-        [{ text: '', colSpan: 2, fillColor: pdfColors.accent }, {}],
+        [{ canvas: [], colSpan: 2, fillColor: pdfColors.accent }, {}],
       ],
     },
   };

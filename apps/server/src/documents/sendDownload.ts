@@ -12,7 +12,7 @@ export interface Download {
 export function sendDownload(reply: FastifyReply, { fileName, mime, content }: Download): FastifyReply {
   return reply
     .type(mime)
-    .header('content-disposition', contentDisposition(fileName))
+    .header('content-disposition', contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]/g, '_') }))
     .header('cache-control', 'private, no-store')
     .send(content);
 }

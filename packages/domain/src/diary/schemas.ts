@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { recordEntries } from '../common/fields';
+import {
+  DateSchema,
+  IdSchema,
+  OptionalNameSchema,
+  OptionalTextSchema,
+  PhotoIdsSchema,
+  recordEntries,
+  TimestampSchema,
+} from '../common/fields';
 
 export const DiaryEntrySchema = v.object({
   ...recordEntries,
@@ -12,3 +20,38 @@ export const DiaryEntrySchema = v.object({
   updated_at: v.string(),
 });
 export type DiaryEntry = v.InferOutput<typeof DiaryEntrySchema>;
+
+export const diaryContentEntries = { weather: OptionalNameSchema, text: OptionalTextSchema, photo_ids: PhotoIdsSchema };
+
+export function hasDiaryContent({ text, photo_ids }: Pick<DiaryEntry, 'text' | 'photo_ids'>): boolean {
+  return text !== '' || photo_ids.length > 0;
+}
+
+export const DiaryEntryInputSchema = v.pipe(
+  v.object({ ...diaryContentEntries, project_id: IdSchema, date: DateSchema, updated_at: v.optional(TimestampSchema) }),
+  v.check((entry) => hasDiaryContent(entry), 'text and photo_ids must not both be empty'),
+);
+export type DiaryEntryInput = v.InferOutput<typeof DiaryEntryInputSchema>;
+
+const WeatherConditionSchema = v.picklist([
+  'clear',
+  'partly_cloudy',
+  'overcast',
+  'fog',
+  'showers',
+  'rain',
+  'heavy_rain',
+  'thunder',
+  'sleet',
+  'snow',
+]);
+export type WeatherCondition = v.InferOutput<typeof WeatherConditionSchema>;
+
+const WeatherSchema = v.object({
+  condition: v.nullable(WeatherConditionSchema),
+  temperature_celsius: v.nullable(v.number()),
+  wind_speed_mps: v.nullable(v.number()),
+});
+export type Weather = v.InferOutput<typeof WeatherSchema>;
+
+export const SiteWeatherSchema = v.object({ weather: v.nullable(WeatherSchema) });

@@ -1,5 +1,6 @@
 export const createReportsSql = `
 CREATE TYPE report_send_status AS ENUM ('queued', 'sent', 'failed');
+CREATE TYPE report_failure_reason AS ENUM ('mail_unavailable', 'recipient_rejected', 'message_rejected', 'render_failed');
 
 CREATE TABLE report_sends (
   id uuid PRIMARY KEY,
@@ -11,6 +12,10 @@ CREATE TABLE report_sends (
   recipient text NOT NULL,
   language language_code NOT NULL,
   status report_send_status NOT NULL DEFAULT 'queued',
+  failure_reason report_failure_reason,
+  -- The PDF's key in the file store. Null until the PDF is rendered.
+  object_key text,
+  queued_at timestamptz NOT NULL,
   sent_at timestamptz,
   created_at timestamptz NOT NULL,
   UNIQUE (company_id, id),
@@ -18,6 +23,7 @@ CREATE TABLE report_sends (
   FOREIGN KEY (company_id, sender_id) REFERENCES users (company_id, id)
 );
 CREATE INDEX ON report_sends (company_id, created_at, id);
+CREATE INDEX ON report_sends (company_id, project_id, created_at);
 CALL enable_tenancy('report_sends');
 CALL enable_sync('report_sends');
 `;
