@@ -1,0 +1,1 @@
+export { NewIngestTokenScreen as default } from '../../../../features/positions/trackers/NewIngestTokenScreen';

@@ -1,0 +1,1 @@
+export { PositionHistoryScreen as default } from '../../features/positions/history/PositionHistoryScreen';

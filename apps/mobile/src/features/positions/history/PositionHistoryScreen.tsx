@@ -1,0 +1,88 @@
+import { addDaysToDate } from '@groundworks/domain/common/dates';
+import { createListSchema } from '@groundworks/domain/common/lists';
+import { POSITION_RETENTION_DAYS, PositionSchema } from '@groundworks/domain/positions/schemas';
+import { useLingui } from '@lingui/react/macro';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReferenceData } from '../../../session/ReferenceData';
+import { useSession } from '../../../session/SessionContext';
+import { useToday } from '../../../session/useCurrentTime';
+import { EmptyState, LoadingState } from '../../../ui/EmptyState';
+import { DateTimeField } from '../../../ui/forms/DateTimeField';
+import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
+import { ErrorNotice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { contentWidth, spacing } from '../../../ui/theme';
+import { Stepper } from '../Stepper';
+import { TrackMap } from './TrackMap';
+
+function DayTrack({ assetId, date }: { assetId: string; date: string }): ReactNode {
+  const { t } = useLingui();
+  const { api } = useSession();
+  const path = `/assets/${assetId}/positions?date=${date}`;
+  const { data, error, refetch } = useQuery({
+    queryKey: [path],
+    queryFn: () => api.fetchJson({ method: 'GET', path }, createListSchema(PositionSchema)),
+  });
+
+  if (error) {
+    return (
+      <View style={styles.section}>
+        <ErrorNotice error={error} onRetry={() => void refetch()} />
+      </View>
+    );
+  }
+  if (!data) return <LoadingState />;
+  if (data.items.length > 0) return <TrackMap positions={data.items} />;
+  return (
+    <EmptyState
+      icon={RouteOff}
+      title={t`No positions on this day`}
+      message={t`Try another day. Private trips are shown only to their driver.`}
+    />
+  );
+}
+
+export function PositionHistoryScreen(): ReactNode {
+  const { t } = useLingui();
+  const { assetId } = useLocalSearchParams<{ assetId: string }>();
+  const asset = useReferenceData().assetsById.get(assetId);
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  if (!asset) return <MissingRecordScreen title={t`History`} />;
+
+  const earliestDate = addDaysToDate(today, -POSITION_RETENTION_DAYS);
+  const previousDate = date > earliestDate ? addDaysToDate(date, -1) : undefined;
+  const nextDate = date < today ? addDaysToDate(date, 1) : undefined;
+  return (
+    <Screen title={t`History`} subtitle={asset.name} isScrollable={false}>
+      <View style={styles.section}>
+        <Stepper
+          previous={{ label: t`Previous day`, icon: ChevronLeft, value: previousDate }}
+          next={{ label: t`Next day`, icon: ChevronRight, value: nextDate }}
+          onChange={setDate}
+        >
+          <DateTimeField
+            isLabelHidden
+            mode="date"
+            label={t`Date`}
+            value={date}
+            onChange={setDate}
+            minimumDate={earliestDate}
+            maximumDate={today}
+          />
+        </Stepper>
+      </View>
+      <DayTrack key={`${asset.id} ${date}`} assetId={asset.id} date={date} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { ...contentWidth, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

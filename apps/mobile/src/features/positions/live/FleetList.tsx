@@ -1,0 +1,64 @@
+import { useLingui } from '@lingui/react/macro';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../ui/Badge';
+import { CardList } from '../../../ui/CardList';
+import { EmptyState } from '../../../ui/EmptyState';
+import { IconTile } from '../../../ui/IconTile';
+import { ListRow } from '../../../ui/ListRow';
+import { matchesSearch } from '../../../ui/matchesSearch';
+import { SearchField } from '../../../ui/SearchField';
+import { contentWidth, spacing } from '../../../ui/theme';
+import { assetIcons } from '../../assets/assetIcons';
+import { statusLabels, statusTones } from '../usePositionFormatters';
+import type { FleetItem } from './FleetItem';
+
+interface FleetListProps {
+  items: FleetItem[];
+  onSelect: (assetId: string) => void;
+}
+
+function getSearchText({ asset }: FleetItem): string {
+  // People type a registration number with or without its space.
+  return [asset.name, asset.reg_no?.replaceAll(' ', ''), asset.tracker_id].join(' ');
+}
+
+export function FleetList({ items, onSelect }: FleetListProps): ReactNode {
+  const { t } = useLingui();
+  const [searchText, setSearchText] = useState('');
+
+  function renderItem({ id, asset, position, status }: FleetItem): ReactNode {
+    const statusLabel = position ? t(statusLabels[status]) : t`No position`;
+    return (
+      <ListRow
+        title={asset.name}
+        subtitle={asset.reg_no ?? undefined}
+        leading={<IconTile icon={assetIcons[asset.kind]} />}
+        trailing={<Badge label={statusLabel} tone={statusTones[status]} />}
+        statusLabel={statusLabel}
+        onPress={() => onSelect(id)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField value={searchText} onChange={setSearchText} />
+      </View>
+      <CardList
+        items={searchText === '' ? items : items.filter((item) => matchesSearch(getSearchText(item), searchText))}
+        renderItem={renderItem}
+        emptyState={
+          <EmptyState icon={SearchX} title={t`No matches`} message={t`Search by name or registration number.`} />
+        }
+        isRefreshable={false}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { ...contentWidth, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,100 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useReferenceData } from '../../../session/ReferenceData';
+import { useIsOnline } from '../../../sync/useSyncStatus';
+import { ErrorNotice, Notice } from '../../../ui/Notice';
+import { PageSheet } from '../../../ui/Sheet';
+import { BaseMap } from '../map/BaseMap';
+import { type Cluster, clusterItems, getExpansionCamera } from '../map/clusterItems';
+import { STREET_ZOOM } from '../map/projection';
+import { useMapSize } from '../map/useMapSize';
+import { useLatestPositions } from '../useLatestPositions';
+import { AssetPanel } from './AssetPanel';
+import { createFleetMarker } from './createFleetMarker';
+import { createFleetItems, hasPosition, type LocatedFleetItem } from './FleetItem';
+import { FleetList } from './FleetList';
+import { FleetMapControls } from './FleetMapControls';
+import { useFleetCamera } from './useFleetCamera';
+
+/** Calls `onLink` for a link to `/map?assetId=`. It then clears the parameter, so that the same link works again. */
+function useAssetLink(onLink: (assetId: string) => void): void {
+  const { assetId } = useLocalSearchParams<{ assetId?: string }>();
+  const handleLink = useEffectEvent(onLink);
+  useEffect(() => {
+    if (!assetId) return;
+    handleLink(assetId);
+    router.setParams({ assetId: '' });
+  }, [assetId]);
+}
+
+export function FleetMap(): ReactNode {
+  const { t, i18n } = useLingui();
+  const { assets } = useReferenceData();
+  const isOnline = useIsOnline();
+  const { positionsByAssetId, now, isLoaded, error, refreshPositions } = useLatestPositions();
+  const items = createFleetItems(assets, positionsByAssetId, now);
+  const locatedItems = items.filter(hasPosition);
+  const { mapSize, onLayout } = useMapSize();
+  const { camera, moveCamera, followAsset, fitFleet } = useFleetCamera(locatedItems, mapSize);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [list, setList] = useState({ isVisible: false, ids: new Set<string>() });
+  const selectedItem = items.find((item) => item.id === selectedId);
+  useAssetLink((assetId) => selectAsset(assetId, STREET_ZOOM));
+
+  function showList(listedItems: { id: string }[]): void {
+    setList({ isVisible: true, ids: new Set(listedItems.map((item) => item.id)) });
+  }
+  function selectAsset(assetId: string, minimumZoom: number): void {
+    setList({ ...list, isVisible: false });
+    setSelectedId(assetId);
+    followAsset(assetId, minimumZoom);
+  }
+  function clearSelection(): void {
+    setSelectedId(undefined);
+    moveCamera(camera);
+  }
+  function openCluster(cluster: Cluster<LocatedFleetItem>): void {
+    if (cluster.length === 1) return selectAsset(cluster[0].id, camera.zoom);
+    const expansionCamera = getExpansionCamera(cluster, camera, mapSize);
+    if (expansionCamera) moveCamera(expansionCamera);
+    else showList(cluster);
+  }
+
+  // The selected asset always has a marker of its own.
+  const unselectedItems = locatedItems.filter((item) => item !== selectedItem);
+  const clusters = clusterItems(unselectedItems, camera, mapSize);
+  if (selectedItem && hasPosition(selectedItem)) clusters.push([selectedItem]);
+  const markers = clusters.map((cluster) => ({
+    ...createFleetMarker(i18n, cluster, selectedId),
+    onPress: () => openCluster(cluster),
+  }));
+
+  return (
+    <>
+      <BaseMap
+        camera={camera}
+        onCameraChange={moveCamera}
+        markers={markers}
+        hasPanel={!!selectedItem}
+        onLayout={onLayout}
+      >
+        <FleetMapControls onSearch={() => showList(items)} onShowAll={fitFleet}>
+          {isOnline && <ErrorNotice error={error} onRetry={refreshPositions} />}
+          {isLoaded && locatedItems.length === 0 && (
+            <Notice icon={RadioTower} message={t`No positions yet. An admin connects trackers under Administration.`} />
+          )}
+        </FleetMapControls>
+      </BaseMap>
+      {selectedItem && <AssetPanel item={selectedItem} now={now} onClose={clearSelection} />}
+      <PageSheet
+        title={t`Machines and vehicles`}
+        isVisible={list.isVisible}
+        onClose={() => setList({ ...list, isVisible: false })}
+      >
+        <FleetList items={items.filter(({ id }) => list.ids.has(id))} onSelect={(id) => selectAsset(id, STREET_ZOOM)} />
+      </PageSheet>
+    </>
+  );
+}

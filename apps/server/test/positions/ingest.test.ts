@@ -1,0 +1,194 @@
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { createServer } from '../../src/createServer';
+import { createAsset, createCompanyAdmin } from '../support/fixtures';
+import { createIngestToken, ingestPositions } from '../support/ingestPositions';
+import { openSocket } from '../support/openSocket';
+import { createRefusal, fetchBody, sendRequest } from '../support/requests';
+import { errorReporter, server } from '../support/testServer';
+import { createRecord, createTrackedVehicle, fetchLatestPositions, getPastTimestamp } from './trackerFixtures';
+
+const { database } = server.context;
+
+function queryStoredPositions({ company_id }) {
+  return database
+    .selectFrom('positions')
+    .select(['at', 'lat', 'speed_kmh', 'ignition'])
+    .where('company_id', '=', company_id)
+    .orderBy('at')
+    .execute();
+}
+
+function injectRecords(app, token, body) {
+  return app.inject({ method: 'POST', url: '/ingest/positions', headers: { authorization: `Bearer ${token}` }, body });
+}
+
+async function createFleet(assetCount) {
+  const admin = await createCompanyAdmin();
+  const trackerIds = Array.from({ length: assetCount }, (_, index) => `TRK-${index}`);
+  for (const tracker_id of trackerIds) await createAsset(admin, { kind: 'vehicle', tracker_id });
+  return { admin, trackerIds, token: await createIngestToken(admin) };
+}
+
+test('commits a record before the reply', async () => {
+  const { admin, vehicle, token } = await createTrackedVehicle();
+  const { tracker_id, ...position } = createRecord();
+
+  expect(await ingestPositions(token, { tracker_id, ...position })).toEqual({ accepted_count: 1, rejections: [] });
+
+  expect(await fetchLatestPositions(admin)).toEqual([{ asset_id: vehicle.id, ...position }]);
+});
+
+test.each([
+  [{ tracker_id: 'TRK-9' }, 'unknown_tracker'],
+  [{ lat: 0, lon: 0 }, 'invalid_coordinates'],
+  [{ lat: 90.1 }, 'invalid_coordinates'],
+  [{ lon: '18.05' }, 'invalid_coordinates'],
+  [{ at: getPastTimestamp(-60) }, 'timestamp_in_future'],
+  [{ at: getPastTimestamp(90 * 24 * 60 + 1) }, 'timestamp_too_old'],
+  [{ at: '2026-02-30T07:00:00Z' }, 'invalid_timestamp'],
+  [{ at: '2026-05-12T07:00:00' }, 'invalid_timestamp'],
+  [{ speed_kmh: 1e39 }, 'invalid_record'],
+  [{ tracker_id: 'TRK\0' }, 'invalid_record'],
+  [{ tracker_id: '\ud83d"{' }, 'unknown_tracker'],
+  [null, 'invalid_record'],
+])('rejects %j as %s, and stores the rest of the batch', async (overrides, code) => {
+  const { admin, token } = await createTrackedVehicle();
+
+  const result = await ingestPositions(token, [createRecord(), overrides && createRecord(overrides)]);
+
+  expect(result).toEqual({ accepted_count: 1, rejections: [{ index: 1, code }] });
+  expect(await queryStoredPositions(admin)).toHaveLength(1);
+});
+
+test.each([
+  [{ ignition: undefined }, { ignition: null }],
+  [{ speed_kmh: 1e-50 }, { speed_kmh: 0 }],
+  [{ speed_kmh: 1693 }, { speed_kmh: 1693 }],
+  [{ lat: 5e-324 }, { lat: 5e-324 }],
+])('stores %j as %j', async (overrides, expectedPosition) => {
+  const { admin, token } = await createTrackedVehicle();
+
+  await ingestPositions(token, createRecord(overrides));
+
+  expect(await queryStoredPositions(admin)).toMatchObject([expectedPosition]);
+});
+
+test("accepts a tracker's clock that is 4 minutes ahead", async () => {
+  const { token } = await createTrackedVehicle();
+
+  expect(await ingestPositions(token, createRecord({ at: getPastTimestamp(-4) }))).toMatchObject({ accepted_count: 1 });
+});
+
+test.each([
+  [0, 200],
+  [5000, 200],
+  [5001, 400],
+])('answers a batch of %d records with %d', async (length, expectedStatus) => {
+  const { token } = await createTrackedVehicle();
+  const records = Array.from({ length }, (_, index) => createRecord({ at: getPastTimestamp(index) }));
+
+  expect((await injectRecords(server.app, token, records)).statusCode).toBe(expectedStatus);
+});
+
+test('keeps the latest position when an earlier one arrives late', async () => {
+  const { admin, token } = await createTrackedVehicle();
+  await ingestPositions(token, createRecord({ lat: 59.5 }));
+
+  await ingestPositions(token, createRecord({ lat: 59.1, at: getPastTimestamp(30) }));
+
+  expect(await fetchLatestPositions(admin)).toMatchObject([{ lat: 59.5 }]);
+});
+
+test.each([[[[true], [false]]], [[[false], [true]]], [[[true, null, false]]]])(
+  'keeps the record with the ignition off of the duplicates %j',
+  async (batches) => {
+    const { admin, token } = await createTrackedVehicle();
+    const record = createRecord();
+
+    for (const batch of batches)
+      await ingestPositions(
+        token,
+        batch.map((ignition) => ({ ...record, ignition })),
+      );
+
+    expect(await queryStoredPositions(admin)).toMatchObject([{ ignition: false }]);
+    expect(await fetchLatestPositions(admin)).toMatchObject([{ ignition: false }]);
+  },
+);
+
+test("stores nothing for another company's asset with the same tracker_id", async () => {
+  const { token } = await createTrackedVehicle();
+  const stranger = await createTrackedVehicle();
+
+  await ingestPositions(token, createRecord());
+
+  expect(await fetchLatestPositions(stranger.admin)).toEqual([]);
+});
+
+test.each([{ tracker_id: 'TRK-2' }, { is_active: false }])('applies %j to the next request', async (changes) => {
+  const { admin, vehicle, token } = await createTrackedVehicle();
+  await ingestPositions(token, createRecord());
+
+  await fetchBody(admin, 'PUT', `/assets/${vehicle.id}`, { ...vehicle, ...changes, updated_at: undefined });
+
+  expect((await ingestPositions(token, createRecord())).rejections).toEqual([{ index: 0, code: 'unknown_tracker' }]);
+});
+
+test('stores concurrent requests in shared transactions', async () => {
+  const { vehicle, token } = await createTrackedVehicle();
+  const records = Array.from({ length: 100 }, (_, index) => createRecord({ at: getPastTimestamp(index) }));
+
+  await Promise.all(records.map((record) => injectRecords(server.app, token, record)));
+
+  const { rows } = await sql`SELECT xmin FROM positions WHERE asset_id = ${vehicle.id}`.execute(database);
+  expect(rows).toHaveLength(100);
+  expect(new Set(rows.map((row) => row.xmin)).size).toBeLessThan(10);
+});
+
+test('does not deadlock when two servers store the same records in opposite orders', async () => {
+  const { admin, trackerIds, token } = await createFleet(10);
+  const otherServer = await createServer(server.context);
+  onTestFinished(() => otherServer.close());
+
+  for (let roundIndex = 0; roundIndex < 10; roundIndex++) {
+    const timestamps = Array.from({ length: 50 }, (_, index) => getPastTimestamp(600 - roundIndex * 50 - index));
+    const records = timestamps.flatMap((at) => trackerIds.map((tracker_id) => createRecord({ tracker_id, at })));
+    const responses = await Promise.all([
+      injectRecords(server.app, token, records),
+      injectRecords(otherServer.app, token, records.toReversed()),
+    ]);
+    expect(responses.map((response) => response.statusCode)).toEqual([200, 200]);
+  }
+  expect(await queryStoredPositions(admin)).toHaveLength(5000);
+});
+
+test('answers 503 with Retry-After when the commit fails', async () => {
+  const { token } = await createTrackedVehicle();
+  await sql`ALTER TABLE positions ADD CONSTRAINT refuse_all CHECK (false) NOT VALID`.execute(database);
+  onTestFinished(() => sql`ALTER TABLE positions DROP CONSTRAINT refuse_all`.execute(database));
+
+  const response = await sendRequest({ accessToken: token }, 'POST', '/ingest/positions', createRecord());
+
+  expect(response).toMatchObject(createRefusal(503, 'unavailable'));
+  expect(response.headers.get('retry-after')).toBe('2');
+  expect(errorReporter.reports.splice(0)).toHaveLength(1);
+});
+
+test('publishes more positions than one notification holds', async () => {
+  const { admin, trackerIds, token } = await createFleet(60);
+  const { events } = await openSocket(admin);
+  const longestValues = {
+    lat: -0.0000012345678901234567,
+    lon: -0.0000012345678901234567,
+    speed_kmh: 12345.678,
+    ignition: false,
+  };
+
+  await ingestPositions(
+    token,
+    trackerIds.map((tracker_id) => createRecord({ tracker_id, ...longestValues })),
+  );
+
+  await expect.poll(() => events.flatMap((event) => event.positions ?? [])).toHaveLength(60);
+});
