@@ -19,7 +19,7 @@ export interface LogRow {
   odometerEnd: OdometerValue | null;
 }
 
-function roundKm(km: number): number {
+export function roundKm(km: number): number {
   return Math.round(km * 10) / 10;
 }
 

@@ -8,8 +8,13 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-export function shiftMonth(month: string, monthCount: number): string {
-  return getMonth(formatIsoDate(addMonths(parseISO(month), monthCount)));
+export function getYear(date: string): string {
+  return date.slice(0, 4);
+}
+
+export function shiftPeriod(period: string, periodCount: number): string {
+  if (isYear(period)) return String(Number(period) + periodCount);
+  return getMonth(formatIsoDate(addMonths(parseISO(period), periodCount)));
 }
 
 export function isYear(period: string): boolean {

@@ -13,3 +13,8 @@ export function redactTrip(trip: Trip, { userId }: { userId: string }): Trip {
   const hasNamedStart = trip.state === 'confirmed' && parseCoordinates(trip.start_place) === null;
   return hasNamedStart ? trip : { ...trip, start_place: '' };
 }
+
+/** True when `redactTrip` has removed a business trip's start. */
+export function isStartHidden(trip: Trip): boolean {
+  return trip.type === 'business' && trip.private_start_user_id !== null && trip.start_place === '';
+}

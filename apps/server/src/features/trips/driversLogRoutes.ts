@@ -1,5 +1,6 @@
 import { IdParamsSchema, LanguageSchema } from '@groundworks/domain/common/fields';
-import { createFileName, PDF_MIME, XLSX_MIME } from '@groundworks/domain/documents/files';
+import { PDF_MIME, XLSX_MIME } from '@groundworks/domain/documents/files';
+import { getLogFileName } from '@groundworks/domain/trips/getLogFileName';
 import { LogPeriodSchema } from '@groundworks/domain/trips/schemas';
 import * as v from 'valibot';
 import { runReadTransaction } from '../../database/transactions';
@@ -9,17 +10,12 @@ import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
 import { createDriversLogPdf } from './createDriversLogPdf';
 import { createDriversLogSheets } from './createDriversLogSheets';
-import { logLabels } from './driversLogTexts';
-import { type DriversLog, queryDriversLog } from './queryDriversLog';
+import { queryDriversLog } from './queryDriversLog';
 
 const requestSchemas = {
   params: IdParamsSchema,
   querystring: v.object({ period: LogPeriodSchema, language: v.optional(LanguageSchema) }),
 };
-
-function getFileName({ language, vehicle, period }: DriversLog, extension: 'pdf' | 'xlsx'): string {
-  return createFileName([logLabels[language].title, vehicle.reg_no ?? vehicle.name, period], extension);
-}
 
 export function registerDriversLogRoutes(app: App, context: ServerContext): void {
   app.get(
@@ -28,7 +24,7 @@ export function registerDriversLogRoutes(app: App, context: ServerContext): void
     async ({ actor, params, query }, reply) => {
       const log = await runReadTransaction(context, actor, (scope) => queryDriversLog(scope, params.id, query));
       const content = await context.pdfRenderer.renderPdf(createDriversLogPdf(log));
-      return sendDownload(reply, { fileName: getFileName(log, 'pdf'), mime: PDF_MIME, content });
+      return sendDownload(reply, { fileName: getLogFileName(log, 'pdf'), mime: PDF_MIME, content });
     },
   );
 
@@ -38,7 +34,7 @@ export function registerDriversLogRoutes(app: App, context: ServerContext): void
     async ({ actor, params, query }, reply) => {
       const log = await runReadTransaction(context, actor, (scope) => queryDriversLog(scope, params.id, query));
       const content = await writeXlsx(createDriversLogSheets(log));
-      return sendDownload(reply, { fileName: getFileName(log, 'xlsx'), mime: XLSX_MIME, content });
+      return sendDownload(reply, { fileName: getLogFileName(log, 'xlsx'), mime: XLSX_MIME, content });
     },
   );
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@groundworks/domain/common/fields';
 import { type LogRow, sumKm } from '@groundworks/domain/trips/createLogRows';
+import { isStartHidden } from '@groundworks/domain/trips/redactTrip';
 import type { DriversLog } from './queryDriversLog';
 
 const englishLabels = {
@@ -80,10 +81,10 @@ export const logLabels: Record<Language, typeof englishLabels> = {
     readings: 'Avläsningar',
     enteredBy: 'Angiven av',
     source: 'Källa',
-    auto: 'Spårsändare',
+    auto: 'Spårare',
     manual: 'Manuell',
     noDriver: 'Förare saknas',
-    deletedUser: 'Borttagen användare',
+    deletedUser: 'Raderad användare',
     privatePlace: 'Privat plats',
     missingDistance: 'Sträcka på mätaren som ingen resa förklarar',
     excessDistance: 'Resorna är tillsammans längre än mätaren visar',
@@ -126,10 +127,9 @@ export function getRowTexts(log: DriversLog, row: LogRow): RowTexts {
     return { driver: '', startPlace: '', endPlace: '', purpose, contactName: '', type };
   }
 
-  const isStartHidden = trip.type === 'business' && trip.private_start_user_id !== null && trip.start_place === '';
   return {
     driver: getDriverName(log, trip.user_id),
-    startPlace: isStartHidden ? labels.privatePlace : trip.start_place,
+    startPlace: isStartHidden(trip) ? labels.privatePlace : trip.start_place,
     endPlace: trip.end_place,
     purpose: trip.purpose,
     contactName: trip.contact_name ?? '',

@@ -1,0 +1,1 @@
+export { KnownPlaceScreen as default } from '../../../features/trips/known-places/KnownPlaceScreen';

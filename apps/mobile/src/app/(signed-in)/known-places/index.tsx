@@ -1,0 +1,1 @@
+export { KnownPlaceListScreen as default } from '../../../features/trips/known-places/KnownPlaceListScreen';

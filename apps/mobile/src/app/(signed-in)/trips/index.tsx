@@ -1,0 +1,1 @@
+export { DriversLogScreen as default } from '../../../features/trips/log/DriversLogScreen';

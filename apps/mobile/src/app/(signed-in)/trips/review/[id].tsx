@@ -1,0 +1,1 @@
+export { ReviewedLogScreen as default } from '../../../../features/trips/review/ReviewedLogScreen';

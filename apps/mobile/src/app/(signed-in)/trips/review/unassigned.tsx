@@ -1,0 +1,1 @@
+export { UnassignedTripsScreen as default } from '../../../../features/trips/review/UnassignedTripsScreen';

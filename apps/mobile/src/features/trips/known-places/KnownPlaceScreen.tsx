@@ -1,0 +1,51 @@
+import { parseCoordinates } from '@groundworks/domain/trips/placeNames';
+import { TripEndSchema } from '@groundworks/domain/trips/schemas';
+import { useLingui } from '@lingui/react/macro';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useRecord } from '../../../database/useRecords';
+import { useSession } from '../../../session/SessionContext';
+import { LoadingState } from '../../../ui/EmptyState';
+import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
+import { ErrorNotice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { createPin, DEFAULT_RADIUS_METERS } from '../../positions/pin/Pin';
+import { KnownPlaceForm } from './KnownPlaceForm';
+
+/** Starts from where the trip ended, with the name that its driver typed. */
+function PlaceFromTrip({ tripId }: { tripId: string }): ReactNode {
+  const { t } = useLingui();
+  const { api } = useSession();
+  const trip = useRecord('trips', tripId);
+  const {
+    data: position,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['trip-end', tripId],
+    queryFn: () =>
+      api.fetchJson({ method: 'GET', path: `/trips/${encodeURIComponent(tripId)}/end-position` }, TripEndSchema),
+  });
+
+  if (!trip || !position) {
+    return (
+      <Screen title={t`Add place`}>
+        {error ? <ErrorNotice error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+  const name = parseCoordinates(trip.end_place) ? '' : trip.end_place;
+  return <KnownPlaceForm draftId={tripId} initialValues={{ name, pin: createPin(position, DEFAULT_RADIUS_METERS) }} />;
+}
+
+export function KnownPlaceScreen(): ReactNode {
+  const { t } = useLingui();
+  const { id, tripId } = useLocalSearchParams<{ id: string; tripId?: string }>();
+  const place = useRecord('gazetteer_entries', id);
+  if (tripId !== undefined) return <PlaceFromTrip key={tripId} tripId={tripId} />;
+  if (id === 'new') return <KnownPlaceForm draftId={id} initialValues={{ name: '', pin: null }} />;
+  if (place === undefined) return <Screen title={t`Known places`} />;
+  if (place === null) return <MissingRecordScreen title={t`Known places`} />;
+  return <KnownPlaceForm key={id} draftId={id} place={place} initialValues={{ name: place.name, pin: place }} />;
+}
