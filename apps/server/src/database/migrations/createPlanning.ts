@@ -2,6 +2,15 @@ export const createPlanningSql = `
 CREATE TYPE asset_kind AS ENUM ('machine', 'vehicle');
 CREATE TYPE project_status AS ENUM ('active', 'closed');
 
+-- Lets an import name the rows that users_active_account_key would refuse. It reveals nothing else of other companies.
+CREATE FUNCTION filter_active_emails(emails text[]) RETURNS SETOF text
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = '' AS $$
+  SELECT accounts.email FROM public.accounts JOIN public.users ON users.auth_subject = accounts.id
+  WHERE accounts.email = ANY(emails) AND users.is_active
+$$;
+REVOKE EXECUTE ON FUNCTION filter_active_emails FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION filter_active_emails TO groundworks_tenant;
+
 CREATE TABLE checklist_templates (
   id uuid PRIMARY KEY,
   company_id uuid NOT NULL REFERENCES companies,

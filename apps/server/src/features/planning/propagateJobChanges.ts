@@ -1,6 +1,6 @@
 import type { Job } from '@groundworks/domain/planning/schemas';
 import type { TenantScope } from '../../database/transactions';
-import { updateProjectMembers } from '../chat/updateProjectMembers';
+import { updateMembersOfProjects } from '../chat/updateProjectMembers';
 import { enqueuePlanPushes } from '../notifications/enqueuePushes';
 
 /**
@@ -9,9 +9,9 @@ import { enqueuePlanPushes } from '../notifications/enqueuePushes';
  */
 export async function propagateJobChanges(scope: TenantScope, jobVersions: Job[]): Promise<void> {
   const publishedJobs = jobVersions.filter((job) => job.published);
-  for (const projectId of new Set(publishedJobs.map((job) => job.project_id))) {
-    await updateProjectMembers(scope, projectId);
-  }
+  if (publishedJobs.length === 0) return;
+
+  await updateMembersOfProjects(scope, [...new Set(publishedJobs.map((job) => job.project_id))]);
   const changes = publishedJobs.map((job) => ({ userId: job.user_id, date: job.date }));
   await enqueuePlanPushes(scope, changes);
 }

@@ -1,0 +1,1 @@
+export { AssetAdminScreen as default } from '../../../../features/assets/AssetAdminScreen';

@@ -1,0 +1,1 @@
+export { ProjectAdminScreen as default } from '../../../../features/projects/ProjectAdminScreen';

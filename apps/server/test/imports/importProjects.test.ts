@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { createCompanyAdmin, createCrew, createProject, inviteUser } from '../support/fixtures';
+import { pullChanges } from '../support/requests';
+import { getImportErrors, importFile, listRecords } from './importRequests';
+
+test("puts an imported project's foreman in its chat", async () => {
+  const { admin, foreman } = await createCrew();
+
+  await importFile(admin, 'projects', ['Projekt;Arbetsledare', `Norrby;${foreman.email}`]);
+
+  const [project] = await listRecords(admin, 'projects');
+  expect((await pullChanges(foreman)).getRecords('conversations')).toMatchObject([{ project_id: project.id }]);
+});
+
+test('keeps the pin, the status and the foreman of a project that it updates', async () => {
+  const admin = await createCompanyAdmin();
+  const fields = { name: 'Norrby', status: 'closed', lat: 59.19, lon: 18.15, radius_m: 80, foreman_id: admin.id };
+  const { id, site_address } = await createProject(admin, fields);
+
+  await importFile(admin, 'projects', ['Namn;Beställare;Adress', 'Norrby;Haninge kommun;']);
+
+  expect(await listRecords(admin, 'projects')).toMatchObject([
+    { ...fields, id, site_address, customer_name: 'Haninge kommun' },
+  ]);
+});
+
+test('refuses a foreman whose name two people have', async () => {
+  const admin = await createCompanyAdmin();
+  await inviteUser(admin, { name: admin.name });
+
+  expect(await getImportErrors(admin, 'projects', ['Namn;Arbetsledare', `Norrby;${admin.name}`])).toEqual([
+    [2, 'Arbetsledare', 'ambiguous_match'],
+  ]);
+});
+
+test.each([
+  ['Norrby;59,19;;', 'Longitud', 'missing_value'],
+  ['Norrby;6565432;18,15;', 'Latitud', 'out_of_range'],
+  ['Norrby;norr;18,15;', 'Latitud', 'invalid_number'],
+  ['Norrby;;;1.250', 'Radie', 'ambiguous_number'],
+  ['Norrby;;;5', 'Radie', 'out_of_range'],
+])('refuses the row %s in column %s as %s', async (line, column, reason) => {
+  const lines = ['Namn;Latitud;Longitud;Radie', line];
+
+  expect(await getImportErrors(await createCompanyAdmin(), 'projects', lines)).toEqual([[2, column, reason]]);
+});
+
+test('refuses a name of over 200 characters', async () => {
+  expect(await getImportErrors(await createCompanyAdmin(), 'projects', ['Namn', 'N'.repeat(201)])).toEqual([
+    [2, 'Namn', 'too_long'],
+  ]);
+});
+
+test('imports 5,000 rows', async () => {
+  const admin = await createCompanyAdmin();
+  const lines = Array.from({ length: 5000 }, (_, index) => `Projekt ${index};${admin.name}`);
+
+  expect(await importFile(admin, 'projects', ['Namn;Arbetsledare', ...lines])).toMatchObject({ created_count: 5000 });
+});
