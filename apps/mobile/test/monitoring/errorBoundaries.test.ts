@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createCompanyAdmin } from '../../../server/test/support/fixtures';
+import { pressButton } from '../support/interactions';
+import { launchApp, launchSignedIn, navigateTo } from '../support/launchApp';
+import { createPhone } from '../support/phones';
+
+const error = new Error('native module failed');
+
+// React prints every error that a boundary catches.
+beforeAll(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
+
+/** Opens My account, whose first attempt throws. Returns the errors that the app reported. */
+async function openFailingScreen() {
+  const phone = await launchSignedIn(await createCompanyAdmin(), '/outbox');
+  await screen.findByText('No work planned today.', { includeHiddenElements: true });
+  const subscription = jest.spyOn(phone.appLifecycle, 'subscribeToForeground').mockImplementation(() => {
+    throw error;
+  });
+
+  navigateTo('/account');
+  subscription.mockRestore();
+
+  await screen.findByText('Something went wrong');
+  return phone.errorReporter.reportError.mock.calls.splice(0).flat();
+}
+
+test("reports a screen's error", async () => {
+  expect(await openFailingScreen()).toEqual([error]);
+});
+
+test('shows a failed screen on the next attempt', async () => {
+  await openFailingScreen();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+});
+
+test('leaves a failed screen', async () => {
+  await openFailingScreen();
+
+  await pressButton('Go back');
+
+  await waitFor(() => expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen());
+});
+
+test('recovers from a failed start', async () => {
+  const phone = createPhone();
+  const getItem = jest.spyOn(phone.secureStore, 'getItem').mockRejectedValue(error);
+  launchApp(phone);
+  await screen.findByText('Something went wrong');
+  getItem.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  phone.errorReporter.reportError.mockClear();
+});
+
+test('tags reports with the company until sign-out', async () => {
+  const user = await createCompanyAdmin();
+  const phone = await launchSignedIn(user, '/account');
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(phone.errorReporter.setCompanyId.mock.calls).toEqual([[user.company_id], [null]]));
+});
