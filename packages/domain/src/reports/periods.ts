@@ -19,6 +19,10 @@ export function isValidPeriod(period: Period): boolean {
   return dayCount >= 1 && dayCount <= MAX_PERIOD_DAYS;
 }
 
+export function filterByPeriod<Item extends { date: string }>(records: Item[], { from, to }: Period): Item[] {
+  return records.filter(({ date }) => date >= from && date <= to);
+}
+
 export function createPeriodCheck<Input extends Period>(): v.GenericValidation<Input> {
   return v.check(
     (period: Input) => isValidPeriod(period),

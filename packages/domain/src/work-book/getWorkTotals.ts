@@ -3,12 +3,17 @@ import type { HoursTotal, MaterialTotal, WorkLine, WorkTotals } from './schemas'
 
 type WorkAmounts = Pick<WorkLine, 'user_id' | 'asset_id' | 'hours' | 'material' | 'quantity' | 'quantity_unit'>;
 
-function addDecimals(first: number, second: number): number {
+export function addDecimals(first: number, second: number): number {
   return new Big(first).plus(second).toNumber();
 }
 
 export function sumHours(lines: { hours: number }[]): number {
   return lines.reduce((sum, line) => addDecimals(sum, line.hours), 0);
+}
+
+export function sumLoads(lines: WorkAmounts[]): number {
+  const loadLines = lines.filter((line) => line.quantity_unit === 'loads');
+  return loadLines.reduce((sum, line) => addDecimals(sum, line.quantity ?? 0), 0);
 }
 
 function sumHoursBy(lines: WorkAmounts[], field: 'user_id' | 'asset_id'): HoursTotal[] {

@@ -1,0 +1,1 @@
+export { ReportSendListScreen as default } from '../../../features/reports/ReportSendListScreen';

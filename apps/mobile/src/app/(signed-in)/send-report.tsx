@@ -1,0 +1,1 @@
+export { SendReportScreen as default } from '../../features/reports/SendReportScreen';

@@ -1,0 +1,1 @@
+export { WorkLineScreen as default } from '../../../features/work-book/WorkLineScreen';

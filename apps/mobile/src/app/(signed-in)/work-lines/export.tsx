@@ -1,0 +1,1 @@
+export { WorkBookExportScreen as default } from '../../../features/work-book/WorkBookExportScreen';

@@ -1,0 +1,1 @@
+export { WorkTotalsScreen as default } from '../../../features/work-book/WorkTotalsScreen';

@@ -1,0 +1,86 @@
+import { hasDiaryContent } from '@groundworks/domain/diary/schemas';
+import type { Project } from '@groundworks/domain/projects/schemas';
+import { getUnreportedHours } from '@groundworks/domain/work-book/getUnreportedHours';
+import { sumHours } from '@groundworks/domain/work-book/getWorkTotals';
+import { useLingui } from '@lingui/react/macro';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useDependencies } from '../../ports/Dependencies';
+import { useSession } from '../../session/SessionContext';
+import { type DraftForm, useDraftForm } from '../../ui/forms/useDraftForm';
+import { useFinishScreen } from '../../ui/useFinishScreen';
+import type { RecentWork } from '../projects/queries';
+import { useNewRecordFields } from '../projects/useNewRecordFields';
+import { type CloseDayInput, type CloseDayOutput, createCloseDaySchema } from './formSchemas';
+import { useSiteWeather } from './useSiteWeather';
+
+const NO_MATERIAL = { material: null, quantity: null, quantity_unit: null };
+
+interface HourField {
+  key: string;
+  lineId: string;
+  assetId: string | null;
+  defaultText: string;
+}
+
+interface CloseDayForm {
+  form: DraftForm<CloseDayInput, CloseDayOutput>;
+  hourFields: HourField[];
+  forecast: string;
+  mutation: UseMutationResult<void, Error, CloseDayOutput>;
+}
+
+/** Returns a field for each planned machine, an empty one without a job, and none once hours are reported. */
+function useHourFields(date: string, { jobs, lines }: RecentWork): HourField[] {
+  const { idGenerator } = useDependencies();
+  const { formatNumber } = useFormatters();
+  const [hourFields] = useState(() => {
+    const isUnplanned = jobs.length === 0 && sumHours(lines) === 0;
+    const plannedHours = isUnplanned ? [{ asset_id: null, hours: 0 }] : getUnreportedHours(jobs, lines);
+    return plannedHours.map(({ asset_id, hours }) => ({
+      key: `${date}:${asset_id ?? 'none'}`,
+      lineId: idGenerator.generateId(),
+      assetId: asset_id,
+      defaultText: hours > 0 ? formatNumber(hours) : '',
+    }));
+  });
+  return hourFields;
+}
+
+/** `ownWork` is the user's jobs and lines on `date`. */
+export function useCloseDayForm(project: Project, date: string, ownWork: RecentWork): CloseDayForm {
+  const { t } = useLingui();
+  const { outbox, userId } = useSession();
+  const finishScreen = useFinishScreen();
+  const newFields = { ...useNewRecordFields(project), date };
+  const forecast = useSiteWeather(project, date);
+  const hourFields = useHourFields(date, ownWork);
+  // The key has no date, so text that was never saved shows again the next day.
+  const form = useDraftForm(`close-day:${project.id}`, createCloseDaySchema(hourFields), {
+    hours: {},
+    weather: null,
+    text: '',
+    photo_ids: [],
+  });
+
+  const mutation = useMutation({
+    async mutationFn({ hours: hoursByKey, ...content }: CloseDayOutput): Promise<void> {
+      if (hasDiaryContent(content)) {
+        const weather = form.values.weather === null ? forecast : content.weather;
+        await outbox.saveRecord('diary_entries', { ...newFields, ...content, weather, author_id: userId });
+      }
+      for (const { key, lineId, assetId } of hourFields) {
+        const hours = hoursByKey[key] ?? 0;
+        const line = { ...newFields, ...NO_MATERIAL, id: lineId, user_id: userId, asset_id: assetId, hours };
+        if (hours > 0) await outbox.saveRecord('work_lines', line);
+      }
+    },
+    onSuccess() {
+      form.deleteDraft();
+      finishScreen(t`Saved`);
+    },
+  });
+
+  return { form, hourFields, forecast, mutation };
+}
