@@ -1,7 +1,7 @@
 import type { Member, MembershipInput } from '@groundworks/domain/chat/schemas';
 import type { ActorScope } from '../../database/transactions';
 import { HttpError, NotFoundError } from '../../http/HttpError';
-import { publishConversationEvent, removeMembers } from './members';
+import { deleteMembers, publishConversationEvent } from './members';
 import { getOwnConversation, getOwnMember, selectMessages } from './queries';
 
 type ReadCursor = Pick<Member, 'last_read_message_id' | 'last_read_sequence_number'>;
@@ -38,5 +38,5 @@ export async function leaveConversation(scope: ActorScope, conversationId: strin
   if (conversation.kind === 'project') {
     throw new HttpError(403, 'forbidden', `conversation ${conversationId} belongs to a project, and cannot be left`);
   }
-  await removeMembers(scope, conversationId, [scope.userId]);
+  await deleteMembers(scope, [{ conversation_id: conversationId, user_id: scope.userId }]);
 }

@@ -25,19 +25,19 @@ export function selectLatestSequenceNumber(
   ), 0)`;
 }
 
-/** Sequence numbers have no gaps, so only the member's own messages after the read cursor need counting. */
+/** Sequence numbers have no gaps, so only the actor's own messages after the read cursor need counting. */
 function selectUnreadJson(scope: ActorScope): RawBuilder<Member['unread']> {
   const latestNumber = selectLatestSequenceNumber(scope, sql.ref('members.conversation_id'));
   const readNumber = sql`greatest(members.last_read_sequence_number, members.joined_sequence_number)`;
   const ownMessageCount = sql`(
     SELECT count(*) FROM messages
     WHERE company_id = ${scope.companyId} AND conversation_id = members.conversation_id
-      AND sender_id = members.user_id AND sequence_number > ${readNumber}
+      AND sender_id = ${scope.userId} AND sequence_number > ${readNumber}
   )`;
-  return sql`json_build_object(
+  return sql`CASE WHEN members.user_id = ${scope.userId} THEN json_build_object(
     'count', ${latestNumber} - ${readNumber} - ${ownMessageCount},
     'through_sequence_number', ${latestNumber}
-  )`;
+  ) END`;
 }
 
 export function selectOwnConversationIds(
@@ -91,16 +91,6 @@ export async function getOwnMember(scope: ActorScope, conversationId: string): P
     .executeTakeFirst();
   if (!member) throw new NotFoundError('conversation', conversationId);
   return member;
-}
-
-export async function queryMemberUserIds(scope: TenantScope, conversationId: string): Promise<string[]> {
-  const members = await scope.transaction
-    .selectFrom('members')
-    .select('user_id')
-    .where('company_id', '=', scope.companyId)
-    .where('conversation_id', '=', conversationId)
-    .execute();
-  return members.map((member) => member.user_id);
 }
 
 export function selectMessages(

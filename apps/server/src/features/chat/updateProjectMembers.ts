@@ -1,33 +1,41 @@
+import { sql } from 'kysely';
 import type { TenantScope } from '../../database/transactions';
-import { getProject } from '../projects/queries';
-import { addMembers, removeMembers } from './members';
-import { insertConversation, queryMemberUserIds, selectConversations } from './queries';
+import { deleteMembers, insertMembers, type MemberKey } from './members';
 
-async function queryProjectUserIds(scope: TenantScope, projectId: string): Promise<string[]> {
-  const { foreman_id: foremanId } = await getProject(scope, projectId);
-  const jobs = await scope.transaction
-    .selectFrom('jobs')
-    .select('user_id')
-    .distinct()
-    .where('company_id', '=', scope.companyId)
-    .where('project_id', '=', projectId)
-    .where('published', '=', true)
-    .execute();
-  const userIds = jobs.map((job) => job.user_id);
-  return foremanId === null ? userIds : [...userIds, foremanId];
+async function insertMissingConversations(scope: TenantScope, projectIds: string[]): Promise<void> {
+  await sql`
+    INSERT INTO conversations (company_id, kind, project_id, created_at)
+    SELECT ${scope.companyId}, 'project', unnest(${projectIds}::uuid[]), ${scope.now.toISOString()}
+    ON CONFLICT (company_id, project_id) DO NOTHING
+  `.execute(scope.transaction);
 }
 
-/** Creates the project's conversation if needed, with the project's foreman and everyone who has a published job. */
-export async function updateProjectMembers(scope: TenantScope, projectId: string): Promise<void> {
-  const conversation =
-    (await selectConversations(scope).where('project_id', '=', projectId).executeTakeFirst()) ??
-    (await insertConversation(scope, { kind: 'project', project_id: projectId }));
+/** Gives each project a conversation whose members are its foreman and everyone with a published job on it. */
+export async function updateMembersOfProjects(scope: TenantScope, projectIds: string[]): Promise<void> {
+  if (projectIds.length === 0) return;
+  await insertMissingConversations(scope, projectIds);
 
-  const expectedUserIds = await queryProjectUserIds(scope, projectId);
-  const memberUserIds = await queryMemberUserIds(scope, conversation.id);
-  const removedUserIds = memberUserIds.filter((userId) => !expectedUserIds.includes(userId));
-  const addedUserIds = expectedUserIds.filter((userId) => !memberUserIds.includes(userId));
+  const isUpdated = sql`conversations.company_id = ${scope.companyId} AND conversations.project_id = ANY(${projectIds})`;
+  const expectedKeys = sql`
+    SELECT conversations.id AS conversation_id, user_id
+    FROM conversations CROSS JOIN LATERAL (
+      SELECT user_id FROM jobs
+      WHERE company_id = conversations.company_id AND project_id = conversations.project_id AND published
+      UNION
+      SELECT foreman_id FROM projects
+      WHERE company_id = conversations.company_id AND id = conversations.project_id AND foreman_id IS NOT NULL
+    ) AS project_users
+    WHERE ${isUpdated}`;
+  const storedKeys = sql`
+    SELECT conversation_id, user_id FROM members
+    WHERE company_id = ${scope.companyId} AND conversation_id = ANY(ARRAY(SELECT id FROM conversations WHERE ${isUpdated}))`;
 
-  await removeMembers(scope, conversation.id, removedUserIds);
-  await addMembers(scope, conversation.id, addedUserIds);
+  const removed = await sql<MemberKey>`${storedKeys} EXCEPT ${expectedKeys}`.execute(scope.transaction);
+  const added = await sql<MemberKey>`${expectedKeys} EXCEPT ${storedKeys}`.execute(scope.transaction);
+  await deleteMembers(scope, removed.rows);
+  await insertMembers(scope, added.rows);
+}
+
+export function updateProjectMembers(scope: TenantScope, projectId: string): Promise<void> {
+  return updateMembersOfProjects(scope, [projectId]);
 }

@@ -1,0 +1,53 @@
+import type { Page } from 'playwright-core';
+import type { Scenario } from '../Scenario';
+
+const PROJECT_CHAT = /^Storängen VA, etapp 2, (Omar|You|Draft)/;
+const GROUP_CHAT = /^Hela gänget/;
+
+async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+function createScenario(name: string, ...buttonNames: (string | RegExp)[]): Scenario {
+  return { name, role: 'operator', path: '/chat', prepareScreen: (page) => pressButtons(page, ...buttonNames) };
+}
+
+export const scenarios: Scenario[] = [
+  createScenario('chat-list'),
+  { name: 'chat-list-empty', role: 'admin', path: '/chat' },
+  createScenario('chat-conversation', PROJECT_CHAT),
+  {
+    name: 'chat-conversation-offline',
+    role: 'operator',
+    path: '/chat',
+    async prepareScreen(page) {
+      await pressButtons(page, PROJECT_CHAT);
+      await page.getByRole('textbox', { name: 'Message' }).fill('Ta östra grinden.');
+      await page.context().setOffline(true);
+      await pressButtons(page, 'Send');
+    },
+  },
+  {
+    name: 'chat-conversation-photo',
+    role: 'operator',
+    path: '/chat',
+    async prepareScreen(page) {
+      await pressButtons(page, PROJECT_CHAT);
+      await page.getByText('Uppfattat').hover();
+      await page.mouse.wheel(0, -2000);
+    },
+  },
+  createScenario('chat-direct', /^Karin Sjöberg/),
+  createScenario('chat-readers', PROJECT_CHAT, /Read by 2$/),
+  createScenario('chat-menu', GROUP_CHAT, 'Chat menu'),
+  createScenario('chat-members', GROUP_CHAT, 'Chat menu', 'Members'),
+  createScenario('chat-add-members', GROUP_CHAT, 'Chat menu', 'Members', 'Add people'),
+  {
+    name: 'chat-new-group',
+    role: 'operator',
+    path: '/conversations/new',
+    async prepareScreen(page) {
+      for (const name of ['Jonas Holm', 'Lina Åkesson']) await page.getByRole('checkbox', { name }).click();
+    },
+  },
+];
