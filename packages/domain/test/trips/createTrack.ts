@@ -1,6 +1,6 @@
 // The server's and the app's tests build their tracks with this file too.
 
-export const TRACK_ORIGIN = { lat: 59.2, lon: 18 };
+const TRACK_ORIGIN = { lat: 59.2, lon: 18 };
 const KM_PER_DEGREE = 111.195;
 
 export interface Leg {

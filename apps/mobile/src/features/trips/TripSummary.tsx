@@ -33,6 +33,7 @@ function useTripTexts(trip: Trip): TripTexts {
   const { formatTime } = useFormatters();
   const formatKm = useKmFormatter();
   const { assetsById, usersById, currentUser } = useReferenceData();
+  const { purpose } = trip;
   return {
     title: `${formatTime(trip.started_at)}–${formatTime(trip.ended_at)} · ${assetsById.get(trip.asset_id)?.name ?? ''}`,
     distance: formatKm(trip.km),
@@ -40,7 +41,7 @@ function useTripTexts(trip: Trip): TripTexts {
     start: isStartHidden(trip) ? t`Private place` : trip.start_place,
     end: trip.end_place,
     status: trip.state === 'confirmed' ? t(tripTypeLabels[trip.type]) : t`Unconfirmed`,
-    purpose: trip.purpose,
+    purpose: trip.state === 'unconfirmed' && purpose !== '' ? t`Purpose: ${purpose}` : purpose,
   };
 }
 

@@ -78,7 +78,10 @@ function createReadingSection(log: DriversLog): Content {
     formatKm(odometer_km, log.language),
     getDriverName(log, user_id),
   ]);
-  return { ...createPdfTable(columns, rows), fontSize: 8.5, marginTop: 16 };
+  return [
+    { text: labels.readings, style: 'heading' },
+    { ...createPdfTable(columns, rows), fontSize: 8.5 },
+  ];
 }
 
 export function createDriversLogPdf(log: DriversLog): PdfDefinition {

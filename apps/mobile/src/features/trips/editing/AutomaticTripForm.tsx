@@ -51,7 +51,11 @@ export function AutomaticTripForm({ trip, suggestedPurpose }: { trip: Trip; sugg
       <Card>
         <TripSummary trip={trip} />
       </Card>
-      <TripDetailFields typeField={form.bindField('type')} bindTextField={form.bindField} />
+      <TripDetailFields
+        suggestedPurpose={suggestedPurpose}
+        typeField={form.bindField('type')}
+        bindTextField={form.bindField}
+      />
       <ForemanActions trip={trip} />
     </Screen>
   );

@@ -16,6 +16,7 @@ import { TripDetailFields } from './TripDetailFields';
 
 interface ManualTripFieldsProps {
   tripId: string;
+  suggestedPurpose?: string;
   form: ValidatedForm<ManualTripFormInput, ManualTripFormOutput>;
 }
 
@@ -35,7 +36,7 @@ function OverlapNotice({ tripId, form: { values } }: ManualTripFieldsProps): Rea
   return <Notice message={t`This vehicle already has a trip at ${times}.`} />;
 }
 
-export function ManualTripFields({ tripId, form }: ManualTripFieldsProps): ReactNode {
+export function ManualTripFields({ tripId, suggestedPurpose, form }: ManualTripFieldsProps): ReactNode {
   const { t } = useLingui();
   const today = useToday();
   return (
@@ -55,7 +56,11 @@ export function ManualTripFields({ tripId, form }: ManualTripFieldsProps): React
         />
       </FieldRow>
       <OverlapNotice tripId={tripId} form={form} />
-      <TripDetailFields typeField={form.bindField('type')} bindTextField={form.bindField} />
+      <TripDetailFields
+        suggestedPurpose={suggestedPurpose}
+        typeField={form.bindField('type')}
+        bindTextField={form.bindField}
+      />
     </>
   );
 }

@@ -93,7 +93,7 @@ export function ManualTripForm({ trip, suggestions }: ManualTripFormProps): Reac
       }
     >
       <DraftNotice form={form} />
-      <ManualTripFields tripId={id} form={form} />
+      <ManualTripFields suggestedPurpose={suggestions?.purpose} tripId={id} form={form} />
       {trip && <DeleteTripButton tripId={id} onDeleted={() => closeForm(t`Trip deleted`)} />}
     </Screen>
   );

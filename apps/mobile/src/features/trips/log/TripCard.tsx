@@ -9,9 +9,10 @@ import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Card } from '../../../ui/Card';
 import { ErrorNotice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
 import { AssignDriverButton } from '../AssignDriverButton';
 import { TripSummary } from '../TripSummary';
-import { tripTypeLabels } from '../tripTypeLabels';
+import { privateTripHint, tripTypeLabels } from '../tripTypeLabels';
 
 interface TripCardProps {
   trip: Trip;
@@ -49,16 +50,20 @@ function ConfirmButtons({ trip, suggestedPurpose }: TripCardProps): ReactNode {
 }
 
 export const TripCard = memo(function TripCard({ trip, suggestedPurpose }: TripCardProps): ReactNode {
-  const { userId } = useSession();
+  const { t } = useLingui();
+  const isOwn = trip.user_id === useSession().userId;
   return (
     <Card>
       <TripSummary
         trip={{ ...trip, purpose: trip.purpose || suggestedPurpose }}
         onPress={() => router.navigate(`/trips/${trip.id}`)}
       />
-      {trip.user_id === userId && trip.state === 'unconfirmed' && (
-        <ConfirmButtons trip={trip} suggestedPurpose={suggestedPurpose} />
+      {isOwn && trip.type === 'private' && (
+        <Text variant="detail" color="textMuted">
+          {t(privateTripHint)}
+        </Text>
       )}
+      {isOwn && trip.state === 'unconfirmed' && <ConfirmButtons trip={trip} suggestedPurpose={suggestedPurpose} />}
       {trip.user_id === null && <AssignDriverButton trip={trip} />}
     </Card>
   );
