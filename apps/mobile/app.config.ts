@@ -1,15 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
 
+// This file runs in Node, whose types the app's project leaves out.
+declare const process: { argv: string[]; env: Record<string, string | undefined> };
+
 const APPLICATION_ID = 'app.groundworks.fleet';
 const PRIMARY_COLOR = '#FFC400';
 
-const environment: Record<string, string | undefined> = process.env;
-const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_SERVER_URL = '', SENTRY_ORG, SENTRY_PROJECT } = environment;
+const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_SERVER_URL = '', SENTRY_ORG, SENTRY_PROJECT } = process.env;
 
 // A local release build in Xcode or Gradle bundles with `expo export:embed`.
 const isReleaseBuild =
   EAS_BUILD_PROFILE !== 'development' ||
-  (process.argv.includes('export:embed') && environment.NODE_ENV === 'production');
+  (process.argv.includes('export:embed') && process.env.NODE_ENV === 'production');
 
 if (isReleaseBuild && !/^https:\/\/[^\s/]\S*$/.test(EXPO_PUBLIC_SERVER_URL)) {
   throw new Error(
@@ -102,7 +104,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    googleServicesFile: environment.GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -112,7 +114,7 @@ const config: ExpoConfig = {
     blockedPermissions,
   },
   plugins,
-  extra: { eas: { projectId: environment.EAS_PROJECT_ID } },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 
 export default config;

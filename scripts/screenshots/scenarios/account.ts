@@ -9,7 +9,7 @@ export const scenarios: Scenario[] = [
     async prepareScreen(page) {
       await page.evaluate('preview.pushReceiver.isPermitted = false');
       await page.getByRole('button', { name: 'My account' }).click();
-      await page.getByRole('button', { name: 'Open settings' }).waitFor();
+      await page.getByRole('button', { name: 'Settings' }).waitFor();
     },
   },
   { name: 'account-deletion', role: 'operator', path: '/data-deletion' },

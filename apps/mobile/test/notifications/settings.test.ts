@@ -5,7 +5,7 @@ import { pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
 import { createPhone } from '../support/phones';
 
-const BANNER_TEXT = "Notifications are turned off in this phone's settings.";
+const BANNER_TEXT = 'Notifications are turned off on this phone.';
 
 async function launchWithoutPermission() {
   const phone = createPhone();
@@ -33,7 +33,7 @@ test.each([
 test('links to the system settings when permission is denied', async () => {
   const phone = await launchWithoutPermission();
 
-  await pressButton('Open settings');
+  await pressButton('Settings');
 
   await waitFor(() => expect(phone.linkOpener.openSystemSettings).toHaveBeenCalled());
 });

@@ -11,6 +11,7 @@ import { useDependencies } from '../../ports/Dependencies';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useSession, useSessionManager } from '../../session/SessionContext';
 import { useOutboxEntries } from '../../sync/OutboxEntriesContext';
+import { useIsOnline } from '../../sync/useSyncStatus';
 import { RowGroup } from '../../ui/Card';
 import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
 import { IconTile } from '../../ui/IconTile';
@@ -49,6 +50,7 @@ export function DataDeletionScreen(): ReactNode {
   const session = useSession();
   const confirmAction = useConfirmation();
   const { currentUser, users } = useReferenceData();
+  const isOnline = useIsOnline();
   const unsentCount = useOutboxEntries().length;
   const adminCount = users.filter((user) => user.role === 'admin' && user.is_active).length;
   const isLastAdmin = currentUser.role === 'admin' && adminCount === 1;
@@ -90,6 +92,7 @@ export function DataDeletionScreen(): ReactNode {
       {unsentCount > 0 && (
         <Notice message={warning} action={{ label: t`Show`, onPress: () => router.navigate('/outbox') }} />
       )}
+      {!isOnline && <Notice message={t`This needs a connection to the server.`} />}
       <DeletionSteps />
     </Screen>
   );

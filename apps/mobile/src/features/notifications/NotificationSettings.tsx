@@ -27,8 +27,8 @@ function PermissionNotice(): ReactNode {
   return (
     <Notice
       icon={BellOff}
-      message={t`Notifications are turned off in this phone's settings.`}
-      action={{ label: t`Open settings`, onPress: settingsMutation.mutate }}
+      message={t`Notifications are turned off on this phone.`}
+      action={{ label: t`Settings`, onPress: settingsMutation.mutate }}
     />
   );
 }
