@@ -50,7 +50,7 @@ function NativeCameraView({ ref, isTorchOn, onReady, onError }: CameraViewProps)
 export class NativeCamera implements Camera {
   readonly View = NativeCameraView;
 
-  requestPermission(): Promise<boolean> {
-    return VisionCamera.requestCameraPermission();
+  async requestPermission(): Promise<boolean> {
+    return VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission();
   }
 }

@@ -10,23 +10,32 @@ export interface LocalFileState {
   retryDownload: () => void;
 }
 
-function useLocalFile(key: string[], storedUri: string | null, fetchFile: () => Promise<string>): LocalFileState {
+function useLocalFile(key: string[], findFile: () => string | null, fetchFile: () => Promise<string>): LocalFileState {
   // Part of the query key, so that a failed download starts again when coverage returns.
   const isOnline = useIsOnline();
   const { data, error, refetch } = useQuery({
     queryKey: ['local-file', ...key, isOnline],
     queryFn: fetchFile,
-    enabled: storedUri === null,
+    initialData: () => findFile() ?? undefined,
+    staleTime: Infinity,
   });
-  return { uri: storedUri ?? data ?? null, error, retryDownload: () => void refetch() };
+  return { uri: data ?? findFile(), error, retryDownload: () => void refetch() };
 }
 
 export function useThumbnail(id: string): LocalFileState {
   const { files } = useSession();
-  return useLocalFile(['thumbnail', id], files.findThumbnail(id), () => files.fetchThumbnail(id));
+  return useLocalFile(
+    ['thumbnail', id],
+    () => files.findThumbnail(id),
+    () => files.fetchThumbnail(id),
+  );
 }
 
 export function useOriginal(file: AttachmentFile): LocalFileState {
   const { files } = useSession();
-  return useLocalFile(['original', file.id], files.findOriginal(file), () => files.fetchOriginal(file));
+  return useLocalFile(
+    ['original', file.id],
+    () => files.findOriginal(file),
+    () => files.fetchOriginal(file),
+  );
 }
