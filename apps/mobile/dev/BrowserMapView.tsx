@@ -3,19 +3,18 @@ import type { ReactNode } from 'react';
 import { type Point, projectCoordinates, unprojectPoint } from '../src/features/positions/map/projection';
 import { type MapViewProps, MARKER_ANCHOR_OFFSET } from '../src/ports/MapView';
 
-const TILE_IMAGE = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="720">
-  <path d="M0 0h720v720H0z" fill="#E9E7DF"/>
-  <path d="M470 150c-30 90 10 150 20 200s150 70 170-30 20-220-70-230-105 20-120 60z" fill="#BDD8E9"/>
-  <path d="M200 305h72v50h-72zM130 520c70-30 150-10 140 60s-120 90-160 40-30-80 20-100z" fill="#D2E2C2"/>
-  <path d="M300 0l50 300 22 82 48 118-120 220M0 440l372-58M420 500l300-60M0 130l318-20" fill="none" stroke="#fff" stroke-width="8"/>
+const TERRAIN_IMAGE = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="900">
+  <path d="M0 0h900v900H0z" fill="#E9E7DF"/>
+  <path d="M530 40c-30 120 10 170 50 220s10 190 60 230 170-30 170-220S560-40 530 40z" fill="#BDD8E9"/>
+  <path d="M290 402h72v42h-72zM280 170h70v50h-70zM210 610c70-40 160-20 150 50s-120 100-160 50-30-80 10-100z" fill="#D2E2C2"/>
+  <path d="M380 0l45 340 38 132-43 210-40 218M0 520l463-48 200 80 237-32M420 682l480 70M0 290l416-20" fill="none" stroke="#fff" stroke-width="8"/>
 </svg>`;
+const background = `url("data:image/svg+xml,${encodeURIComponent(TERRAIN_IMAGE)}") center`;
 
-/** Projects the markers and the track onto made-up terrain. Drag to pan, and scroll to zoom. */
+/** Projects the markers and the track over a fixed picture. Drag to pan, and scroll to zoom. */
 export function BrowserMapView({ camera, onCameraChange, markers = [], track }: MapViewProps): ReactNode {
   const { zoom } = camera;
   const center = projectCoordinates(camera.center, zoom);
-  const tilePosition = onCameraChange ? `${-center.x % 720}px ${-center.y % 720}px` : 'center';
-  const background = `url("data:image/svg+xml,${encodeURIComponent(TILE_IMAGE)}") ${tilePosition}`;
 
   function getOffset(coordinates: Coordinates): Point {
     const { x, y } = projectCoordinates(coordinates, zoom);

@@ -34,9 +34,10 @@ export const scenarios: Scenario[] = [
     name: 'map-pin-picker',
     role: 'admin',
     path: projectFormPath,
-    prepareScreen: (page) => pressButton(page, 'Move pin'),
+    prepareScreen: (page) => pressButton(page, /^Move pin/),
   },
   { name: 'trackers', role: 'admin', path: '/administration/trackers' },
+  { name: 'trackers-keys', role: 'admin', path: '/administration/trackers/keys' },
   {
     name: 'trackers-new-key',
     role: 'admin',

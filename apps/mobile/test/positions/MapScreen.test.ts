@@ -109,6 +109,15 @@ test('a cluster of assets that stand together opens as a list', async () => {
   expect(await screen.findByRole('button', { name: 'Van 4, MLB 735, Moving' })).toBeOnTheScreen();
 });
 
+test('the selected asset is named on its cluster', async () => {
+  await launchSignedIn(await createVanAndLoader(59.3312), '/map');
+  await pressButton('Loader 1 and 1 more');
+
+  await pressButton('Van 4, MLB 735, Moving');
+
+  expect(await screen.findByText('Van 4 · 38 km/h (+1)')).toBeOnTheScreen();
+});
+
 test('a search by registration number centres the map on the vehicle', async () => {
   await launchSignedIn(await createVanAndLoader(59.5), '/map');
   await screen.findByText('Loader 1');

@@ -8,8 +8,8 @@ import { launchSignedIn } from '../support/launchApp';
 
 const driveDate = getDate(-3);
 
-async function openHistory() {
-  const { admin, token } = await createTrackedVehicle();
+async function createDrive() {
+  const { admin, vehicle, token } = await createTrackedVehicle();
   const rows = [
     ['07:00', 59, 60],
     ['07:05', 59.05, 72],
@@ -22,6 +22,11 @@ async function openHistory() {
       createRecord({ at: getTimestamp(driveDate, time, 'Europe/Stockholm'), lat, speed_kmh }),
     ),
   );
+  return { admin, vehicle };
+}
+
+async function openHistory() {
+  const { admin } = await createDrive();
   const phone = await launchSignedIn(admin, '/map');
   await pressButton('Van 4 · offline');
   await pressButton('History');
@@ -37,6 +42,14 @@ test("draws the chosen day's track with timed points", async () => {
   expect(await screen.findByRole('button', { name: '07:10–07:18' })).toBeOnTheScreen();
   expect(screen.getByText('11.1 km · 1 stop')).toBeOnTheScreen();
   expect(screen.getByTestId('map').props.track.lines[0].map(({ lat }) => lat)).toEqual([59, 59.05, 59.1, 59.1]);
+});
+
+test("opens on a link's date", async () => {
+  const { admin, vehicle } = await createDrive();
+
+  await launchSignedIn(admin, `/position-history?assetId=${vehicle.id}&date=${driveDate}`);
+
+  expect(await screen.findByText('11.1 km · 1 stop')).toBeOnTheScreen();
 });
 
 test('steps to the next timed point', async () => {

@@ -22,6 +22,7 @@ test("a new key's address takes a phone's position", async () => {
 test('revoking a key stops its trackers', async () => {
   const { admin, token } = await createTrackedVehicle();
   await launchSignedIn(admin, '/administration/trackers');
+  await pressButton('Tracker keys');
 
   await pressButton('Revoke Test trackers');
 

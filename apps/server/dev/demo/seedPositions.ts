@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@groundworks/domain/common/dates';
 import type { Coordinates } from '@groundworks/domain/positions/schemas';
 import { getTimestamp } from '@groundworks/domain/trips/getTimestamp';
-import { runUnsyncedTransaction } from '../../src/database/transactions';
+import { runUnsyncedTransaction, type TenantScope } from '../../src/database/transactions';
 import { getCompany } from '../../src/features/companies/queries';
 import { storePositions } from '../../src/features/positions/ingest/storePositions';
 import type { Fix } from '../../src/features/positions/ingest/validateRecord';
@@ -13,10 +13,11 @@ import { createDriveFixes, getMachineFix, sampleFixes, simulatedTrackers } from 
 import { getPastWorkDates } from './seedJobs';
 
 const RECENT_HISTORY_MS = 90 * MINUTE_MS;
+const WORKSHOP = { lat: 59.2985, lon: 17.9645 };
 
 const { van, truck, secondTruck, miniExcavator } = demoAssets;
 const { yard, gravelPit, supplier } = demoPlaces;
-const { sewer, schoolYard, drainage } = demoProjects;
+const { sewer, schoolYard } = demoProjects;
 
 interface Track {
   asset: { id: string; tracker_id: string };
@@ -53,7 +54,15 @@ function createRecentTracks(nowMs: number): Track[] {
     asset,
     fixes: sampleFixes(getFix, nowMs - RECENT_HISTORY_MS, nowMs, 30_000),
   }));
-  return [...simulatedTracks, { asset: miniExcavator, fixes: [getMachineFix(drainage, nowMs - 40 * MINUTE_MS)] }];
+  return [...simulatedTracks, { asset: miniExcavator, fixes: [getMachineFix(WORKSHOP, nowMs - 40 * MINUTE_MS)] }];
+}
+
+/** Stores the track as if it arrived when it ended, which is then the tracker's last contact. */
+async function storeTrack(scope: TenantScope, { asset, fixes }: Track): Promise<void> {
+  const lastFix = fixes.at(-1);
+  if (!lastFix) return;
+  const rows = fixes.map((fix) => ({ ...fix, asset_id: asset.id }));
+  await storePositions({ ...scope, now: new Date(lastFix.epoch_ms) }, rows, [asset.tracker_id]);
 }
 
 /** Adds positions only after each asset's latest one, so that the tracks of two starts never interleave. */
@@ -70,13 +79,9 @@ export async function seedPositions(context: DemoContext): Promise<void> {
     const hasVanDrivenToday = (latestTimesByAssetId.get(van.id) ?? 0) > morningMs - 8 * HOUR_MS;
     if (!hasVanDrivenToday) tracks.push(createVanTrack(Math.min(morningMs, nowMs - RECENT_HISTORY_MS)));
 
-    const rows = tracks
-      .flatMap(({ asset, fixes }) => fixes.map((fix) => ({ ...fix, asset_id: asset.id })))
-      .filter((row) => row.epoch_ms > (latestTimesByAssetId.get(row.asset_id) ?? 0));
-    await storePositions(
-      scope,
-      rows,
-      tracks.map((track) => track.asset.tracker_id),
-    );
+    for (const { asset, fixes } of tracks) {
+      const newFixes = fixes.filter((fix) => fix.epoch_ms > (latestTimesByAssetId.get(asset.id) ?? 0));
+      await storeTrack(scope, { asset, fixes: newFixes });
+    }
   });
 }

@@ -24,7 +24,9 @@ function parseValue<Output>(schema: v.GenericSchema<unknown, Output>, value: unk
   const result = v.safeParse(schema, value, { abortEarly: true });
   if (result.success) return result.output;
   const [issue] = result.issues;
-  throw new ReplayError([location, v.getDotPath(issue), issue.message].filter(Boolean).join(': '));
+  // A JSON syntax error quotes the file, with its line breaks.
+  const message = issue.message.replace(/\s+/g, ' ');
+  throw new ReplayError([location, v.getDotPath(issue), message].filter(Boolean).join(': '));
 }
 
 function parseRecords(text: string): TrackRecord[] {

@@ -192,3 +192,18 @@ test('publishes more positions than one notification holds', async () => {
 
   await expect.poll(() => events.flatMap((event) => event.positions ?? [])).toHaveLength(60);
 });
+
+test('does not publish a late position, which may belong to a private trip', async () => {
+  const { admin, token } = await createFleet(2);
+  const { events } = await openSocket(admin);
+  const getLatitudes = () => events.flatMap((event) => event.positions ?? []).map((position) => position.lat);
+  await ingestPositions(token, createRecord({ lat: 59.1 }));
+  await expect.poll(getLatitudes).toEqual([59.1]);
+
+  await ingestPositions(token, [
+    createRecord({ lat: 59.2, at: getPastTimestamp(60) }),
+    createRecord({ tracker_id: 'TRK-0', lat: 59.3 }),
+  ]);
+
+  await expect.poll(getLatitudes).toEqual([59.1, 59.3]);
+});

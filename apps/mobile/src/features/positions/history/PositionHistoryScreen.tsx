@@ -1,24 +1,23 @@
 import { addDaysToDate } from '@groundworks/domain/common/dates';
+import { DateSchema } from '@groundworks/domain/common/fields';
 import { createListSchema } from '@groundworks/domain/common/lists';
 import { POSITION_RETENTION_DAYS, PositionSchema } from '@groundworks/domain/positions/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
 import { useReferenceData } from '../../../session/ReferenceData';
 import { useSession } from '../../../session/SessionContext';
 import { useToday } from '../../../session/useCurrentTime';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
-import { DateTimeField } from '../../../ui/forms/DateTimeField';
 import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { contentWidth, spacing } from '../../../ui/theme';
-import { Stepper } from '../Stepper';
+import { DayStepper } from '../../checks/DayStepper';
 import { TrackMap } from './TrackMap';
 
 function DayTrack({ assetId, date }: { assetId: string; date: string }): ReactNode {
@@ -43,40 +42,24 @@ function DayTrack({ assetId, date }: { assetId: string; date: string }): ReactNo
     <EmptyState
       icon={RouteOff}
       title={t`No positions on this day`}
-      message={t`Try another day. Private trips are shown only to their driver.`}
+      message={t`Try another day. Positions are kept for 90 days, and private trips are shown only to their driver.`}
     />
   );
 }
 
 export function PositionHistoryScreen(): ReactNode {
   const { t } = useLingui();
-  const { assetId } = useLocalSearchParams<{ assetId: string }>();
-  const asset = useReferenceData().assetsById.get(assetId);
+  const parameters = useLocalSearchParams<{ assetId: string; date?: string }>();
+  const asset = useReferenceData().assetsById.get(parameters.assetId);
   const today = useToday();
-  const [date, setDate] = useState(today);
+  const [date, setDate] = useState(v.is(DateSchema, parameters.date) ? parameters.date : today);
   if (!asset) return <MissingRecordScreen title={t`History`} />;
 
   const earliestDate = addDaysToDate(today, -POSITION_RETENTION_DAYS);
-  const previousDate = date > earliestDate ? addDaysToDate(date, -1) : undefined;
-  const nextDate = date < today ? addDaysToDate(date, 1) : undefined;
   return (
     <Screen title={t`History`} subtitle={asset.name} isScrollable={false}>
       <View style={styles.section}>
-        <Stepper
-          previous={{ label: t`Previous day`, icon: ChevronLeft, value: previousDate }}
-          next={{ label: t`Next day`, icon: ChevronRight, value: nextDate }}
-          onChange={setDate}
-        >
-          <DateTimeField
-            isLabelHidden
-            mode="date"
-            label={t`Date`}
-            value={date}
-            onChange={setDate}
-            minimumDate={earliestDate}
-            maximumDate={today}
-          />
-        </Stepper>
+        <DayStepper value={date} onChange={setDate} minimumDate={earliestDate} maximumDate={today} />
       </View>
       <DayTrack key={`${asset.id} ${date}`} assetId={asset.id} date={date} />
     </Screen>

@@ -42,7 +42,8 @@ export function TrackMap({ positions }: { positions: Position[] }): ReactNode {
   }
 
   // Of the points that would overlap, only the first is drawn.
-  const pointsByPriority = [selectedPoint, ...timedPoints.filter((point) => point.stopEndedAt), ...timedPoints];
+  const stops = timedPoints.filter((point) => point.stopEndedAt !== null);
+  const pointsByPriority = [selectedPoint, ...timedPoints.slice(-1), ...stops, ...timedPoints];
   const markers = clusterItems(pointsByPriority, camera, mapSize).map(([point]) => createMarker(point));
 
   return (

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Formatters, useFormatters } from '../../../i18n/useFormatters';
 import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
 import { MapPanel } from '../map/MapPanel';
 import { Stepper } from '../Stepper';
 
@@ -32,7 +33,7 @@ export function TrackPanel({ summary, selectedPoint, onSelect }: TrackPanelProps
 
   return (
     <MapPanel>
-      <Text variant="detail" color="textMuted" style={styles.text}>
+      <Text variant="detailLabel" color="textMuted" style={[styles.text, styles.summary]}>
         {t`${km} km · ${plural(stopCount, { one: '# stop', other: '# stops' })}`}
       </Text>
       <Stepper
@@ -51,4 +52,4 @@ export function TrackPanel({ summary, selectedPoint, onSelect }: TrackPanelProps
   );
 }
 
-const styles = StyleSheet.create({ text: { textAlign: 'center' } });
+const styles = StyleSheet.create({ text: { textAlign: 'center' }, summary: { marginTop: spacing.xs } });

@@ -62,10 +62,12 @@ export function FleetMap(): ReactNode {
     else showList(cluster);
   }
 
-  // The selected asset always has a marker of its own.
-  const unselectedItems = locatedItems.filter((item) => item !== selectedItem);
-  const clusters = clusterItems(unselectedItems, camera, mapSize);
-  if (selectedItem && hasPosition(selectedItem)) clusters.push([selectedItem]);
+  // A cluster is drawn at its first item, so the selected asset goes first.
+  const clusters = clusterItems(
+    [...locatedItems].sort((first, second) => Number(second.id === selectedId) - Number(first.id === selectedId)),
+    camera,
+    mapSize,
+  );
   const markers = clusters.map((cluster) => ({
     ...createFleetMarker(i18n, cluster, selectedId),
     onPress: () => openCluster(cluster),

@@ -1,4 +1,3 @@
-import type { AssetStatus } from '@groundworks/domain/positions/getAssetStatus';
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { MapMarker } from '../../../ports/MapView';
@@ -8,48 +7,32 @@ import { mapColors } from '../map/mapColors';
 import { MarkerContent } from '../map/MarkerContent';
 import type { LocatedFleetItem } from './FleetItem';
 
-type MarkerAppearance = Omit<MapMarker, 'onPress'>;
-
-function createAssetMarker(i18n: I18n, item: LocatedFleetItem, isSelected: boolean): MarkerAppearance {
-  const { id, asset, position, status } = item;
-  const { name } = asset;
+/** The label shows the status too, so that colour is not the only sign. */
+function formatLabel(i18n: I18n, { asset: { name }, position, status }: LocatedFleetItem): string {
   const speed = Math.round(position.speed_kmh);
-  // The label shows the status too, so that colour is not the only sign.
-  const labels: Record<AssetStatus, string> = {
-    moving: i18n._(msg`${name} · ${speed} km/h`),
-    idle: name,
-    offline: i18n._(msg`${name} · offline`),
-  };
-  const label = labels[status];
-  return {
-    id,
-    coordinates: position,
-    accessibilityLabel: label,
-    content: (
-      <MarkerContent label={label} color={mapColors[status]} icon={assetIcons[asset.kind]} isSelected={isSelected} />
-    ),
-  };
+  if (status === 'moving') return i18n._(msg`${name} · ${speed} km/h`);
+  return status === 'offline' ? i18n._(msg`${name} · offline`) : name;
 }
 
-function createClusterMarker(i18n: I18n, cluster: Cluster<LocatedFleetItem>): MarkerAppearance {
-  const [{ id, asset, position }] = cluster;
-  const { name } = asset;
-  const otherCount = cluster.length - 1;
-  return {
-    id,
-    coordinates: position,
-    accessibilityLabel: i18n._(msg`${name} and ${otherCount} more`),
-    content: <MarkerContent label={`${name} +${otherCount}`} color={mapColors.foreground} count={cluster.length} />,
-  };
-}
-
+/** Several assets are drawn as their count, unless the first one is selected. */
 export function createFleetMarker(
   i18n: I18n,
   cluster: Cluster<LocatedFleetItem>,
   selectedId: string | undefined,
-): MarkerAppearance {
+): Omit<MapMarker, 'onPress'> {
   const [item] = cluster;
-  return cluster.length > 1
-    ? createClusterMarker(i18n, cluster)
-    : createAssetMarker(i18n, item, item.id === selectedId);
+  const otherCount = cluster.length - 1;
+  const isSelected = item.id === selectedId;
+  const isCountVisible = otherCount > 0 && !isSelected;
+  const name = isCountVisible ? item.asset.name : formatLabel(i18n, item);
+  const symbol = isCountVisible
+    ? { color: mapColors.foreground, count: cluster.length }
+    : { color: mapColors[item.status], icon: assetIcons[item.asset.kind], isSelected };
+
+  return {
+    id: item.id,
+    coordinates: item.position,
+    accessibilityLabel: otherCount > 0 ? i18n._(msg`${name} and ${otherCount} more`) : name,
+    content: <MarkerContent {...symbol} label={otherCount > 0 ? `${name} (+${otherCount})` : name} />,
+  };
 }

@@ -11,7 +11,7 @@ import { useValidatedForm } from '../../../ui/forms/useValidatedForm';
 import { navigateBack } from '../../../ui/navigateBack';
 import { Screen } from '../../../ui/Screen';
 import { IngestTokenInstructions } from './IngestTokenInstructions';
-import { INGEST_TOKENS_QUERY_KEY } from './IngestTokenSection';
+import { INGEST_TOKENS_QUERY_KEY } from './IngestTokensScreen';
 
 const mutationKey = ['create-ingest-token'];
 

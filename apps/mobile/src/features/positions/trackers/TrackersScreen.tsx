@@ -2,7 +2,7 @@ import { createListSchema } from '@groundworks/domain/common/lists';
 import { TrackerSchema } from '@groundworks/domain/positions/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { type ReactNode, useEffect } from 'react';
@@ -10,12 +10,13 @@ import { sortByName } from '../../../i18n/sortByName';
 import { useReferenceData } from '../../../session/ReferenceData';
 import { useSession } from '../../../session/SessionContext';
 import { useCurrentTime } from '../../../session/useCurrentTime';
-import { Button } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
 import { CardList } from '../../../ui/CardList';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
+import { LinkRow } from '../../../ui/LinkRow';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { IngestTokenSection } from './IngestTokenSection';
+import { NewIngestTokenButton } from './NewIngestTokenButton';
 import { TrackerRow } from './TrackerRow';
 
 // An admin who connects a tracker watches this screen for its first contact.
@@ -59,8 +60,14 @@ function TrackerList(): ReactNode {
       renderItem={(tracker) => <TrackerRow tracker={tracker} now={now} />}
       getSearchText={(tracker) => `${tracker.name} ${tracker.tracker_id}`}
       emptyState={emptyState}
-      header={error ? <ErrorNotice error={error} onRetry={() => void refetch()} /> : undefined}
-      footer={<IngestTokenSection />}
+      header={
+        <>
+          <RowGroup>
+            <LinkRow href="/administration/trackers/keys" icon={KeyRound} title={t`Tracker keys`} />
+          </RowGroup>
+          <ErrorNotice error={error} onRetry={() => void refetch()} />
+        </>
+      }
       isRefreshable={false}
     />
   );
@@ -69,18 +76,7 @@ function TrackerList(): ReactNode {
 export function TrackersScreen(): ReactNode {
   const { t } = useLingui();
   return (
-    <Screen
-      title={t`Trackers`}
-      isScrollable={false}
-      footer={
-        <Button
-          variant="primary"
-          icon={KeyRound}
-          label={t`New tracker key`}
-          onPress={() => router.navigate('/administration/trackers/new-key')}
-        />
-      }
-    >
+    <Screen title={t`Trackers`} isScrollable={false} footer={<NewIngestTokenButton />}>
       <TrackerList />
     </Screen>
   );

@@ -10,13 +10,14 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useDependencies } from '../../../ports/Dependencies';
 import { useSession } from '../../../session/SessionContext';
 import { RowGroup } from '../../../ui/Card';
+import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
 import { IconTile } from '../../../ui/IconTile';
 import { ListRow } from '../../../ui/ListRow';
 import { ErrorNotice } from '../../../ui/Notice';
-import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
+import { Screen } from '../../../ui/Screen';
 import { useConfirmation } from '../../../ui/useConfirmation';
+import { NewIngestTokenButton } from './NewIngestTokenButton';
 
 export const INGEST_TOKENS_QUERY_KEY = ['ingest-tokens'];
 
@@ -63,21 +64,25 @@ function IngestTokenRow({ token: { id, name, created_at } }: { token: IngestToke
   );
 }
 
-export function IngestTokenSection(): ReactNode {
+export function IngestTokensScreen(): ReactNode {
   const { t } = useLingui();
   const { api } = useSession();
-  const { data, error, refetch } = useQuery({
+  const { data, error, isPending, refetch } = useQuery({
     queryKey: INGEST_TOKENS_QUERY_KEY,
     queryFn: () => api.fetchJson({ method: 'GET', path: '/ingest-tokens' }, createListSchema(IngestTokenSchema)),
   });
 
   return (
-    <Section title={t`Tracker keys`}>
-      <Text
-        variant="detail"
-        color="textMuted"
-      >{t`A tracker needs a key to send positions. Many can share one key.`}</Text>
+    <Screen title={t`Tracker keys`} footer={<NewIngestTokenButton />}>
       <ErrorNotice error={error} onRetry={() => void refetch()} />
+      {isPending && <LoadingState />}
+      {data?.items.length === 0 && (
+        <EmptyState
+          icon={KeyRound}
+          title={t`No keys yet`}
+          message={t`A tracker needs a key to send positions. Many can share one key.`}
+        />
+      )}
       {data && data.items.length > 0 && (
         <RowGroup>
           {data.items.map((token) => (
@@ -85,6 +90,6 @@ export function IngestTokenSection(): ReactNode {
           ))}
         </RowGroup>
       )}
-    </Section>
+    </Screen>
   );
 }

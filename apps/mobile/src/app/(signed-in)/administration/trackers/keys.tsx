@@ -1,0 +1,1 @@
+export { IngestTokensScreen as default } from '../../../../features/positions/trackers/IngestTokensScreen';
