@@ -38,6 +38,8 @@ export const scenarios: Scenario[] = [
       const response = page.waitForResponse((candidate) => candidate.headers()['content-type'] === 'application/pdf');
       await page.getByRole('button', { name: 'Preview' }).click();
       await response;
+      // The browser's PDF viewer gives no signal when it has drawn the pages.
+      await page.waitForTimeout(3000);
     },
   },
   { name: 'site-report-sends', role: 'foreman', path: `/report-sends?${projectQuery}` },

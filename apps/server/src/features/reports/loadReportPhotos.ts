@@ -10,12 +10,14 @@ import { getPhotoIds } from './reportSummary';
 const MAX_TOTAL_PHOTO_BYTES = 6_500_000;
 const LONG_EDGES_PX = [1200, 900, 700, 560, 440, 340, 260];
 const TYPICAL_BYTES_PER_PIXEL = 0.1;
+// Leaves two of libuv's four threads to requests.
+const CONCURRENT_PHOTO_COUNT = 2;
 
 /** Returns an upright JPEG without metadata, at the largest size that fits in `maxBytes`. */
-async function shrinkPhoto(original: Buffer, maxBytes: number): Promise<Buffer> {
+export async function shrinkPhoto(original: Buffer, maxBytes: number): Promise<Buffer> {
   let jpeg = original;
   for (const edge of LONG_EDGES_PX.filter((size) => size ** 2 * TYPICAL_BYTES_PER_PIXEL <= maxBytes)) {
-    jpeg = await sharp(original)
+    jpeg = await sharp(jpeg)
       .autoOrient()
       .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
@@ -56,10 +58,13 @@ export async function loadReportPhotos(context: ServerContext, report: Report): 
   );
 
   const dataUrlsById: Record<string, string> = {};
-  // One photo at a time leaves the other threads of libuv's pool to requests.
-  for (const { id, object_key } of attachments) {
-    const jpeg = await loadPhoto(context, object_key, MAX_TOTAL_PHOTO_BYTES / photoIds.length);
-    if (jpeg) dataUrlsById[id] = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+  for (let index = 0; index < attachments.length; index += CONCURRENT_PHOTO_COUNT) {
+    await Promise.all(
+      attachments.slice(index, index + CONCURRENT_PHOTO_COUNT).map(async ({ id, object_key }) => {
+        const jpeg = await loadPhoto(context, object_key, MAX_TOTAL_PHOTO_BYTES / photoIds.length);
+        if (jpeg) dataUrlsById[id] = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+      }),
+    );
   }
   return dataUrlsById;
 }
