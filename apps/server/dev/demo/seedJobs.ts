@@ -1,5 +1,5 @@
 import { addDaysToDate } from '@groundworks/domain/common/dates';
-import { isWeekend, parseISO } from 'date-fns';
+import { getNextWorkDate, isWorkWeekday } from '@groundworks/domain/planning/calendar';
 import { isDeleted } from '../../src/database/tombstones';
 import type { TenantScope } from '../../src/database/transactions';
 import { publishPlan } from '../../src/features/planning/publishPlan';
@@ -29,11 +29,13 @@ export function getPastWorkDates(today: string): string[] {
   const dates = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
     addDaysToDate(today, index - HISTORY_DAY_COUNT),
   );
-  return dates.filter((date) => !isWeekend(parseISO(date)));
+  return dates.filter(isWorkWeekday);
 }
 
-async function insertMissingJobs(scope: TenantScope, date: string): Promise<void> {
-  for (const assignment of demoAssignments) {
+/** Returns the number of inserted jobs. */
+async function insertMissingJobs(scope: TenantScope, date: string, assignments = demoAssignments): Promise<number> {
+  let insertedCount = 0;
+  for (const assignment of assignments) {
     const id = getDemoId(`job:${date}:${assignment.user_id}`);
     if ((await findJob(scope, id)) || (await isDeleted(scope, 'jobs', id))) continue;
     await upsertJob(scope, id, {
@@ -43,16 +45,24 @@ async function insertMissingJobs(scope: TenantScope, date: string): Promise<void
       end_time: '16:00',
       updated_at: scope.now.toISOString(),
     });
+    insertedCount++;
   }
+  return insertedCount;
 }
 
-/** Publishes the past week and today, and leaves tomorrow as a draft. */
+/** Publishes the past week, today and the sewer crew's next two days. The rest of tomorrow stays a draft. */
 export async function seedJobs(context: DemoContext): Promise<void> {
+  const tomorrow = addDaysToDate(context.today, 1);
+  const sewerAssignments = demoAssignments.filter((assignment) => assignment.project_id === sewer.id);
+
   await writeAsUser(context, demoUsers.karin, async (scope) => {
     for (const date of [...getPastWorkDates(context.today), context.today]) {
       await insertMissingJobs(scope, date);
       await publishPlan(scope, date);
     }
-    await insertMissingJobs(scope, addDaysToDate(context.today, 1));
+    for (const date of [tomorrow, getNextWorkDate(tomorrow, [])]) {
+      if ((await insertMissingJobs(scope, date, sewerAssignments)) > 0) await publishPlan(scope, date);
+    }
+    await insertMissingJobs(scope, tomorrow);
   });
 }

@@ -6,8 +6,16 @@ import type { User } from '../users/schemas';
 import type { Job } from './schemas';
 import { doShiftsOverlap, getLastWorkDate, type Shift } from './shifts';
 
-type StatusWarningKind =
-  'deactivated' | 'out_of_service' | 'inspection_overdue' | 'project_closed' | 'utility_marking_expired';
+/** In descending order of severity. */
+const WARNING_KINDS = [
+  'out_of_service',
+  'utility_marking_expired',
+  'inspection_overdue',
+  'deactivated',
+  'project_closed',
+  'booked',
+] as const;
+type StatusWarningKind = Exclude<(typeof WARNING_KINDS)[number], 'booked'>;
 
 /** `name` is that of the person, asset or project that the warning concerns. */
 export type PlanWarning =
@@ -53,4 +61,8 @@ export function getProjectWarnings(project: Project | undefined, shift: Shift): 
     warnings.push({ kind: 'utility_marking_expired', name });
   }
   return warnings;
+}
+
+export function sortBySeverity(warnings: PlanWarning[]): PlanWarning[] {
+  return [...warnings].sort((first, second) => WARNING_KINDS.indexOf(first.kind) - WARNING_KINDS.indexOf(second.kind));
 }

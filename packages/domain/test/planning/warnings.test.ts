@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAssetWarnings, getProjectWarnings, getUserWarnings } from '../../src/planning/warnings';
+import { getAssetWarnings, getProjectWarnings, getUserWarnings, sortBySeverity } from '../../src/planning/warnings';
 
 const user = { id: 'erik', name: 'Erik', is_active: true };
 const asset = { id: 'truck', name: 'Truck 2', is_active: true, out_of_service: false, inspection_due_date: null };
@@ -79,4 +79,10 @@ test.each([
   [{ utility_locate_expiry_date: '2027-05-12' }, '12 22:00-06:00', ['utility_marking_expired']],
 ])('gives a project with %j on %s the warnings %j', (fields, shiftText, expectedKinds) => {
   expect(getKinds(getProjectWarnings({ ...project, ...fields }, createJob(shiftText)))).toEqual(expectedKinds);
+});
+
+test('sorts safety warnings before double bookings', () => {
+  const warnings = [{ kind: 'booked' }, { kind: 'inspection_overdue' }, { kind: 'out_of_service' }];
+
+  expect(getKinds(sortBySeverity(warnings))).toEqual(['out_of_service', 'inspection_overdue', 'booked']);
 });

@@ -1,14 +1,15 @@
-import type { AssetInput, AssetInputSchema, AssetKind } from '@groundworks/domain/assets/schemas';
+import { type AssetInput, type AssetInputSchema, AssetKindSchema } from '@groundworks/domain/assets/schemas';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type * as v from 'valibot';
 import { useReferenceData } from '../../session/ReferenceData';
-import { type Choice, ChoiceField } from '../../ui/forms/ChoiceField';
+import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { DateTimeField } from '../../ui/forms/DateTimeField';
 import { FieldRow } from '../../ui/forms/FieldRow';
 import { OptionalSelectField } from '../../ui/forms/SelectField';
 import { TextField } from '../../ui/forms/TextField';
 import type { ValidatedForm } from '../../ui/forms/useValidatedForm';
+import { assetKindLabels } from './assetKindLabels';
 
 interface AssetFormFieldsProps {
   form: ValidatedForm<v.InferInput<typeof AssetInputSchema>, AssetInput>;
@@ -19,10 +20,7 @@ export function AssetFormFields({ form }: AssetFormFieldsProps): ReactNode {
   const { users, checklistTemplates } = useReferenceData();
   const { kind, checklist_id, default_driver_id } = form.values;
   const inspectionField = form.bindField('inspection_due_date');
-  const kindChoices: Choice<AssetKind>[] = [
-    { value: 'machine', label: t`Machine` },
-    { value: 'vehicle', label: t`Vehicle` },
-  ];
+  const kindChoices = AssetKindSchema.options.map((value) => ({ value, label: t(assetKindLabels[value]) }));
 
   return (
     <>

@@ -2,49 +2,68 @@ import type { Job } from '@groundworks/domain/planning/schemas';
 import { useLingui } from '@lingui/react/macro';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useReferenceData } from '../../session/ReferenceData';
 import { Button } from '../../ui/Button';
+import { MAX_COUNT_WITHOUT_SEARCH } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
+import { matchesSearch } from '../../ui/matchesSearch';
+import { SearchField } from '../../ui/SearchField';
 import { SyncRefreshControl } from '../../ui/SyncRefreshControl';
 import { contentWidth, spacing } from '../../ui/theme';
 import { AvailabilityRows } from './AvailabilityRows';
 import { openNewJob } from './openNewJob';
 import { ProjectJobsSection } from './ProjectJobsSection';
 
-/** The jobs of `date` by project, and then what is left to plan. */
+function NoJobsState({ isSearching }: { isSearching: boolean }): ReactNode {
+  const { t } = useLingui();
+  if (isSearching) return <EmptyState icon={SearchX} title={t`No matches`} message={t`Try a shorter search.`} />;
+  return (
+    <EmptyState icon={CalendarPlus} title={t`Nothing planned yet`} message={t`Add a job, or copy an earlier day.`} />
+  );
+}
+
+/** The jobs of `date` by project. A long plan has a search, and shows what is left to plan first rather than last. */
 export function DayPlanList({ date, nearbyJobs }: { date: string; nearbyJobs: Job[] }): ReactNode {
   const { t } = useLingui();
-  const { projects } = useReferenceData();
+  const { projects, projectsById, usersById, assetsById } = useReferenceData();
+  const [searchText, setSearchText] = useState('');
   const dayJobs = nearbyJobs.filter((job) => job.date === date);
-  const projectIds = new Set(dayJobs.map((job) => job.project_id));
+  const isSearching = searchText !== '';
+  const hasSearch = isSearching || dayJobs.length > MAX_COUNT_WITHOUT_SEARCH;
+
+  const matchingJobs = dayJobs.filter((job) => {
+    const records = [projectsById.get(job.project_id), usersById.get(job.user_id), assetsById.get(job.asset_id)];
+    return matchesSearch(records.map((record) => record?.name).join(' '), searchText);
+  });
+  const projectIds = new Set(matchingJobs.map((job) => job.project_id));
+
+  const controls = (
+    <View style={styles.controls}>
+      {hasSearch && <SearchField value={searchText} onChange={setSearchText} />}
+      {!isSearching && <Button icon={Plus} label={t`Add job`} onPress={() => openNewJob(date)} />}
+      {!isSearching && <AvailabilityRows date={date} dayJobs={dayJobs} />}
+    </View>
+  );
 
   return (
     <FlatList
       data={projects.filter((project) => projectIds.has(project.id))}
       renderItem={({ item }) => <ProjectJobsSection project={item} date={date} nearbyJobs={nearbyJobs} />}
-      ListEmptyComponent={
-        <EmptyState
-          icon={CalendarPlus}
-          title={t`Nothing planned yet`}
-          message={t`Add a job, or copy an earlier day.`}
-        />
-      }
-      ListFooterComponent={
-        <>
-          <Button icon={Plus} label={t`Add job`} onPress={() => openNewJob(date)} />
-          <AvailabilityRows date={date} dayJobs={dayJobs} />
-        </>
-      }
-      ListFooterComponentStyle={styles.footer}
+      ListEmptyComponent={<NoJobsState isSearching={isSearching} />}
+      ListHeaderComponent={hasSearch ? controls : null}
+      ListFooterComponent={hasSearch ? null : controls}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentWidth, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.xs },
-  footer: { marginTop: spacing.md, gap: spacing.md },
+  content: { ...contentWidth, padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.sm },
+  controls: { marginTop: spacing.xs, gap: spacing.md },
 });

@@ -1,3 +1,4 @@
+import type { Asset } from '@groundworks/domain/assets/schemas';
 import type { Job } from '@groundworks/domain/planning/schemas';
 import { formatShiftTimes, getLastWorkDate } from '@groundworks/domain/planning/shifts';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -9,8 +10,17 @@ import { Text } from '../../ui/Text';
 import { assetIcons } from '../assets/assetIcons';
 import { UtilityMarkingNotice } from '../projects/UtilityMarkingNotice';
 
+interface JobDetailsProps {
+  job: Job;
+  renderAsset?: (asset: Asset) => ReactNode;
+}
+
+function renderAssetName(asset: Asset): ReactNode {
+  return <IconText variant="label" icon={assetIcons[asset.kind]} text={asset.name} />;
+}
+
 /** What a person needs to know about their job, as the content of a card. */
-export function JobDetails({ job }: { job: Job }): ReactNode {
+export function JobDetails({ job, renderAsset = renderAssetName }: JobDetailsProps): ReactNode {
   const { projectsById, assetsById } = useReferenceData();
   const project = projectsById.get(job.project_id);
   const asset = assetsById.get(job.asset_id);
@@ -29,7 +39,7 @@ export function JobDetails({ job }: { job: Job }): ReactNode {
           </Text>
         )}
       </View>
-      {asset && <IconText variant="label" icon={assetIcons[asset.kind]} text={asset.name} />}
+      {asset && renderAsset(asset)}
       {job.notes !== '' && <IconText icon={StickyNote} text={job.notes} />}
       <UtilityMarkingNotice project={project} date={getLastWorkDate(job)} />
     </>

@@ -1,4 +1,4 @@
-import type { PlanWarning } from '@groundworks/domain/planning/warnings';
+import { type PlanWarning, sortBySeverity } from '@groundworks/domain/planning/warnings';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Notice } from '../../ui/Notice';
@@ -12,7 +12,9 @@ interface WarningNoticesProps {
 /** Shows each warning once, however many jobs it concerns. */
 export function WarningNotices({ warnings, isFullWidth }: WarningNoticesProps): ReactNode {
   const { t } = useLingui();
-  const kindsBySentence = new Map(warnings.map((warning) => [t(getWarningTexts(warning).sentence), warning.kind]));
+  const kindsBySentence = new Map(
+    sortBySeverity(warnings).map((warning) => [t(getWarningTexts(warning).sentence), warning.kind]),
+  );
   return [...kindsBySentence].map(([sentence, kind]) => (
     <Notice
       key={sentence}
