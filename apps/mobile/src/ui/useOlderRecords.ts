@@ -1,6 +1,6 @@
 import type { SyncTable } from '@groundworks/domain/sync/records';
 import { useState } from 'react';
-import { useHistory } from '../sync/useHistory';
+import { type History, useHistory } from '../sync/useHistory';
 
 const INITIAL_RECORD_COUNT = 50;
 // The size of a list route's page.
@@ -10,6 +10,7 @@ export interface OlderRecords {
   /** The limit of the screen's local query. */
   maxCount: number;
   hasMore: boolean;
+  lastRecord: History['lastRecord'];
   isLoading: boolean;
   error: Error | null;
   loadMore: () => void;
@@ -20,7 +21,7 @@ export function useOlderRecords(table: SyncTable, path: string, parameters: Reco
   const key = JSON.stringify(parameters);
   const [state, setState] = useState({ key, pageCount: 0 });
   const pageCount = state.key === key ? state.pageCount : 0;
-  const { isLoading, error, hasNextPage, loadNextPage } = useHistory({
+  const { isLoading, error, hasNextPage, lastRecord, loadNextPage } = useHistory({
     table,
     path,
     parameters,
@@ -32,6 +33,7 @@ export function useOlderRecords(table: SyncTable, path: string, parameters: Reco
     hasMore: pageCount === 0 || hasNextPage || isLoading || error !== null,
     isLoading,
     error,
+    lastRecord,
     loadMore(): void {
       if (pageCount > 0) loadNextPage();
       setState({ key, pageCount: pageCount + 1 });

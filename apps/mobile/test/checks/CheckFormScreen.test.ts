@@ -7,6 +7,7 @@ import { takePhoto } from '../support/attachmentInteractions';
 import { answerAllItemsOk, answerItem, fillInFailedCheck, HOSE_ITEM_LABEL } from '../support/checkInteractions';
 import { enterText, pressButton } from '../support/interactions';
 import { launchSignedIn, restartApp } from '../support/launchApp';
+import { waitForStoredDraft } from '../support/waitForStoredDraft';
 
 async function openCheckForm() {
   const workDay = await createWorkDay();
@@ -15,11 +16,12 @@ async function openCheckForm() {
 }
 
 test('stores a check done offline across two restarts exactly once', async () => {
-  const { phone, foreman } = await openCheckForm();
+  const { phone, foreman, operator } = await openCheckForm();
   phone.network.setOnline(false);
   await answerAllItemsOk();
   await pressButton('Add a note or photo to Greasing done');
   await enterText('Note on Greasing done', 'New cartridge');
+  await waitForStoredDraft(phone, operator, 'New cartridge');
 
   restartApp(phone);
   await pressButton(/^Pre-start check missing/);
@@ -105,10 +107,10 @@ test("sends a failed item's photo with both the check and its deviation", async 
 });
 
 test('keeps the deviation draft as a to-do across a restart', async () => {
-  const { phone } = await openCheckForm();
+  const { phone, operator } = await openCheckForm();
   await fillInFailedCheck();
   await pressButton('Submit check');
-  await screen.findByText('This draft is not sent yet.');
+  await waitForStoredDraft(phone, operator, HOSE_ITEM_LABEL);
 
   restartApp(phone);
   await pressButton(/^Deviation not sent/);

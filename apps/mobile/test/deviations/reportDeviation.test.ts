@@ -6,6 +6,7 @@ import { fillInDeviation } from '../support/checkInteractions';
 import { enterText, pressButton } from '../support/interactions';
 import { launchSignedIn, restartApp } from '../support/launchApp';
 import { createPhone } from '../support/phones';
+import { waitForStoredDraft } from '../support/waitForStoredDraft';
 
 async function fillInNewDeviation(phone = createPhone()) {
   const workDay = await createWorkDay();
@@ -65,15 +66,16 @@ test('reports once on a double tap', async () => {
   fireEvent.press(sendButton);
   fireEvent.press(sendButton);
 
-  await screen.findByLabelText(/^Unmarked cable.*Open$/);
+  await screen.findByLabelText(/Unmarked cable, Medium, Open$/);
   expect(screen.getAllByText('Unmarked cable').length).toBe(1);
   expect(await fetchDeviations(foreman)).toHaveLength(1);
 });
 
 test('keeps the project and the location of a draft that is sent days later', async () => {
-  const { foreman, project, phone } = await fillInNewDeviation();
+  const { foreman, operator, project, phone } = await fillInNewDeviation();
   const siteLocation = phone.locationProvider.location;
-  await screen.findByText('Your location is attached.');
+  await waitForStoredDraft(phone, operator, 'Unmarked cable');
+  await waitForStoredDraft(phone, operator, String(siteLocation.lat));
   phone.clock.setTime(new Date(Date.now() + 3 * DAY_MS).toISOString());
   phone.locationProvider.location = { lat: 57.7, lon: 11.9 };
 

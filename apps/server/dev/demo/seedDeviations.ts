@@ -35,7 +35,7 @@ const demoDeviations: DemoDeviation[] = [
     category: 'damage',
     severity: 'high',
     text: 'Slangen till tiltcylindern läcker. Jag har lagt ut absol och ställt maskinen vid boden.',
-    photoKeys: ['loader-hose', 'loader-leak'],
+    photoKeys: ['loader-hose', 'loader-site'],
   },
   {
     key: 'cable',

@@ -1,13 +1,13 @@
 import { isInspectionOverdue } from '@groundworks/domain/assets/isInspectionOverdue';
 import type { Asset } from '@groundworks/domain/assets/schemas';
 import type { Job } from '@groundworks/domain/planning/schemas';
+import { formatShiftTimes } from '@groundworks/domain/planning/shifts';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -23,6 +23,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { RecentChecksSection } from '../checks/RecentChecksSection';
 import { OpenDeviationsSection } from '../deviations/OpenDeviationsSection';
+import { ReportDeviationButton } from '../deviations/ReportDeviationButton';
 import { LastPositionRow } from '../positions/LastPositionRow';
 import { AssetDocumentsSection } from './AssetDocumentsSection';
 import { assetKindLabels } from './assetKindLabels';
@@ -38,7 +39,7 @@ function AssignedUserRow({ job }: { job: Job }): ReactNode {
   return (
     <ListRow
       title={userName}
-      subtitle={`${t`Today`} ${job.start_time}–${job.end_time} · ${projectName}`}
+      subtitle={`${t`Today`} ${formatShiftTimes(job)} · ${projectName}`}
       leading={<Avatar name={userName} />}
     />
   );
@@ -87,11 +88,7 @@ function AssetDetails({ asset }: { asset: Asset }): ReactNode {
       </RowGroup>
       <OutOfServiceButton asset={asset} />
       <OpenDeviationsSection assetId={asset.id} />
-      <Button
-        icon={TriangleAlert}
-        label={t`Report deviation`}
-        onPress={() => router.navigate(`/deviations/new?assetId=${asset.id}`)}
-      />
+      <ReportDeviationButton assetId={asset.id} />
       <AssetDocumentsSection assetId={asset.id} />
       <RecentChecksSection assetId={asset.id} />
     </>

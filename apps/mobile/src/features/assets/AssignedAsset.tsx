@@ -35,6 +35,6 @@ export function AssignedAsset({ asset }: { asset: Asset }): ReactNode {
 
 const styles = StyleSheet.create({
   // The target extends into the card's gaps.
-  link: { minHeight: TOUCH_TARGET_SIZE, marginVertical: -spacing.md, flexDirection: 'row', alignItems: 'center' },
+  link: { minHeight: TOUCH_TARGET_SIZE, marginVertical: -spacing.sm, flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { AssetDocument } from '@groundworks/domain/assets/schemas';
 import type { Job } from '@groundworks/domain/planning/schemas';
+import { sortByShiftStart } from '@groundworks/domain/planning/shifts';
 import { Q } from '@nozbe/watermelondb';
 import { useRecords } from '../../database/useRecords';
 
@@ -12,5 +13,5 @@ export function useAssetDocuments(assetId: string): AssetDocument[] {
 /** In the order of their start times. */
 export function usePublishedJobs(date: string): Job[] | undefined {
   const jobs = useRecords('jobs', [Q.where('date', date), Q.where('published', true)]);
-  return jobs && [...jobs].sort((first, second) => first.start_time.localeCompare(second.start_time));
+  return jobs && sortByShiftStart(jobs);
 }

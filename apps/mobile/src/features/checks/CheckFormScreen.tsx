@@ -57,7 +57,8 @@ function CheckForm({ asset, items }: { asset: Asset; items: ChecklistItem[] }): 
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const offsetsByItemId = useRef(new Map<string, number>());
 
-  const results = getAnsweredResults(items, draft);
+  // The draft is deleted on submit, while the screen is still sliding away.
+  const results = mutation.data?.results ?? getAnsweredResults(items, draft);
   const unansweredItems = items.filter((item) => draft.getItemDraft(item.id).result === null);
   const answeredCount = results.length;
   const itemCount = items.length;
@@ -75,15 +76,22 @@ function CheckForm({ asset, items }: { asset: Asset; items: ChecklistItem[] }): 
       subtitle={`${asset.name} · ${t`${answeredCount} of ${itemCount} answered`}`}
       subheader={<CheckProgressBar answeredCount={answeredCount} itemCount={itemCount} />}
       scrollViewRef={scrollViewRef}
-      footer={<SubmitButton label={t`Submit check`} mutation={mutation} onPress={submitCheck} />}
+      footer={
+        <SubmitButton
+          label={t`Submit check`}
+          mutation={mutation}
+          isDisabled={mutation.isSuccess}
+          onPress={submitCheck}
+        />
+      }
     >
       <AssetWarnings asset={asset} />
       {mutation.isIdle && <AlreadyCheckedNotice assetId={asset.id} />}
-      {items.map((item) => (
+      {items.map((item, index) => (
         <View key={item.id} onLayout={(event) => offsetsByItemId.current.set(item.id, event.nativeEvent.layout.y)}>
           <CheckItemCard
             label={item.label[language]}
-            value={draft.getItemDraft(item.id)}
+            value={mutation.data?.results[index] ?? draft.getItemDraft(item.id)}
             onChange={(changes) => draft.updateItemDraft(item.id, changes)}
             error={showsErrors && unansweredItems.includes(item) ? t`Answer this item.` : undefined}
           />

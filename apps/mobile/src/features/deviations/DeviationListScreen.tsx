@@ -1,14 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useSession } from '../../session/SessionContext';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { Screen } from '../../ui/Screen';
 import { ShowOlderButton } from '../../ui/ShowOlderButton';
 import { DeviationList } from './DeviationList';
+import { ReportDeviationButton } from './ReportDeviationButton';
 import { useFilteredDeviations } from './useFilteredDeviations';
 
 export function DeviationListScreen(): ReactNode {
@@ -18,18 +17,7 @@ export function DeviationListScreen(): ReactNode {
   const { deviations, olderRecords } = useFilteredDeviations(scope === 'own' ? { reporter_id: userId } : {});
 
   return (
-    <Screen
-      title={t`Deviations`}
-      isScrollable={false}
-      footer={
-        <Button
-          variant="primary"
-          icon={TriangleAlert}
-          label={t`Report deviation`}
-          onPress={() => router.navigate('/deviations/new')}
-        />
-      }
-    >
+    <Screen title={t`Deviations`} isScrollable={false} footer={<ReportDeviationButton variant="primary" />}>
       {deviations && (
         <DeviationList
           deviations={deviations}

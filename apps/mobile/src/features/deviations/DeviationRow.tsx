@@ -7,9 +7,10 @@ import { useReferenceData } from '../../session/ReferenceData';
 import { useOutboxEntry } from '../../sync/OutboxEntriesContext';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
 import { DeviationBadges } from './DeviationBadges';
 import { categoryLabels, severityLabels, statusLabels } from './deviationLabels';
-import { getDeviationTitle } from './getDeviationTitle';
+import { getDeviationExcerpt } from './getDeviationExcerpt';
 
 export function DeviationRow({ deviation }: { deviation: Deviation }): ReactNode {
   const { t } = useLingui();
@@ -20,16 +21,18 @@ export function DeviationRow({ deviation }: { deviation: Deviation }): ReactNode
   const severity = severityLabels[deviation.severity];
   const subject = assetsById.get(deviation.asset_id) ?? projectsById.get(deviation.project_id);
   const reporter = usersById.get(deviation.reporter_id);
+  const excerpt = getDeviationExcerpt(deviation.text);
   const status = isUnsent ? t`Not sent` : t(statusLabels[deviation.status].message);
 
   return (
     <ListRow
-      title={getDeviationTitle(deviation.text)}
-      subtitle={[subject?.name, reporter?.name, formatTimestamp(deviation.created_at)].filter(Boolean).join(' · ')}
+      title={subject ? `${t(category.message)} · ${subject.name}` : t(category.message)}
+      subtitle={`${reporter?.name ?? ''} · ${formatTimestamp(deviation.created_at)}`}
       leading={<IconTile icon={category.icon} tone={deviation.status === 'closed' ? 'neutral' : severity.tone} />}
-      statusLabel={[t(category.message), t(severity.message), status].join(', ')}
+      statusLabel={[excerpt, t(severity.message), status].join(', ')}
       onPress={() => router.navigate(`/deviations/${deviation.id}`)}
     >
+      <Text numberOfLines={2}>{excerpt}</Text>
       <DeviationBadges deviation={deviation} />
     </ListRow>
   );

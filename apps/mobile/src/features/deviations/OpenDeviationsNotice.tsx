@@ -9,10 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { radius, spacing, toneColors, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { getDeviationTitle } from './getDeviationTitle';
+import { getDeviationExcerpt } from './getDeviationExcerpt';
 import { useUnclosedDeviations } from './queries';
 
-const MAX_TITLE_COUNT = 3;
+const MAX_EXCERPT_COUNT = 3;
 
 /** Tells an asset's next user what is known to be wrong with it. Renders nothing when nothing is. */
 export function OpenDeviationsNotice({ assetId }: { assetId: string }): ReactNode {
@@ -24,13 +24,13 @@ export function OpenDeviationsNotice({ assetId }: { assetId: string }): ReactNod
 
   const deviationCount = deviations.length;
   const heading = t`${plural(deviationCount, { one: '# open deviation', other: '# open deviations' })}`;
-  const titles = deviations.slice(0, MAX_TITLE_COUNT).map((deviation) => getDeviationTitle(deviation.text));
+  const excerpts = deviations.slice(0, MAX_EXCERPT_COUNT).map((deviation) => getDeviationExcerpt(deviation.text));
   const href = deviationCount === 1 ? `/deviations/${mostSevereDeviation.id}` : `/fleet/${assetId}`;
   const { foreground, background } = toneColors[mostSevereDeviation.severity === 'high' ? 'danger' : 'warning'];
 
   return (
     <Touchable
-      aria-label={[heading, ...titles].join(', ')}
+      aria-label={[heading, ...excerpts].join(', ')}
       onPress={() => router.navigate(href)}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
@@ -39,9 +39,9 @@ export function OpenDeviationsNotice({ assetId }: { assetId: string }): ReactNod
         <Text variant="detailLabel" color={foreground}>
           {heading}
         </Text>
-        {titles.map((title, index) => (
+        {excerpts.map((excerpt, index) => (
           <Text key={index} variant="detail" numberOfLines={1}>
-            {title}
+            {excerpt}
           </Text>
         ))}
       </View>

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useReferenceData } from '../../session/ReferenceData';
 import type { LinkRowProps } from '../../ui/LinkRow';
 import { getDeviationDraftHref, useDeviationDrafts } from './deviationDrafts';
-import { getDeviationTitle } from './getDeviationTitle';
+import { getDeviationExcerpt } from './getDeviationExcerpt';
 import { useUnclosedDeviations } from './queries';
 
 type DeviationTodo = LinkRowProps & { id: string };
@@ -21,7 +21,7 @@ export function useDeviationTodos(): DeviationTodo[] {
     icon: TriangleAlert,
     tone: 'danger',
     title: t`Deviation not sent`,
-    subtitle: getDeviationTitle(text),
+    subtitle: getDeviationExcerpt(text),
   }));
 
   const openCount = openDeviations.length;
