@@ -6,7 +6,11 @@ const outputDirectory = 'apps/server/dist';
 
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
-  entryPoints: ['apps/server/src/main.ts'],
+  entryPoints: [
+    'apps/server/src/main.ts',
+    'apps/server/src/documents/pdfWorker.js',
+    'apps/server/src/features/imports/spreadsheetWorker.js',
+  ],
   entryNames: '[name]',
   outdir: outputDirectory,
   bundle: true,

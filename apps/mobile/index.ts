@@ -3,9 +3,21 @@ import '@formatjs/intl-locale/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/sv.js';
+import { BlobUtilFileTransfer } from './src/adapters/BlobUtilFileTransfer';
+import { ExpoFilePicker } from './src/adapters/ExpoFilePicker';
+import { ExpoFileSharer } from './src/adapters/ExpoFileSharer';
+import { ExpoFileStorage } from './src/adapters/ExpoFileStorage';
+import { ExpoImageConverter } from './src/adapters/ExpoImageConverter';
+import { NativeCamera } from './src/adapters/NativeCamera';
+import { NativePdfView } from './src/adapters/NativePdfView';
+import { SentryErrorReporter } from './src/adapters/SentryErrorReporter';
+import { ExpoPushReceiver } from './src/adapters/ExpoPushReceiver';
+import { ExpoLocationProvider } from './src/adapters/ExpoLocationProvider';
+import { ExpoClipboard } from './src/adapters/ExpoClipboard';
 import { ExpoIdGenerator } from './src/adapters/ExpoIdGenerator';
 import { ExpoSecureStore } from './src/adapters/ExpoSecureStore';
 import { getDeviceLanguage } from './src/adapters/getDeviceLanguage';
+import { MapLibreMapView } from './src/adapters/MapLibreMapView';
 import { NativeAppLifecycle } from './src/adapters/NativeAppLifecycle';
 import { NativeDateTimePicker } from './src/adapters/NativeDateTimePicker';
 import { NativeDialogs } from './src/adapters/NativeDialogs';
@@ -19,13 +31,24 @@ registerApp({
   serverUrl: String(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000'),
   deviceLanguage: getDeviceLanguage(),
   appLifecycle: new NativeAppLifecycle(),
+  camera: new NativeCamera(),
+  clipboard: new ExpoClipboard(),
   clock: new SystemClock(),
   databaseDriver: new SqliteDatabaseDriver(),
   dialogs: new NativeDialogs(),
-  errorReporter: { reportError: console.error },
+  errorReporter: new SentryErrorReporter({ dsn: String(process.env.EXPO_PUBLIC_SENTRY_DSN ?? '') }),
+  filePicker: new ExpoFilePicker(),
+  fileSharer: new ExpoFileSharer(),
+  fileStorage: new ExpoFileStorage(),
+  fileTransfer: new BlobUtilFileTransfer(),
   idGenerator: new ExpoIdGenerator(),
+  imageConverter: new ExpoImageConverter(),
   linkOpener: new NativeLinkOpener(),
+  locationProvider: new ExpoLocationProvider(),
   network: new NativeNetwork(),
+  pushReceiver: new ExpoPushReceiver(),
   secureStore: new ExpoSecureStore(),
   DateTimePicker: NativeDateTimePicker,
+  PdfView: NativePdfView,
+  MapView: MapLibreMapView,
 });

@@ -48,8 +48,10 @@ export async function captureScenario(
     await openScreen(page, scenario, settings);
     const imagesByVariant = new Map<string, Buffer>();
     for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      // Chromium drops the media query's change event when a render reads the query before the next frame.
+      await page.evaluate('new Promise(requestAnimationFrame)');
       for (const language of ['en', 'sv']) {
-        await page.emulateMedia({ colorScheme });
         await page.evaluate(`preview.activateLanguage('${language}')`);
         await page.waitForTimeout(RENDER_DELAY_MS);
         imagesByVariant.set(`${language}-${colorScheme}`, await page.screenshot());

@@ -1,3 +1,7 @@
+import { startTrackerSimulator } from './startTrackerSimulator';
+import { FakeWeatherProvider } from './FakeWeatherProvider';
+import { fileURLToPath } from 'node:url';
+import { DiskFileStore } from '../src/adapters/DiskFileStore';
 import { SystemClock } from '../src/adapters/SystemClock';
 import { DEFAULT_MAP_STYLE_URL } from '../src/configuration';
 import { createServer } from '../src/createServer';
@@ -30,15 +34,18 @@ const server = await createServer({
   },
   clock: new SystemClock(),
   errorReporter: new FakeErrorReporter(),
+  fileStore: new DiskFileStore(fileURLToPath(new URL('../../../.data/files', import.meta.url))),
+  weatherProvider: new FakeWeatherProvider(),
   mailer: new FakeMailer((mail) => console.log(`E-mail to ${mail.to}: ${mail.subject}\n${mail.text}\n`)),
   pushSender: new FakePushSender((push) => console.log(`Push to ${push.userId}: ${push.heading}`)),
 });
 
 allowBrowserPreview(server.app);
-await seedDemoCompany(server.context);
+const demoContext = await seedDemoCompany(server.context);
 await server.startTaskRunner();
 // The demo passwords are public, so other machines reach this server only when HOST says so.
 await server.app.listen({ host: process.env.HOST ?? 'localhost', port });
+await startTrackerSimulator(server.app, demoContext);
 
 console.log(`API: http://localhost:${port} (described at /openapi.json)`);
 for (const [role, email] of Object.entries(demoEmails)) console.log(`Demo ${role}: ${email} / ${DEMO_PASSWORD}`);

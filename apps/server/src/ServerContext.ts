@@ -1,3 +1,6 @@
+import type { WeatherProvider } from './ports/WeatherProvider';
+import type { FileStore } from './ports/FileStore';
+import type { PdfRenderer } from './documents/PdfRenderer';
 import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { DatabaseConnection } from './database/connectDatabase';
@@ -19,11 +22,14 @@ export interface ServerDependencies extends DatabaseConnection {
   logger: Logger;
   clock: Clock;
   errorReporter: ErrorReporter;
+  fileStore: FileStore;
   mailer: Mailer;
+  weatherProvider: WeatherProvider;
   pushSender: PushSender;
 }
 
 /** What routes and tasks receive. */
 export interface ServerContext extends ServerDependencies {
   accessTokenKey: KeyObject;
+  pdfRenderer: PdfRenderer;
 }

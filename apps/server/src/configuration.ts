@@ -4,7 +4,7 @@ import * as v from 'valibot';
 export const DEFAULT_MAP_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
 
 // Each check has its own message, because valibot's default one would print the value, which may be a secret.
-function createUrlSchema(protocols: string[]): v.GenericSchema<string> {
+export function createUrlSchema(protocols: string[]): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.check(
@@ -27,7 +27,6 @@ export const ServerConfigurationSchema = v.object(
   {
     ...CommandConfigurationSchema.entries,
     JWT_SECRET: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),
-    STORAGE_DIRECTORY: v.string(),
     HOST: v.optional(v.string(), '0.0.0.0'),
     PORT: v.pipe(
       v.optional(v.string(), '3000'),
@@ -40,6 +39,8 @@ export const ServerConfigurationSchema = v.object(
       v.optional(v.string(), 'loopback'),
       v.transform((list) => list.split(',').map((address) => address.trim())),
     ),
+    SENTRY_DSN: v.optional(createUrlSchema(['https:', 'http:'])),
+    WEATHER_URL: v.optional(createUrlSchema(['https:', 'http:']), 'https://opendata-download-metfcst.smhi.se'),
     MAP_STYLE_URL: v.optional(createUrlSchema(['https:', 'http:']), DEFAULT_MAP_STYLE_URL),
   },
   'is missing',

@@ -1,3 +1,4 @@
+import { PdfRenderer } from './documents/PdfRenderer';
 import { createSecretKey } from 'node:crypto';
 import { run, type Runner, type RunnerOptions } from 'graphile-worker';
 import { registerFeatureRoutes, tasks } from './features/registry';
@@ -19,7 +20,11 @@ export interface Server {
 }
 
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
-  const context = { ...dependencies, accessTokenKey: createSecretKey(dependencies.settings.jwtSecret, 'utf8') };
+  const context = {
+    ...dependencies,
+    accessTokenKey: createSecretKey(dependencies.settings.jwtSecret, 'utf8'),
+    pdfRenderer: new PdfRenderer(),
+  };
   const runnerOptions = createRunnerOptions(context, tasks);
   let taskRunner: Runner | undefined;
 
@@ -41,6 +46,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     async close(): Promise<void> {
       await taskRunner?.stop();
       await app.close();
+      await context.pdfRenderer.stopThreads();
       listener.stopListening();
     },
   };

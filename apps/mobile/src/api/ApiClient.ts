@@ -10,7 +10,7 @@ export interface Tokens {
 
 interface TokenHandlers {
   storeTokens: (tokens: Tokens) => Promise<void>;
-  onRefreshRefused: () => Promise<void>;
+  onRefreshRefused: () => void;
 }
 
 /** Sends one user's requests, and renews the access token when the server refuses it. */
@@ -61,7 +61,7 @@ export class ApiClient {
       await this.handlers.storeTokens(tokens);
       this.tokens = tokens;
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'invalid_refresh_token') await this.handlers.onRefreshRefused();
+      if (error instanceof ApiError && error.code === 'invalid_refresh_token') this.handlers.onRefreshRefused();
       throw error;
     }
   }

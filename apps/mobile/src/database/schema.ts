@@ -29,8 +29,19 @@ const tableLayouts: { [Table in LocalTable]: TableLayout<keyof LocalRecords[Tabl
     indexes: [['date'], ['asset_id', 'date']],
   },
   deviations: {
-    columns: { status: 'string', reporter_id: 'string', project_id: 'string', asset_id: 'string' },
-    indexes: [['status'], ['reporter_id']],
+    columns: {
+      date: 'string',
+      status: 'string',
+      category: 'string',
+      severity: 'string',
+      reporter_id: 'string',
+      project_id: 'string',
+      asset_id: 'string',
+    },
+    indexes: [
+      ['status', 'date'],
+      ['reporter_id', 'status', 'date'],
+    ],
   },
   trips: {
     columns: { date: 'string', started_at: 'string', state: 'string', user_id: 'string', asset_id: 'string' },
@@ -52,6 +63,7 @@ const tableLayouts: { [Table in LocalTable]: TableLayout<keyof LocalRecords[Tabl
   },
   outbox_entries: { columns: { queue_index: 'number' } },
   sync_state: {},
+  cached_responses: {},
   drafts: {},
   uploads: {},
 };

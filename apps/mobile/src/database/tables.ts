@@ -37,7 +37,11 @@ const SyncStateSchema = v.object({ id: v.string(), cursor: v.string(), last_sync
 
 const DraftSchema = v.object({ id: v.string(), value: v.unknown() });
 
+/** The last answer to a request outside sync. `id` is the request's path. */
+const CachedResponseSchema = v.object({ id: v.string(), body: v.unknown() });
+
 export interface LocalRecords extends SyncRecords {
+  cached_responses: v.InferOutput<typeof CachedResponseSchema>;
   outbox_entries: OutboxEntry;
   sync_state: v.InferOutput<typeof SyncStateSchema>;
   drafts: v.InferOutput<typeof DraftSchema>;
@@ -49,6 +53,7 @@ export const localSchemas: { [Table in LocalTable]: v.GenericSchema<unknown, Loc
   ...recordSchemas,
   outbox_entries: OutboxEntrySchema,
   sync_state: SyncStateSchema,
+  cached_responses: CachedResponseSchema,
   drafts: DraftSchema,
   uploads: UploadSchema,
 };

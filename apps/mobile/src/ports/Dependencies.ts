@@ -1,3 +1,14 @@
+import type { Camera } from './Camera';
+import type { FilePicker } from './FilePicker';
+import type { FileSharer } from './FileSharer';
+import type { FileStorage } from './FileStorage';
+import type { FileTransfer } from './FileTransfer';
+import type { ImageConverter } from './ImageConverter';
+import type { PdfView } from './PdfView';
+import type { MapView } from './MapView';
+import type { PushReceiver } from './PushReceiver';
+import type { Clipboard } from './Clipboard';
+import type { LocationProvider } from './LocationProvider';
 import type { Language } from '@groundworks/domain/common/fields';
 import { createContext, use } from 'react';
 import type { AppLifecycle } from './AppLifecycle';
@@ -17,15 +28,26 @@ export interface Dependencies {
   /** The language until a user has signed in. */
   deviceLanguage: Language;
   appLifecycle: AppLifecycle;
+  camera: Camera;
+  clipboard: Clipboard;
   clock: Clock;
   databaseDriver: DatabaseDriver;
   dialogs: Dialogs;
   errorReporter: ErrorReporter;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+  fileStorage: FileStorage;
+  fileTransfer: FileTransfer;
   idGenerator: IdGenerator;
+  imageConverter: ImageConverter;
   linkOpener: LinkOpener;
+  locationProvider: LocationProvider;
   network: Network;
+  pushReceiver: PushReceiver;
   secureStore: SecureStore;
   DateTimePicker: DateTimePicker;
+  PdfView: PdfView;
+  MapView: MapView;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -1,3 +1,4 @@
+import { isRejection } from '../api/errors';
 import {
   REFRESH_TOKEN_LIFETIME_DAYS,
   SessionSchema,
@@ -16,6 +17,9 @@ import { storeServerChanges } from '../sync/storeServerChanges';
 import { CredentialStore, type StoredSession } from './CredentialStore';
 import { SignOutSender } from './SignOutSender';
 import { UserSession } from './UserSession';
+
+/** The key of a draft that exists while the server may have accepted a deletion request whose response was lost. */
+const PENDING_DELETION_KEY = 'pending-deletion';
 
 interface SessionState {
   isRestoring: boolean;
@@ -74,6 +78,29 @@ export class SessionManager {
     return this.endSession({ hasExpired: false });
   }
 
+  /** Asks the server to delete the user's data, signs out, and erases what the phone stores for the user. */
+  async requestDeletion(session: UserSession): Promise<void> {
+    try {
+      await session.api.sendAuthorized((accessToken) => {
+        session.drafts.saveDraft(PENDING_DELETION_KEY, true);
+        return this.http.fetchJson({ method: 'POST', path: '/me/deletion-request' }, NoContentSchema, accessToken);
+      });
+    } catch (error) {
+      if (isRejection(error)) session.drafts.deleteDraft(PENDING_DELETION_KEY);
+      throw error;
+    }
+    // A refresh that overlapped the request may have removed the draft.
+    session.drafts.saveDraft(PENDING_DELETION_KEY, true);
+    await this.endRevokedSession(session);
+  }
+
+  private async endRevokedSession(session: UserSession): Promise<void> {
+    if (this.state.getState().session !== session) return;
+    const isDeletionRequested = session.drafts.getDraft(PENDING_DELETION_KEY) === true;
+    await this.endSession({ hasExpired: !isDeletionRequested });
+    if (isDeletionRequested) await session.eraseLocalData();
+  }
+
   private getDatabase(userId: string): LocalDatabase {
     const database = this.databasesByUserId.get(userId) ?? openDatabase(this.dependencies.databaseDriver, userId);
     this.databasesByUserId.set(userId, database);
@@ -107,10 +134,14 @@ export class SessionManager {
     const isCurrent = (): boolean => this.state.getState().session === session;
     const api = new ApiClient(this.http, tokens, {
       storeTokens: async (nextTokens) => {
-        if (isCurrent()) await this.storeTokens(userId, nextTokens);
+        if (!isCurrent()) return;
+        // A refresh succeeds only when no deletion request has reached the server.
+        session.drafts.deleteDraft(PENDING_DELETION_KEY);
+        await this.storeTokens(userId, nextTokens);
       },
-      onRefreshRefused: async () => {
-        if (isCurrent()) await this.endSession({ hasExpired: true });
+      // Not awaited: erasure waits for the sync cycle, which may be the caller.
+      onRefreshRefused: () => {
+        this.endRevokedSession(session).catch((error: unknown) => this.dependencies.errorReporter.reportError(error));
       },
     });
     const session: UserSession = new UserSession(this.dependencies, userId, this.getDatabase(userId), api);

@@ -1,3 +1,4 @@
+import type { UploadQueue } from './files/UploadQueue';
 import type { ApiClient } from '../api/ApiClient';
 import type { LocalDatabase } from '../database/openDatabase';
 import type { Dependencies } from '../ports/Dependencies';
@@ -5,4 +6,5 @@ import type { Dependencies } from '../ports/Dependencies';
 export interface SyncContext extends Pick<Dependencies, 'appLifecycle' | 'clock' | 'errorReporter' | 'network'> {
   api: ApiClient;
   database: LocalDatabase;
+  uploads: UploadQueue;
 }

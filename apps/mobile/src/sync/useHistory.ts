@@ -1,4 +1,4 @@
-import { createListSchema } from '@groundworks/domain/common/lists';
+import { createListSchema, type List } from '@groundworks/domain/common/lists';
 import type { SyncRecords, SyncTable } from '@groundworks/domain/sync/records';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -7,21 +7,22 @@ import { createUpsert } from '../database/writeChanges';
 import { useSession } from '../session/SessionContext';
 import type { UserSession } from '../session/UserSession';
 
-/** Stores one page of a list route in the local database, and returns the next page's cursor. */
-export async function fetchHistoryPage(
+type SyncRecord = SyncRecords[SyncTable];
+
+/** Stores one page of a list route in the local database, and returns it. */
+async function fetchHistoryPage(
   { api, sync }: UserSession,
   table: SyncTable,
   path: string,
   parameters: Record<string, string>,
-): Promise<string | null> {
-  let nextCursor: string | null = null;
+): Promise<List<SyncRecord>> {
+  let page: List<SyncRecord> = { items: [], next_cursor: null };
   await sync.runner.storeFetchedChanges(async () => {
     const request = { method: 'GET', path: `${path}?${new URLSearchParams(parameters).toString()}` } as const;
-    const page = await api.fetchJson(request, createListSchema<unknown, SyncRecords[SyncTable]>(localSchemas[table]));
-    nextCursor = page.next_cursor;
+    page = await api.fetchJson(request, createListSchema<unknown, SyncRecord>(localSchemas[table]));
     return page.items.map((record) => createUpsert(table, record));
   });
-  return nextCursor;
+  return page;
 }
 
 interface HistoryOptions {
@@ -37,6 +38,8 @@ export interface History {
   isLoading: boolean;
   error: Error | null;
   hasNextPage: boolean;
+  /** The end of the latest page. The phone holds every record of the list up to it. */
+  lastRecord: SyncRecord | undefined;
   /** Also retries after an error. */
   loadNextPage: () => void;
 }
@@ -48,7 +51,7 @@ export function useHistory({ table, path, parameters, isEnabled, loadsAllPages =
     queryKey: ['history', path, parameters],
     queryFn: ({ pageParam }) => fetchHistoryPage(session, table, path, { ...parameters, cursor: pageParam }),
     initialPageParam: '',
-    getNextPageParam: (nextCursor) => nextCursor,
+    getNextPageParam: (page) => page.next_cursor,
     enabled: isEnabled,
     // Pulls keep the stored records current.
     staleTime: Infinity,
@@ -63,6 +66,7 @@ export function useHistory({ table, path, parameters, isEnabled, loadsAllPages =
     isLoading: isFetching || shouldContinue,
     error,
     hasNextPage,
+    lastRecord: data?.pages.at(-1)?.items.at(-1),
     loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
   };
 }

@@ -8,7 +8,7 @@ import { SearchField } from './SearchField';
 import { SyncRefreshControl } from './SyncRefreshControl';
 import { contentWidth, radius, spacing, useColors } from './theme';
 
-const MAX_COUNT_WITHOUT_SEARCH = 10;
+export const MAX_COUNT_WITHOUT_SEARCH = 10;
 
 interface CardListProps<Item> {
   items: Item[];

@@ -1,6 +1,10 @@
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '../session/SessionContext';
 import { type ScreenHeaderProps, StackHeader, TabHeader } from './ScreenHeader';
@@ -12,6 +16,9 @@ interface ScreenProps extends ScreenHeaderProps {
   children?: ReactNode;
   /** The primary action. It stays above the keyboard. */
   footer?: ReactNode;
+  /** Stays under the header while the content scrolls. */
+  subheader?: ReactNode;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   /** A tab's first screen has a large title and no native header. */
   isTabRoot?: boolean;
   /** Pass false when the content is a list or a map that scrolls by itself. */
@@ -24,6 +31,8 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   children,
   footer,
+  subheader,
+  scrollViewRef,
   isTabRoot = false,
   isScrollable = true,
   isRefreshable = false,
@@ -40,8 +49,10 @@ export function Screen({
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
       {isTabRoot ? <TabHeader {...header} /> : <StackHeader {...header} />}
+      {subheader}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           style={styles.fill}
           contentContainerStyle={styles.content}
           bottomOffset={footerHeight + spacing.xl}

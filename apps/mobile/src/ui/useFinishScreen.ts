@@ -1,4 +1,5 @@
 import { useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import { useDependencies } from '../ports/Dependencies';
 import { navigateBack } from './navigateBack';
 
@@ -6,8 +7,12 @@ import { navigateBack } from './navigateBack';
 export function useFinishScreen(): (toastTitle: string) => void {
   const { dialogs } = useDependencies();
   const navigation = useNavigation();
+  // The screen stays focused until the queued navigation runs, so a double tap would otherwise go back twice.
+  const isLeaving = useRef(false);
   return (toastTitle) => {
+    if (isLeaving.current) return;
     dialogs.showToast(toastTitle);
-    if (navigation.isFocused()) navigateBack();
+    isLeaving.current = navigation.isFocused();
+    if (isLeaving.current) navigateBack();
   };
 }

@@ -1,3 +1,7 @@
+import { createFakeFilePorts } from './createFakeFilePorts';
+import { FakeMapView } from './FakeMapView';
+import { FakePushReceiver } from '../../dev/FakePushReceiver';
+import { FakeLocationProvider } from './FakeLocationProvider';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { TextInput } from 'react-native';
@@ -13,6 +17,7 @@ export function createFakePorts(storageDirectory: string) {
   const network = new FakeNetwork();
 
   return {
+    ...createFakeFilePorts(join(storageDirectory, 'documents'), network),
     serverUrl: process.env.TEST_SERVER_URL,
     deviceLanguage: 'en',
     appLifecycle: new FakeAppLifecycle(),
@@ -24,18 +29,22 @@ export function createFakePorts(storageDirectory: string) {
           dbName: join(storageDirectory, `${options.dbName}.db`),
         }),
     },
+    clipboard: { copyText: jest.fn().mockResolvedValue(undefined) },
     dialogs: new FakeDialogs(),
-    errorReporter: { reportError: jest.fn() },
+    errorReporter: { reportError: jest.fn(), setCompanyId: jest.fn() },
     idGenerator: { generateId: () => randomUUID() },
     linkOpener: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
+    locationProvider: new FakeLocationProvider(),
     network,
+    pushReceiver: new FakePushReceiver(randomUUID()),
     secureStore: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),
     },
+    MapView: FakeMapView,
     DateTimePicker: ({ onConfirm }) => <TextInput testID="date-time-picker" onChangeText={onConfirm} />,
   };
 }

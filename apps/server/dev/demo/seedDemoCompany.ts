@@ -1,9 +1,17 @@
+import { seedTrips } from './seedTrips';
+import { seedDeletionRequest } from './seedDeletionRequest';
+import { seedChat } from './seedChat';
+import { seedDeviations } from './seedDeviations';
+import { seedChecks } from './seedChecks';
+import { seedAssetDocuments } from './seedAssetDocuments';
+import { seedSiteRecords } from './seedSiteRecords';
 import { getLocalDate } from '@groundworks/domain/common/dates';
 import { createCompany } from '../../src/features/companies/createCompany';
 import type { ServerContext } from '../../src/ServerContext';
 import { demoEmails } from './demoAccounts';
 import type { DemoContext } from './DemoContext';
 import { seedJobs } from './seedJobs';
+import { seedPositions } from './seedPositions';
 import { seedReferenceData } from './seedReferenceData';
 
 const COMPANY_NAME = 'Bergs Mark & Schakt AB';
@@ -41,5 +49,13 @@ export async function seedDemoCompany(serverContext: ServerContext): Promise<Dem
 
   await seedReferenceData(context);
   await seedJobs(context);
+  await seedPositions(context);
+  await seedTrips(context);
+  await seedChat(context);
+  await seedChecks(context);
+  await seedDeviations(context);
+  await seedAssetDocuments(context);
+  await seedSiteRecords(context);
+  await seedDeletionRequest(context);
   return context;
 }

@@ -1,8 +1,14 @@
 import { createTransport, type Transporter } from 'nodemailer';
-import type { Mail, Mailer } from '../ports/Mailer';
+import * as v from 'valibot';
+import { type Mail, type Mailer, MailRejectedError } from '../ports/Mailer';
 
 const CONNECTION_TIMEOUT_MS = 15_000;
 const SOCKET_TIMEOUT_MS = 60_000;
+
+const RejectionSchema = v.object({
+  command: v.picklist(['RCPT TO', 'DATA']),
+  responseCode: v.pipe(v.number(), v.minValue(500)),
+});
 
 export class SmtpMailer implements Mailer {
   private readonly transporter: Transporter;
@@ -20,6 +26,11 @@ export class SmtpMailer implements Mailer {
   }
 
   async sendMail(mail: Mail): Promise<void> {
-    await this.transporter.sendMail({ ...mail, from: this.senderAddress });
+    try {
+      await this.transporter.sendMail({ ...mail, from: this.senderAddress });
+    } catch (cause) {
+      if (!v.is(RejectionSchema, cause)) throw cause;
+      throw new MailRejectedError(cause.command === 'DATA' ? 'message_rejected' : 'recipient_rejected', { cause });
+    }
   }
 }

@@ -4,7 +4,7 @@ import { HttpError } from './HttpError';
 
 const MAX_MESSAGE_LENGTH = 300;
 
-function createValidationError(requestPart: string, issue: v.BaseIssue<unknown>): HttpError {
+export function createValidationError(requestPart: string, issue: v.BaseIssue<unknown>): HttpError {
   const message = `${v.getDotPath(issue) ?? requestPart}: ${issue.message}`;
   return new HttpError(400, 'invalid_request', message.slice(0, MAX_MESSAGE_LENGTH));
 }

@@ -1,3 +1,4 @@
+import { extractPdfText } from './extractPdfPages';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
@@ -36,6 +37,21 @@ export function createControlApp(context: ServerContext, fakes: { mailer: FakeMa
     `.execute(context.database);
     return rows.length;
   });
+
+  app.post<{ Body: { recipient: string } }>('/fail-next-mail', ({ body }) => {
+    fakes.mailer.failingRecipients.add(body.recipient);
+    return {};
+  });
+
+  app.post<{ Body: { recipient: string } }>('/mailed-pdf-texts', ({ body }) => {
+    const attachments = fakes.mailer.getMails(body.recipient).flatMap((mail) => mail.attachments ?? []);
+    return Promise.all(attachments.map(({ content }) => extractPdfText(content)));
+  });
+
+  // Leaves the database as the abandoned-file task or the restore of an older backup does.
+  app.post<{ Body: { id: string } }>('/attachment-deletions', ({ body }) =>
+    context.database.deleteFrom('attachments').where('id', '=', body.id).returning('id').executeTakeFirstOrThrow(),
+  );
 
   return app;
 }

@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
 /** Starts a real SMTP server on loopback for the current test. */
-export async function startSmtpServer() {
+export async function startSmtpServer(options = {}) {
   const mails: ParsedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -13,6 +13,7 @@ export async function startSmtpServer() {
       mails.push(await simpleParser(stream));
       callback();
     },
+    ...options,
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');

@@ -1,3 +1,8 @@
+import { FakeWeatherProvider } from '../../dev/FakeWeatherProvider';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { DiskFileStore } from '../../src/adapters/DiskFileStore';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { FakeErrorReporter } from '../../dev/FakeErrorReporter';
 import { FakeMailer } from '../../dev/FakeMailer';
@@ -18,10 +23,13 @@ export async function startTestServer() {
   const connection = connectDatabase(databaseUrl, logger);
   await migrateDatabase(connection);
 
+  const storageDirectory = await mkdtemp(join(tmpdir(), 'groundworks-files-'));
   const ports = {
     clock: new FakeClock(),
     errorReporter: new FakeErrorReporter(),
+    fileStore: new DiskFileStore(storageDirectory),
     mailer: new FakeMailer(),
+    weatherProvider: new FakeWeatherProvider(),
     pushSender: new FakePushSender(),
   };
   const settings = {
@@ -36,6 +44,7 @@ export async function startTestServer() {
     ...ports,
     server,
     logLines,
+    storageDirectory,
     databaseUrl,
     serverUrl: await server.app.listen({ host: '127.0.0.1', port: 0 }),
     controlUrl: await controlApp.listen({ host: '127.0.0.1', port: 0 }),
@@ -44,6 +53,7 @@ export async function startTestServer() {
       await server.close();
       await connection.pool.end();
       await dropDatabase(databaseUrl);
+      await rm(storageDirectory, { recursive: true });
     },
   };
 }

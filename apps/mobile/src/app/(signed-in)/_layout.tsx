@@ -1,3 +1,5 @@
+import { RouteErrorScreen } from '../../features/monitoring/ErrorScreen';
+
 export { SignedInLayout as default } from '../../features/navigation/SignedInLayout';
 
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: RouteErrorScreen };

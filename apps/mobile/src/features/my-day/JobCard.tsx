@@ -1,32 +1,35 @@
 import type { Job } from '@groundworks/domain/planning/schemas';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReferenceData } from '../../session/ReferenceData';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
-import { IconText } from '../../ui/IconText';
-import { Text } from '../../ui/Text';
-import { assetIcons } from '../assets/assetIcons';
+import { spacing } from '../../ui/theme';
+import { AssignedAsset } from '../assets/AssignedAsset';
+import { ProjectChatButton } from '../chat/ProjectChatButton';
+import { JobDetails } from '../planning/JobDetails';
+import { DirectionsButton } from '../positions/DirectionsButton';
+import { SiteMapPreview } from '../positions/SiteMapPreview';
 
 export function JobCard({ job }: { job: Job }): ReactNode {
-  const { projectsById, assetsById } = useReferenceData();
-  const project = projectsById.get(job.project_id);
-  const asset = assetsById.get(job.asset_id);
+  const project = useReferenceData().projectsById.get(job.project_id);
   if (!project) return null;
 
   return (
-    <Card>
-      <View>
-        <Text variant="detail" color="textMuted">{`${job.start_time}–${job.end_time}`}</Text>
-        <Text variant="title">{project.name}</Text>
-        {project.site_address !== '' && (
-          <Text variant="detail" color="textMuted">
-            {project.site_address}
-          </Text>
-        )}
+    <Card style={styles.card}>
+      <SiteMapPreview project={project} />
+      <View style={styles.details}>
+        <JobDetails job={job} renderAsset={(asset) => <AssignedAsset asset={asset} />} />
+        <ButtonRow>
+          <DirectionsButton project={project} />
+          <ProjectChatButton projectId={project.id} />
+        </ButtonRow>
       </View>
-      {asset && <IconText variant="label" icon={assetIcons[asset.kind]} text={asset.name} />}
-      {job.notes !== '' && <IconText icon={StickyNote} text={job.notes} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  details: { padding: spacing.lg, gap: spacing.sm },
+});

@@ -1,16 +1,20 @@
+import { useDeviationTodos } from '../deviations/useDeviationTodos';
+import { LinkRow } from '../../ui/LinkRow';
+import { hasRole } from '@groundworks/domain/users/hasRole';
+import { GettingStartedSection } from '../planning/GettingStartedSection';
+import { NextPlanRow } from '../planning/NextPlanRow';
+import { UpcomingJobsSection } from '../planning/UpcomingJobsSection';
 import { getLocalTime, MINUTE_MS } from '@groundworks/domain/common/dates';
 import { getCurrentJobs } from '@groundworks/domain/my-day/getCurrentJobs';
 import { getTodos } from '@groundworks/domain/my-day/getTodos';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useCurrentTime, useToday } from '../../session/useCurrentTime';
 import { useSyncStatus } from '../../sync/useSyncStatus';
-import { Button } from '../../ui/Button';
+import { ReportDeviationButton } from '../deviations/ReportDeviationButton';
 import { Card, RowGroup } from '../../ui/Card';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -39,25 +43,36 @@ function DayContent({ today }: { today: string }): ReactNode {
   const { company, currentUser, assets } = useReferenceData();
   const time = getLocalTime(useCurrentTime(MINUTE_MS), company.time_zone);
   const records = useDayRecords(currentUser.id, today);
+  const deviationTodos = useDeviationTodos();
   if (!records) return null;
 
   const jobs = getCurrentJobs(records.jobs, today, time);
   const todos = getTodos({ ...records, jobs }, assets);
   return (
     <>
+      {hasRole(currentUser, 'admin') && <GettingStartedSection />}
+      {hasRole(currentUser, 'foreman') && (
+        <RowGroup>
+          <NextPlanRow />
+        </RowGroup>
+      )}
       {jobs.length === 0 && <NoJobsCard />}
       {jobs.map((job) => (
         <JobCard key={job.id} job={job} />
       ))}
-      {todos.length > 0 && (
+      {todos.length + deviationTodos.length > 0 && (
         <Section title={t`To do`}>
           <RowGroup>
+            {deviationTodos.map(({ id, ...row }) => (
+              <LinkRow key={id} {...row} />
+            ))}
             {todos.map((todo) => (
               <TodoRow key={todo.id} todo={todo} />
             ))}
           </RowGroup>
         </Section>
       )}
+      <UpcomingJobsSection />
     </>
   );
 }
@@ -74,14 +89,7 @@ export function MyDayScreen(): ReactNode {
       isRefreshable
       title={t`My Day`}
       subtitle={`${formatLongDate(today)} · ${t`Week ${weekNumber}`}`}
-      footer={
-        <Button
-          variant="primary"
-          icon={TriangleAlert}
-          label={t`Report deviation`}
-          onPress={() => router.navigate('/deviations/new')}
-        />
-      }
+      footer={<ReportDeviationButton variant="primary" />}
     >
       <DayContent today={today} />
     </Screen>

@@ -1,3 +1,4 @@
+import { DeletionRequestsRow } from '../account/DeletionRequestsRow';
 import { useLingui } from '@lingui/react/macro';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -45,6 +46,7 @@ export function AdministrationScreen(): ReactNode {
           title={t`Trackers`}
           subtitle={t`Connect GPS trackers and see their status`}
         />
+        <DeletionRequestsRow />
       </RowGroup>
     </Screen>
   );

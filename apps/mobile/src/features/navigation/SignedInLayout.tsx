@@ -1,3 +1,6 @@
+import { hasRole } from '@groundworks/domain/users/hasRole';
+import { useCompanyTag } from '../monitoring/useCompanyTag';
+import { usePushNotifications } from '../notifications/usePushNotifications';
 import { Stack } from 'expo-router';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
@@ -5,17 +8,31 @@ import { activateLanguage } from '../../i18n/activateLanguage';
 import { ReferenceDataProvider, useReferenceData } from '../../session/ReferenceData';
 import { SessionContext, useSessionManager } from '../../session/SessionContext';
 import { OutboxEntriesProvider } from '../../sync/OutboxEntriesContext';
+import { ADMIN_ROUTES, FOREMAN_ROUTES } from './restrictedRoutes';
 import { stackScreenOptions } from './stackScreenOptions';
 
 function SignedInStack(): ReactNode {
-  const { language } = useReferenceData().currentUser;
+  const { currentUser } = useReferenceData();
+  const { language } = currentUser;
   useLayoutEffect(() => {
     if (language) activateLanguage(language);
   }, [language]);
+  useCompanyTag();
+  usePushNotifications();
 
   return (
     <Stack screenOptions={stackScreenOptions}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      <Stack.Protected guard={hasRole(currentUser, 'foreman')}>
+        {FOREMAN_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={hasRole(currentUser, 'admin')}>
+        {ADMIN_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
     </Stack>
   );
 }

@@ -11,8 +11,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { contentWidth, radius, spacing, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-
-const MAX_BADGE_COUNT = 99;
+import { useTotalUnreadCount } from '../chat/queries';
+import { UnreadBadge } from '../chat/UnreadBadge';
 
 interface Tab {
   routeName: string;
@@ -35,13 +35,9 @@ function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean
     >
       <View style={[styles.icon, { backgroundColor: isSelected ? colors.primary : colors.surface }]}>
         <Icon size={24} color={isSelected ? colors.onPrimary : colors.textMuted} />
-        {unreadCount > 0 && (
-          <View style={[styles.badge, { backgroundColor: colors.danger }]}>
-            <Text variant="caption" color="surface" allowFontScaling={false}>
-              {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
-            </Text>
-          </View>
-        )}
+        <View style={styles.badge}>
+          <UnreadBadge count={unreadCount} />
+        </View>
       </View>
       <Text variant="caption" color={isSelected ? 'text' : 'textMuted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
@@ -53,9 +49,10 @@ function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
+  const unreadCount = useTotalUnreadCount();
   const tabs: Tab[] = [
     { routeName: 'index', label: t`My Day`, icon: Sun },
-    { routeName: 'chat', label: t`Chat`, icon: MessageCircle },
+    { routeName: 'chat', label: t`Chat`, icon: MessageCircle, unreadCount },
     { routeName: 'map', label: t`Map`, icon: MapIcon },
     { routeName: 'projects', label: t`Projects`, icon: HardHat },
     { routeName: 'more', label: t`More`, icon: Menu },
@@ -90,15 +87,5 @@ const styles = StyleSheet.create({
   tabs: { ...contentWidth, flexDirection: 'row' },
   tab: { flex: 1, minHeight: TOUCH_TARGET_SIZE, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   icon: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  badge: {
-    position: 'absolute',
-    top: -4,
-    left: 32,
-    minWidth: 20,
-    height: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.pill,
-  },
+  badge: { position: 'absolute', top: -5, left: 32, width: 40, alignItems: 'flex-start' },
 });

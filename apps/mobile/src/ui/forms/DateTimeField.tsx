@@ -37,6 +37,7 @@ export function DateTimeField({
   const { DateTimePicker } = useDependencies();
   const { formatDate, formatDatePattern } = useFormatters();
   const today = useToday();
+  const defaultDate = minimumDate !== undefined && minimumDate > today ? minimumDate : today;
   const [isOpen, setIsOpen] = useState(false);
   const valueText = value && mode === 'date' ? `${formatDatePattern(value, 'EEE')} ${formatDate(value)}` : value;
 
@@ -54,7 +55,7 @@ export function DateTimeField({
         <DateTimePicker
           mode={mode}
           title={field.label}
-          value={value ?? (mode === 'date' ? today : DEFAULT_TIME)}
+          value={value ?? (mode === 'date' ? defaultDate : DEFAULT_TIME)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onCancel={() => setIsOpen(false)}

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../sync/useSyncStatus';
@@ -5,16 +6,25 @@ import { Button, type ButtonProps } from '../Button';
 import { ErrorNotice } from '../Notice';
 import { Text } from '../Text';
 
+/** Marks a mutation whose result is about to become a field's value, such as a photo that is being converted. */
+export const PREPARE_INPUT_MUTATION_KEY = ['prepare-input'];
+
 interface SubmitButtonProps extends ButtonProps {
   mutation: { isPending: boolean; error: Error | null };
 }
 
 /** A button that shows its mutation's progress and failure. */
 export function SubmitButton({ mutation, variant = 'primary', ...button }: SubmitButtonProps): ReactNode {
+  const isPreparingInput = useIsMutating({ mutationKey: PREPARE_INPUT_MUTATION_KEY }) > 0;
   return (
     <>
       <ErrorNotice error={mutation.error} />
-      <Button {...button} variant={variant} isLoading={mutation.isPending} />
+      <Button
+        {...button}
+        variant={variant}
+        isDisabled={isPreparingInput || button.isDisabled}
+        isLoading={mutation.isPending}
+      />
     </>
   );
 }

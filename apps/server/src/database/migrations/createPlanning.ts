@@ -102,6 +102,7 @@ CREATE TABLE checks (
   FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id)
 );
 CREATE INDEX ON checks (company_id, date, id);
+CREATE INDEX ON checks (company_id, asset_id, date, id);
 CALL enable_tenancy('checks');
 CALL enable_sync('checks');
 `;
