@@ -1,9 +1,14 @@
-import { addEventListener } from '@react-native-community/netinfo';
+import { addEventListener, configure } from '@react-native-community/netinfo';
 import type { Network } from '../ports/Network';
 import { openWebSocket } from './openWebSocket';
 
 export class NativeNetwork implements Network {
   readonly openSocket = openWebSocket;
+
+  constructor() {
+    // On iOS NetInfo would otherwise poll a Google address. Our own requests show whether the server is reachable.
+    configure({ reachabilityShouldRun: () => false });
+  }
 
   sendRequest(url: string, options: RequestInit): Promise<Response> {
     return fetch(url, options);
