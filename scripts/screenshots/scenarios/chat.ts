@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { demoProjects } from '../../../apps/server/dev/demo/demoRecords';
 import type { Scenario } from '../Scenario';
 
 const PROJECT_CHAT = /^Storängen VA, etapp 2, (Omar|You|Draft)/;
@@ -37,7 +38,15 @@ export const scenarios: Scenario[] = [
       await page.mouse.wheel(0, -2000);
     },
   },
+  createScenario('chat-attach', /^Omar Haddad/, 'Attach a photo or file', 'Take photo', 'Take picture', 'Use photo'),
   createScenario('chat-direct', /^Karin Sjöberg/),
+  {
+    name: 'chat-project-tab',
+    role: 'operator',
+    path: `/projects/${demoProjects.sewer.id}?tab=chat`,
+    prepareScreen: (page) =>
+      page.getByRole('textbox', { name: 'Message' }).fill('Jag möter dig vid östra grinden om tio minuter.'),
+  },
   createScenario('chat-readers', PROJECT_CHAT, /Read by 2$/),
   createScenario('chat-menu', GROUP_CHAT, 'Chat menu'),
   createScenario('chat-members', GROUP_CHAT, 'Chat menu', 'Members'),

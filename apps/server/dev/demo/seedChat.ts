@@ -37,7 +37,8 @@ async function sendDemoMessages(context: DemoContext, conversationId: string, me
 
 async function startConversation(
   context: DemoContext,
-  [creator = karin, ...others]: DemoUser[],
+  creator: DemoUser,
+  others: DemoUser[],
   name = '',
 ): Promise<string> {
   const input = { name, user_ids: others.map((user) => user.id) };
@@ -69,16 +70,16 @@ async function seedProjectMessages(context: DemoContext): Promise<void> {
 }
 
 async function seedOtherMessages(context: DemoContext): Promise<void> {
-  await sendDemoMessages(context, await startConversation(context, [karin, erik]), [
+  await sendDemoMessages(context, await startConversation(context, karin, [erik]), [
     { sender: erik, ageMinutes: 70, body: 'Kan vi få hit planeringsskopan den här veckan?' },
     { sender: karin, ageMinutes: 52, body: 'Ja, Omar tar med den från gården i morgon.' },
   ]);
-  await sendDemoMessages(context, await startConversation(context, [omar, erik]), [
+  await sendDemoMessages(context, await startConversation(context, omar, [erik]), [
     { sender: omar, ageMinutes: 3 * DAY_MINUTES + 15, body: 'Har du nyckeln till containern?' },
     { sender: erik, ageMinutes: 3 * DAY_MINUTES, body: 'Den hänger i boden.', readers: [omar] },
   ]);
 
-  const groupId = await startConversation(context, [lina, erik, omar, jonas, lukasz, asa, karin], 'Hela gänget');
+  const groupId = await startConversation(context, lina, [erik, omar, jonas, lukasz, asa, karin], 'Hela gänget');
   await writeAsUser(context, erik, (scope) =>
     updateMembership(scope, groupId, { muted: true, last_read_message_id: null }),
   );

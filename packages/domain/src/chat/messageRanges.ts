@@ -3,6 +3,9 @@ import { MESSAGE_PAGE_SIZE } from './schemas';
 /** How many earlier messages are loaded above the first unread one. */
 const CONTEXT_MESSAGE_COUNT = 20;
 
+/** How many messages reaching either end of the list adds, which is a few screens. */
+const SCROLL_PAGE_SIZE = 25;
+
 /** The sequence numbers that a conversation screen shows, inclusive. Each of them exists on the server. */
 export interface MessageRange {
   first: number;
@@ -21,13 +24,13 @@ export function getInitialRange(latestNumber: number, firstUnreadNumber: number 
 }
 
 export function addOlderPage(range: MessageRange): MessageRange {
-  return { ...range, first: Math.max(1, range.first - MESSAGE_PAGE_SIZE) };
+  return { ...range, first: Math.max(1, range.first - SCROLL_PAGE_SIZE) };
 }
 
 /** The list follows the end of an open-ended range, so the range opens only in a step that adds no page. */
 export function addNewerPage(range: MessageRange, latestNumber: number): MessageRange {
   if (range.isOpenEnded || range.last >= latestNumber) return { ...range, isOpenEnded: true };
-  return { ...range, last: Math.min(latestNumber, range.last + MESSAGE_PAGE_SIZE) };
+  return { ...range, last: Math.min(latestNumber, range.last + SCROLL_PAGE_SIZE) };
 }
 
 /** Returns the highest sequence number that the range needs and `storedNumbers`, in ascending order, lacks. */

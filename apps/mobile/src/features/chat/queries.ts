@@ -55,6 +55,7 @@ function useSummaryCache(): Map<string, Promise<ConversationSummary>> {
       .withChangesForTables(['conversations', 'members', 'messages'])
       .subscribe((changes) => {
         for (const { record } of changes ?? []) {
+          // _getRaw is the getter behind the @field decorator.
           summariesById.delete(
             record.table === 'conversations' ? record.id : String(record._getRaw('conversation_id')),
           );

@@ -8,13 +8,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TextField } from '../../../ui/forms/TextField';
 import { IconButton } from '../../../ui/IconButton';
 import { IconTile } from '../../../ui/IconTile';
 import { ErrorNotice, Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
-import { contentWidth, spacing, TOUCH_TARGET_SIZE } from '../../../ui/theme';
+import { contentWidth, spacing, TOUCH_TARGET_SIZE, typography } from '../../../ui/theme';
 import { PhotoStrip } from '../../attachments/PhotoStrip';
 import { useAttachmentPicker } from '../../attachments/useAttachmentPicker';
 import { isDraftEmpty, useMessageDraft, useSendDraft } from './useMessageDraft';
@@ -48,6 +48,8 @@ export function Composer({ conversation, onSend }: { conversation: Conversation;
   const { t } = useLingui();
   const { draft, updateDraft } = useMessageDraft(conversation.id);
   const sendMutation = useSendDraft(conversation, onSend);
+  const { fontScale } = useWindowDimensions();
+  const emptyInputHeight = TOUCH_TARGET_SIZE + typography.body.lineHeight * (fontScale - 1);
   const remainingCount = MAX_PHOTO_COUNT - draft.attachments.length;
   const isTooLong = draft.body.length > MAX_TEXT_LENGTH;
   const { openPicker, isImporting, pickerElement } = useAttachmentPicker({
@@ -84,7 +86,7 @@ export function Composer({ conversation, onSend }: { conversation: Conversation;
             multiline
             value={draft.body}
             onChange={(body) => updateDraft((current) => ({ ...current, body }))}
-            style={[styles.input, draft.body === '' && styles.emptyInput]}
+            style={[styles.input, draft.body === '' && { height: emptyInputHeight }]}
           />
         </View>
         <IconButton
@@ -104,8 +106,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   composer: { ...contentWidth, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: { minHeight: TOUCH_TARGET_SIZE, maxHeight: 140, paddingTop: spacing.lg, paddingBottom: spacing.lg },
-  emptyInput: { height: TOUCH_TARGET_SIZE, paddingBottom: 0 },
+  // A multiline input aligns its text to the top, so the padding centres a single line.
+  input: { minHeight: TOUCH_TARGET_SIZE, maxHeight: 140, paddingVertical: 17 },
   attachments: { maxHeight: 150, flexGrow: 0 },
   file: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -5,19 +5,14 @@ import { type ReactElement, type ReactNode, type RefObject, useEffect, useMemo, 
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReferenceData } from '../../../session/ReferenceData';
-import { usePrefetchAttachments } from '../../attachments/usePrefetchAttachments';
 import type { ConversationDetails } from '../queries';
 import { createMessageItems } from './createMessageItems';
 import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
 import { MembersContext } from './MessageStatus';
 import { useReadCursor } from './useReadCursor';
+import { viewabilityConfig } from './viewabilityConfig';
 
-/** A message that scrolls past faster than this is not read. */
-export const MINIMUM_VIEW_TIME_MS = 300;
-
-// A message is on screen when all of it is, or when it covers a tenth of the list.
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: MINIMUM_VIEW_TIME_MS };
 const ESTIMATED_ROW_HEIGHT = 90;
 
 interface MessageListProps {
@@ -52,13 +47,11 @@ export function MessageList({
     [messages, firstUnreadNumber, timeZone],
   );
   const [initialIndex] = useState(() => items.findIndex((item) => item.isFirstUnread));
-  const attachments = useMemo(() => messages.flatMap((message) => message.attachment ?? []), [messages]);
   const visibleMessages = messages.filter((message) => visibleIds.includes(message.id));
   const selectedMessage = messages.find((message) => message.id === selectedId);
   const isDirect = details.conversation.kind === 'direct';
 
   useReadCursor(details.ownMember, visibleMessages);
-  usePrefetchAttachments(attachments);
   useEffect(() => listRef.current?.getState().listen('isNearEnd', onNearEndChange), [listRef, onNearEndChange]);
 
   return (
@@ -77,7 +70,7 @@ export function MessageList({
         alignItemsAtEnd
         maintainScrollAtEnd={followsEnd}
         maintainVisibleContentPosition
-        viewabilityConfig={VIEWABILITY_CONFIG}
+        viewabilityConfig={viewabilityConfig}
         onViewableItemsChanged={({ viewableItems }) => setVisibleIds(viewableItems.map((token) => token.key))}
         onReady={() => onNearEndChange(listRef.current?.getState().isNearEnd ?? true)}
         keyboardOffset={insets.bottom}

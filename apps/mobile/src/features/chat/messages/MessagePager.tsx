@@ -55,12 +55,13 @@ export function MessagePager({ details, firstUnreadNumber, onRestart, ref }: Mes
   const isAtLatest = range.isOpenEnded && isNearEnd;
 
   function showLatestMessage(): void {
-    if (range.isOpenEnded) void listRef.current?.scrollToEnd({ animated: true });
+    if (range.isOpenEnded && listRef.current) void listRef.current.scrollToEnd({ animated: true });
     else onRestart('latest');
   }
   useImperativeHandle(ref, () => ({ showLatestMessage }));
   useBacklogEffect(unreadCount, () => {
-    if (isAtLatest) onRestart('firstUnread');
+    const isFollowingEnd = listRef.current?.getState().isWithinMaintainScrollAtEndThreshold ?? true;
+    if (range.isOpenEnded && isFollowingEnd) onRestart('firstUnread');
   });
 
   if (!messageWindow) return null;

@@ -71,6 +71,7 @@ export function MessageSheet({ message, members, onClose }: MessageSheetProps): 
       <Text variant="detail" color="textMuted">
         {[usersById.get(message.sender_id)?.name, formatTimestamp(message.created_at)].join(' · ')}
       </Text>
+      {message.body !== '' && <Text numberOfLines={3}>{message.body}</Text>}
       {entry?.rejection_code && (
         <Notice tone="danger" icon={CircleAlert} message={t(getErrorCodeMessage(entry.rejection_code))} />
       )}
