@@ -32,7 +32,7 @@ export type ValidatedRecord =
   | { trackerId: string | null; fix: null; rejectionCode: RejectionCode };
 
 /** Returns the epoch milliseconds of an ISO 8601 timestamp with a UTC offset, or NaN. `TimestampSchema` is slower. */
-export function parseTimestamp(timestamp: unknown): number {
+function parseTimestamp(timestamp: unknown): number {
   if (typeof timestamp !== 'string' || !v.ISO_TIMESTAMP_REGEX.test(timestamp)) return NaN;
   // Date.parse turns 30 February into a day in March.
   const day = Number(timestamp.slice(8, 10));
