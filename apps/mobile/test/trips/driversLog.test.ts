@@ -35,9 +35,11 @@ test.each([
 });
 
 test('tells the driver of a private trip that the live map still shows the vehicle', async () => {
-  await launchSignedIn((await createDetectedTrip()).operator, '/trips');
+  const { operator, vehicle } = await createTrackedVehicle();
+  const times = { started_at: `${getDate()}T06:00:00Z`, ended_at: `${getDate()}T07:00:00Z` };
+  await createManualTrip(operator, vehicle.id, { ...times, type: 'private' });
 
-  await pressButton('Private');
+  await launchSignedIn(operator, '/trips');
 
   expect(await screen.findByText(/The live map always shows the vehicle/)).toBeOnTheScreen();
 });

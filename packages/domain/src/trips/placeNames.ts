@@ -6,7 +6,7 @@ export type Place = Pick<GazetteerEntry, 'name' | 'lat' | 'lon' | 'radius_m'>;
 
 const COORDINATES_PATTERN = /^(-?\d+\.\d{5}), (-?\d+\.\d{5})$/;
 
-export function formatCoordinates({ lat, lon }: Coordinates): string {
+function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
