@@ -31,7 +31,7 @@ export function ReportContents({ projectId, period }: { projectId: string; perio
   if (!summary) return <ErrorNotice error={error} onRetry={refreshData} />;
 
   const [firstDate] = summary.dates_without_diary;
-  const dates = summary.dates_without_diary.map((date) => formatDatePattern(date, 'EEE d MMM')).join(', ');
+  const dates = summary.dates_without_diary.map((date) => formatDatePattern(date, 'EEE\u00a0d\u00a0MMM')).join(', ');
   return (
     <>
       {firstDate !== undefined && (
