@@ -65,7 +65,7 @@ export function useImport(kind: ImportKind): Import {
       importMutation.reset();
 
       // The server would close the connection during the upload, which looks like a loss of coverage.
-      const byteCount = await fileStorage.getFileSize(pickedFile.uri);
+      const byteCount = fileStorage.getFileSize(pickedFile.uri);
       if (byteCount > MAX_IMPORT_BYTES) {
         throw new ApiError(
           413,

@@ -1,9 +1,9 @@
+import { isWorkWeekday } from '@groundworks/domain/planning/calendar';
 import type { Job } from '@groundworks/domain/planning/schemas';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { isWorkWeekday } from '@groundworks/domain/planning/calendar';
 import { useFormatters } from '../../i18n/useFormatters';
 import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
 import { PublishButton } from './PublishButton';

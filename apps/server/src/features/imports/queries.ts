@@ -1,7 +1,7 @@
+import type { ImportKind } from '@groundworks/domain/imports/schemas';
 import { getNextUpdatedAt } from '@groundworks/domain/sync/getNextUpdatedAt';
 import { sql } from 'kysely';
 import type { TenantScope } from '../../database/transactions';
-import type { ImportKind } from '@groundworks/domain/imports/schemas';
 import type { ImportRecord, ResolvedRow } from './Importer';
 
 /** Inserts or updates the `fields` of all the records in one statement. */
