@@ -1,24 +1,8 @@
 import { rm } from 'node:fs/promises';
-import { build } from 'esbuild';
-import serverPackage from '../apps/server/package.json';
+import { bundleServer } from './bundleServer';
 
 const outputDirectory = 'apps/server/dist';
 
 await rm(outputDirectory, { recursive: true, force: true });
-await build({
-  entryPoints: [
-    'apps/server/src/main.ts',
-    'apps/server/src/documents/pdfWorker.js',
-    'apps/server/src/features/imports/spreadsheetWorker.js',
-  ],
-  entryNames: '[name]',
-  outdir: outputDirectory,
-  bundle: true,
-  // The domain package is TypeScript source, so it is bundled. Node loads the other dependencies.
-  external: Object.keys(serverPackage.dependencies).filter((name) => name !== '@groundworks/domain'),
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  sourcemap: true,
-  logLevel: 'info',
-});
+await bundleServer(outputDirectory);
+console.log(`Built the server in ${outputDirectory}.`);

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { config as loadEnvironmentFile } from 'dotenv';
 import * as v from 'valibot';
 
@@ -12,6 +13,13 @@ export function createUrlSchema(protocols: string[]): v.GenericSchema<string> {
       `must be a URL with the protocol ${protocols.join(' or ')}`,
     ),
   );
+}
+
+function isAddressRange(range: string): boolean {
+  if (['loopback', 'linklocal', 'uniquelocal'].includes(range)) return true;
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(range) ?? [];
+  const ipVersion = isIP(address);
+  return ipVersion !== 0 && Number(prefixLength) <= (ipVersion === 4 ? 32 : 128);
 }
 
 export const CommandConfigurationSchema = v.object(
@@ -34,12 +42,18 @@ export const ServerConfigurationSchema = v.object(
       v.transform(Number),
       v.maxValue(65_535, 'must be at most 65535'),
     ),
-    LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error']), 'info'),
+    LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'), 'info'),
     TRUSTED_PROXIES: v.pipe(
       v.optional(v.string(), 'loopback'),
       v.transform((list) => list.split(',').map((address) => address.trim())),
+      v.check(
+        (ranges) => ranges.every(isAddressRange),
+        'must be a comma-separated list of IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
+      ),
     ),
-    SENTRY_DSN: v.optional(createUrlSchema(['https:', 'http:'])),
+    SENTRY_DSN: v.optional(
+      v.pipe(v.string(), v.regex(/^https?:\/\/[^@]+@.+\/\d+$/, 'must have the form https://KEY@HOST/PROJECT_ID')),
+    ),
     WEATHER_URL: v.optional(createUrlSchema(['https:', 'http:']), 'https://opendata-download-metfcst.smhi.se'),
     MAP_STYLE_URL: v.optional(createUrlSchema(['https:', 'http:']), DEFAULT_MAP_STYLE_URL),
   },

@@ -8,6 +8,7 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { sendPasswordCode } from './features/auth/sendPasswordCode';
 import { type CompanyInput, CompanyInputSchema, createCompany } from './features/companies/createCompany';
 import { createLogger } from './logging/createLogger';
+import { exitWithError } from './logging/exitWithError';
 
 const USAGE =
   'usage: npm run create-company -- --name NAME --admin-name NAME --admin-email ADDRESS' +
@@ -55,9 +56,4 @@ async function runCommand(): Promise<void> {
   }
 }
 
-try {
-  await runCommand();
-} catch (error) {
-  console.error(error instanceof Error && error.message !== '' ? error.message : error);
-  process.exitCode = 1;
-}
+await runCommand().catch(exitWithError);

@@ -1,14 +1,17 @@
-import { PdfRenderer } from './documents/PdfRenderer';
 import { createSecretKey } from 'node:crypto';
-import { run, type Runner, type RunnerOptions } from 'graphile-worker';
+import type { RunnerOptions } from 'graphile-worker';
+import { PdfRenderer } from './documents/PdfRenderer';
 import { registerFeatureRoutes, tasks } from './features/registry';
 import type { App } from './http/App';
 import { createApp } from './http/createApp';
-import { NotificationListener } from './realtime/NotificationListener';
+import { createNotificationListener } from './realtime/createNotificationListener';
 import { registerRealtimeRoutes } from './realtime/routes';
 import { SocketRegistry } from './realtime/SocketRegistry';
 import type { ServerContext, ServerDependencies } from './ServerContext';
 import { createRunnerOptions } from './tasks/createRunnerOptions';
+import { TaskRunner } from './tasks/TaskRunner';
+
+const REQUEST_DRAIN_TIMEOUT_MS = 15_000;
 
 export interface Server {
   app: App;
@@ -19,6 +22,14 @@ export interface Server {
   close(): Promise<void>;
 }
 
+async function closeApp(app: App): Promise<void> {
+  // Node closes only the connections that are idle now, and would keep the others alive after their responses.
+  app.server.keepAliveTimeout = 1;
+  const timer = setTimeout(() => app.server.closeAllConnections(), REQUEST_DRAIN_TIMEOUT_MS);
+  await app.close();
+  clearTimeout(timer);
+}
+
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const context = {
     ...dependencies,
@@ -26,11 +37,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     pdfRenderer: new PdfRenderer(),
   };
   const runnerOptions = createRunnerOptions(context, tasks);
-  let taskRunner: Runner | undefined;
+  const taskRunner = new TaskRunner(context, runnerOptions);
 
   const sockets = new SocketRegistry();
-  const listener = new NotificationListener(context.pool, sockets, context.logger);
-  await listener.startListening();
+  const listener = createNotificationListener(context, sockets);
+  await listener.openSession();
 
   const app = await createApp(context);
   registerRealtimeRoutes(app, context, sockets);
@@ -40,14 +51,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     app,
     context,
     runnerOptions,
-    async startTaskRunner(): Promise<void> {
-      taskRunner = await run(runnerOptions);
-    },
+    startTaskRunner: () => taskRunner.startRunning(),
     async close(): Promise<void> {
-      await taskRunner?.stop();
-      await app.close();
+      await Promise.all([closeApp(app), taskRunner.stopRunning()]);
       await context.pdfRenderer.stopThreads();
-      listener.stopListening();
+      listener.closeSession();
     },
   };
 }

@@ -1,5 +1,6 @@
 import { runMigrations } from 'graphile-worker';
 import { type Migration, Migrator, sql } from 'kysely';
+import { assertTenancy } from './assertTenancy';
 import type { DatabaseConnection } from './connectDatabase';
 import { createAccountsSql } from './migrations/createAccounts';
 import { createAttachmentsSql } from './migrations/createAttachments';
@@ -36,9 +37,24 @@ const migrations: Record<string, Migration> = {
   '011_reports': createMigration(createReportsSql),
 };
 
-export async function migrateDatabase({ database, pool }: DatabaseConnection): Promise<void> {
+async function applyMigrations({ database, pool }: DatabaseConnection): Promise<void> {
   await runMigrations({ pgPool: pool });
   const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(migrations) } });
   const { error } = await migrator.migrateToLatest();
   if (error !== undefined) throw new Error('database migration failed', { cause: error });
+}
+
+/** Brings the schema up to date, and throws unless the tenant policies are in force. */
+export async function migrateDatabase(connection: DatabaseConnection): Promise<void> {
+  const lockClient = await connection.pool.connect().catch((cause: unknown) => {
+    throw new Error('cannot connect to the database in DATABASE_URL', { cause });
+  });
+  try {
+    // Processes that start together migrate one at a time. The lock ends with its connection.
+    await lockClient.query("SELECT pg_advisory_lock(hashtext('migrate_database'))");
+    await applyMigrations(connection);
+    await assertTenancy(connection.database);
+  } finally {
+    lockClient.release(true);
+  }
 }

@@ -6,7 +6,7 @@ import type { RealtimeNotification } from './notifications';
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
-function sendFrame(socket: WebSocket, frame: string): void {
+export function sendFrame(socket: WebSocket, frame: string): void {
   // A phone that stopped reading must not grow the server's memory. It pulls what it missed when it reconnects.
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
   else socket.send(frame);

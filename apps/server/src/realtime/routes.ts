@@ -6,7 +6,8 @@ import type { App } from '../http/App';
 import { getActor } from '../http/authentication';
 import { HttpError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
-import type { SocketRegistry } from './SocketRegistry';
+import { limitCloseHandshakes, startPinging } from './deadPeers';
+import { sendFrame, type SocketRegistry } from './SocketRegistry';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
@@ -28,6 +29,8 @@ export function registerRealtimeRoutes(app: App, context: ServerContext, sockets
       if (socket.readyState !== socket.OPEN) return;
       sockets.addSocket(socket, actor);
       scheduleClose(socket, claims.exp * 1000 - context.clock.getCurrentTime().getTime(), 'access token expired');
+      // A revocation that was announced during the first check found no socket to close.
+      await getActor(context.database, claims);
     } catch (error) {
       if (error instanceof HttpError || v.isValiError(error)) {
         socket.close(UNAUTHORIZED_CLOSE_CODE, 'first frame must hold a valid access_token');
@@ -38,16 +41,18 @@ export function registerRealtimeRoutes(app: App, context: ServerContext, sockets
     }
   }
 
+  limitCloseHandshakes(app);
   app.get(
     '/realtime',
     { websocket: true, config: { access: 'public' }, schema: { summary: 'Open the WebSocket of change events' } },
     (socket) => {
+      startPinging(socket);
       const authenticationTimer = scheduleClose(socket, AUTHENTICATION_TIMEOUT_MS, 'no access_token received');
       socket.once('message', (firstFrame: Buffer) => {
         clearTimeout(authenticationTimer);
         const authentication = authenticateSocket(socket, firstFrame.toString());
         // React Native hides protocol pings, so every later frame is a ping. A closed socket ignores the send.
-        socket.on('message', () => void authentication.then(() => socket.send(PONG_FRAME)));
+        socket.on('message', () => void authentication.then(() => sendFrame(socket, PONG_FRAME)));
       });
     },
   );

@@ -1,5 +1,7 @@
-import { Logger, parseCronItems, type RunnerOptions } from 'graphile-worker';
+import { DAY_MS } from '@groundworks/domain/common/dates';
+import { type CronItem, Logger, parseCronItems, type RunnerOptions } from 'graphile-worker';
 import * as v from 'valibot';
+import { isDatabaseUnavailable } from '../database/connectionErrors';
 import type { ServerContext } from '../ServerContext';
 import type { Task } from './Task';
 
@@ -15,9 +17,15 @@ async function runTask(context: ServerContext, task: Task, payload: unknown): Pr
     await task.run(context, v.parse(task.payloadSchema, payload));
   } catch (error) {
     const companyId = v.is(TenantPayloadSchema, payload) ? payload.companyId : null;
-    context.errorReporter.reportError(error, { companyId });
+    if (!isDatabaseUnavailable(error)) context.errorReporter.reportError(error, { companyId });
     throw error;
   }
+}
+
+/** A run that was due while no process was up happens at the next start. The key merges several missed runs. */
+function createCronItems({ name, schedule, maxAttempts }: Task): CronItem[] {
+  if (schedule === undefined) return [];
+  return [{ task: name, match: schedule, options: { maxAttempts, backfillPeriod: DAY_MS, jobKey: name } }];
 }
 
 export function createRunnerOptions(context: ServerContext, tasks: Task[]): RunnerOptions {
@@ -29,8 +37,6 @@ export function createRunnerOptions(context: ServerContext, tasks: Task[]): Runn
     taskList: Object.fromEntries(
       tasks.map((task) => [task.name, (payload: unknown) => runTask(context, task, payload)]),
     ),
-    parsedCronItems: parseCronItems(
-      tasks.flatMap(({ name, schedule }) => (schedule === undefined ? [] : [{ task: name, match: schedule }])),
-    ),
+    parsedCronItems: parseCronItems(tasks.flatMap(createCronItems)),
   };
 }

@@ -1,12 +1,15 @@
 export const createTenancySql = `
 -- Roles belong to the cluster, so another database may have created this one, even concurrently.
 DO $$ BEGIN
-  CREATE ROLE groundworks_tenant NOLOGIN;
+  IF to_regrole('groundworks_tenant') IS NULL THEN CREATE ROLE groundworks_tenant NOLOGIN; END IF;
 EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
 END $$;
 
+-- An owner that an administrator has already made a member needs no CREATEROLE.
 DO $$ BEGIN
-  IF current_setting('is_superuser') = 'off' THEN GRANT groundworks_tenant TO CURRENT_USER; END IF;
+  SET LOCAL ROLE groundworks_tenant;
+  RESET ROLE;
+EXCEPTION WHEN insufficient_privilege THEN GRANT groundworks_tenant TO CURRENT_USER;
 END $$;
 
 -- Restricts the tenant role to the rows of the company in app.company_id.
