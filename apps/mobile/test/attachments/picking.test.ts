@@ -7,6 +7,7 @@ import { createPdf } from '../../../server/test/support/uploadAttachment';
 import { chooseFile, chooseSource } from '../support/attachmentInteractions';
 import { pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
+import { layOutLists } from '../support/layOutLists';
 
 async function openPhotoSheet() {
   const phone = await launchSignedIn(await createCompanyAdmin(), '/deviations/new');
@@ -15,6 +16,7 @@ async function openPhotoSheet() {
 }
 
 async function openChatSheet() {
+  layOutLists();
   const { sender, conversation } = await createDirectConversation();
   const phone = await launchSignedIn(sender, `/conversations/${conversation.id}`);
   await pressButton('Attach a photo or file');

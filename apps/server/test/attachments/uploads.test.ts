@@ -57,6 +57,35 @@ test('answers a creation with the location of the upload', async () => {
   expect([status, headers.get('location')]).toEqual([201, `/uploads/${id}`]);
 });
 
+test('states its size limit to a tus client', async () => {
+  const { headers } = await sendTusRequest(await createCompanyAdmin(), 'OPTIONS', '/uploads');
+
+  expect(headers.get('tus-max-size')).toBe(String(MAX_BYTES));
+});
+
+test('accepts the whole file in the creation request', async () => {
+  const user = await createCompanyAdmin();
+  const id = randomUUID();
+  const content = createPdf(1000);
+  const headers = {
+    'upload-length': '1000',
+    'upload-metadata': `attachment_id ${btoa(id)},file_name ${btoa('plan.pdf')}`,
+    'content-type': 'application/offset+octet-stream',
+  };
+
+  await sendTusRequest(user, 'POST', '/uploads', headers, content);
+
+  expect((await downloadAttachment(user, id)).content).toEqual(content);
+});
+
+test.each(['', 'attachment_id ?', 'a b c'])('refuses the metadata %j in the error format', async (metadata) => {
+  const headers = { 'upload-length': '1000', 'upload-metadata': metadata };
+
+  const response = await sendTusRequest(await createCompanyAdmin(), 'POST', '/uploads', headers);
+
+  expect(response).toMatchObject(createRefusal(400, 'invalid_request'));
+});
+
 test('stores one file under company_id/attachment_id, and no chunk', async () => {
   const { user, id, content } = await startUpload();
 

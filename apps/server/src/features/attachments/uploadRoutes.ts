@@ -1,6 +1,6 @@
 import { MAX_ATTACHMENT_BYTES } from '@groundworks/domain/attachments/schemas';
 import { IdParamsSchema } from '@groundworks/domain/common/fields';
-import { Server as TusServer, TUS_RESUMABLE } from '@tus/server';
+import { Metadata, Server as TusServer, TUS_RESUMABLE } from '@tus/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { App } from '../../http/App';
@@ -12,6 +12,18 @@ import { parseUploadMetadata, UploadStore } from './UploadStore';
 const IDLE_TIMEOUT_MS = 120_000;
 
 const ByteCountSchema = v.pipe(v.string(), v.maxLength(15), v.regex(/^(0|[1-9]\d*)$/));
+
+// The tus server refuses a malformed header too, but in plain text.
+const MetadataHeaderSchema = v.pipe(
+  v.string(),
+  v.rawCheck(({ dataset, addIssue }) => {
+    try {
+      Metadata.parse(String(dataset.value));
+    } catch {
+      addIssue({ message: 'value must be comma-separated pairs of a key and a Base64 value' });
+    }
+  }),
+);
 
 const codesByStatus: Record<number, string> = { 409: 'offset_mismatch', 413: 'file_too_large' };
 
@@ -64,7 +76,7 @@ export function registerUploadRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Create a tus upload with the metadata attachment_id and file_name',
-        headers: v.looseObject({ 'upload-length': ByteCountSchema, 'upload-metadata': v.string() }),
+        headers: v.looseObject({ 'upload-length': ByteCountSchema, 'upload-metadata': MetadataHeaderSchema }),
       },
     },
     (request, reply) => handleTusRequest(context, request, reply),
