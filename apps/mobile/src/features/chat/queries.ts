@@ -1,11 +1,14 @@
 import type { Conversation, Member, Message } from '@groundworks/domain/chat/schemas';
-import { Q } from '@nozbe/watermelondb';
+import { type Model, Q } from '@nozbe/watermelondb';
 import { useEffect, useState } from 'react';
 import type { LocalDatabase } from '../../database/openDatabase';
 import { queryRecord, queryRecords } from '../../database/queryRecords';
+import type { LocalTable } from '../../database/tables';
 import { useLocalQuery } from '../../database/useLocalQuery';
 import { shareRecordsById, useRecords } from '../../database/useRecords';
 import { useSession } from '../../session/SessionContext';
+
+const CHAT_TABLES: LocalTable[] = ['conversations', 'members', 'messages'];
 
 /** One conversation as the signed-in user sees it. */
 export interface ConversationSummary {
@@ -45,22 +48,20 @@ async function querySummary(
   return { id: conversation.id, conversation, ownMember, latestMessage, unreadCount };
 }
 
+function getChangedConversationId({ record }: { record: Model }): string {
+  // _getRaw is the getter behind the @field decorator.
+  return record.table === 'conversations' ? record.id : String(record._getRaw('conversation_id'));
+}
+
 /** A cache from which a write evicts only the conversation that it concerns. */
 function useSummaryCache(): Map<string, Promise<ConversationSummary>> {
   const { database } = useSession();
   const [summariesById] = useState(() => new Map<string, Promise<ConversationSummary>>());
 
   useEffect(() => {
-    const subscription = database
-      .withChangesForTables(['conversations', 'members', 'messages'])
-      .subscribe((changes) => {
-        for (const { record } of changes ?? []) {
-          // _getRaw is the getter behind the @field decorator.
-          summariesById.delete(
-            record.table === 'conversations' ? record.id : String(record._getRaw('conversation_id')),
-          );
-        }
-      });
+    const subscription = database.withChangesForTables(CHAT_TABLES).subscribe((changes) => {
+      changes?.forEach((change) => summariesById.delete(getChangedConversationId(change)));
+    });
     return () => {
       subscription.unsubscribe();
       summariesById.clear();
@@ -85,12 +86,12 @@ export function useConversationSummaries(): ConversationSummary[] | undefined {
         summariesById.set(conversation.id, querySummary(database, conversation, ownMember));
       }
     }
-    return Promise.all(summariesById.values());
+    return Promise.all([...summariesById.values()]);
   }
 
   return useLocalQuery({
     key: userId,
-    tables: ['conversations', 'members', 'messages'],
+    tables: CHAT_TABLES,
     // A reader excludes writers, so no summary is cached from records that have changed since they were read.
     runQuery: (database) => database.read(() => querySummaries(database)),
     shareStructure: shareRecordsById,
@@ -110,7 +111,7 @@ export function useConversationDetails(conversationId: string): ConversationDeta
   const { userId } = useSession();
   return useLocalQuery({
     key: [conversationId, userId],
-    tables: ['conversations', 'members', 'messages'],
+    tables: CHAT_TABLES,
     async runQuery(database): Promise<ConversationDetails | null> {
       const conversation = await queryRecord(database, 'conversations', conversationId);
       const members = await queryRecords(database, 'members', [Q.where('conversation_id', conversationId)]);
