@@ -1,47 +1,46 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { parseArgs } from 'node:util';
-import { chromium } from 'playwright-core';
-import sharp from 'sharp';
+// npm run capture-screenshots -- [name prefix...] [--sizes 360x640,820x1180] [--variants en-light,sv-dark]
+//   [--company empty|minimal|normal|large] [--preview-url http://localhost:8081]
+import { type Browser, chromium } from 'playwright-core';
 import which from 'which';
 import { createTemporaryDatabase, dropDatabase } from '../apps/server/dev/databases';
-import { captureScenario, type CaptureSettings } from './screenshots/captureScenario';
+import { captureScenario } from './screenshots/captureScenario';
 import { loadScenarios } from './screenshots/loadScenarios';
+import { openPreview, type ServiceUrls } from './screenshots/openPreview';
+import { parseCaptureOptions } from './screenshots/parseCaptureOptions';
+import type { Scenario } from './screenshots/Scenario';
 import { type Service, startService } from './screenshots/startService';
 
-const OUTPUT_DIRECTORY = 'screenshots';
+const options = parseCaptureOptions();
 
-const { values: options, positionals: namePrefixes } = parseArgs({
-  allowPositionals: true,
-  options: {
-    width: { type: 'string', default: '390' },
-    height: { type: 'string', default: '844' },
-    'preview-url': { type: 'string' },
-  },
-});
-
-/** Writes each variant, and one image with all of them side by side. */
-async function writeImages(name: string, imagesByVariant: Map<string, Buffer>): Promise<void> {
-  for (const [variant, image] of imagesByVariant) {
-    await mkdir(`${OUTPUT_DIRECTORY}/${variant}`, { recursive: true });
-    await writeFile(`${OUTPUT_DIRECTORY}/${variant}/${name}.png`, image);
-  }
-  const join = { across: imagesByVariant.size, shim: 12, background: '#808080' };
-  await sharp([...imagesByVariant.values()], { join }).toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
-  console.log(`${OUTPUT_DIRECTORY}/${name}.png`);
-}
-
-async function captureScenarios(settings: CaptureSettings): Promise<void> {
-  const scenarios = (await loadScenarios()).filter(
-    ({ name }) => namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix)),
-  );
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')) });
+/** Scenarios share a signed-in page until one has run `prepareScreen`, which may leave drafts and sheets behind. */
+async function captureRoleScenarios(browser: Browser, scenarios: Scenario[], urls: ServiceUrls): Promise<void> {
+  let page;
   for (const scenario of scenarios) {
     try {
-      await writeImages(scenario.name, await captureScenario(browser, scenario, settings));
+      page ??= await openPreview(browser, scenario.role, urls);
+      await captureScenario(page, scenario, options);
+      console.log(scenario.name);
     } catch (error) {
       console.error(`${scenario.name} failed: ${String(error)}`);
       process.exitCode = 1;
     }
+    if (scenario.prepareScreen) {
+      await page?.close();
+      page = undefined;
+    }
+  }
+  await page?.close();
+}
+
+async function captureScenarios(urls: ServiceUrls): Promise<void> {
+  const { namePrefixes } = options;
+  const scenarios = (await loadScenarios()).filter(
+    ({ name }) => namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix)),
+  );
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')) });
+  for (const role of new Set(scenarios.map((scenario) => scenario.role))) {
+    const roleScenarios = scenarios.filter((scenario) => scenario.role === role);
+    await captureRoleScenarios(browser, roleScenarios, urls);
   }
   await browser.close();
 }
@@ -61,13 +60,10 @@ async function startPreview(): Promise<string> {
 try {
   const server = await startService(() => ['--import', 'tsx', 'apps/server/dev/main.ts'], {
     DATABASE_URL: databaseUrl,
+    DEMO_COMPANY_SIZE: options.companySize,
   });
   services.push(server);
-  await captureScenarios({
-    serverUrl: server.url,
-    previewUrl: options['preview-url'] ?? (await startPreview()),
-    viewport: { width: Number(options.width), height: Number(options.height) },
-  });
+  await captureScenarios({ serverUrl: server.url, previewUrl: options.previewUrl ?? (await startPreview()) });
 } finally {
   await Promise.all(services.map((service) => service.stopService()));
   await dropDatabase(databaseUrl);

@@ -1,15 +1,10 @@
 import type { Page } from 'playwright-core';
 import { demoAssets, getDemoId } from '../../../apps/server/dev/demo/demoRecords';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../Scenario';
 
 const excavatorCheckPath = `/checks/new?assetId=${demoAssets.excavator.id}`;
 const hoseDeviationPath = `/deviations/${getDemoId('deviation:hose')}`;
-
-function createButtonPresser(...buttonNames: string[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of buttonNames) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 async function failSecondItem(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'OK', exact: true }).first().click();
@@ -20,7 +15,7 @@ async function failSecondItem(page: Page): Promise<void> {
 async function submitFailedCheck(page: Page): Promise<void> {
   for (const radio of await page.getByRole('radio', { name: 'OK', exact: true }).all()) await radio.click();
   await failSecondItem(page);
-  await createButtonPresser('Add a photo of', 'Take photo', 'Take picture', 'Use photo')(page);
+  await pressButtons(page, 'Add a photo of', 'Take photo', 'Take picture', 'Use photo');
   await page.getByRole('button', { name: 'Photo 1 of 1' }).waitFor();
   await page.getByRole('button', { name: 'Submit check' }).click();
   await page.getByRole('button', { name: 'Send deviation' }).waitFor();
@@ -31,20 +26,25 @@ export const scenarios: Scenario[] = [
   { name: 'check-form', role: 'operator', path: excavatorCheckPath, prepareScreen: failSecondItem },
   { name: 'check-out-of-service', role: 'operator', path: `/checks/new?assetId=${demoAssets.loader.id}` },
   { name: 'check-day', role: 'foreman', path: '/checks' },
-  { name: 'check-detail', role: 'foreman', path: '/checks', prepareScreen: createButtonPresser('Hjullastare 1') },
+  {
+    name: 'check-detail',
+    role: 'foreman',
+    path: '/checks',
+    prepareScreen: (page) => pressButtons(page, 'Hjullastare 1'),
+  },
   { name: 'check-history', role: 'foreman', path: `/fleet/${demoAssets.loader.id}/checks` },
   { name: 'checklists', role: 'admin', path: '/administration/checklists' },
   {
     name: 'checklist-form',
     role: 'admin',
     path: '/administration/checklists',
-    prepareScreen: createButtonPresser('Excavator', 'Hydraulic hoses'),
+    prepareScreen: (page) => pressButtons(page, 'Excavator', 'Hydraulic hoses'),
   },
   {
     name: 'deviation-form',
     role: 'operator',
     path: '/deviations/new',
-    prepareScreen: createButtonPresser('Send deviation'),
+    prepareScreen: (page) => pressButtons(page, 'Send deviation'),
   },
   {
     name: 'deviation-form-location',
@@ -67,7 +67,7 @@ export const scenarios: Scenario[] = [
     name: 'deviation-review',
     role: 'foreman',
     path: '/deviations/review',
-    prepareScreen: createButtonPresser('Show filters'),
+    prepareScreen: (page) => pressButtons(page, 'Show filters'),
   },
   { name: 'deviation-detail', role: 'foreman', path: hoseDeviationPath },
   { name: 'deviation-closed', role: 'operator', path: `/deviations/${getDemoId('deviation:gravel')}` },
@@ -75,7 +75,7 @@ export const scenarios: Scenario[] = [
     name: 'deviation-status',
     role: 'foreman',
     path: hoseDeviationPath,
-    prepareScreen: createButtonPresser('Change status'),
+    prepareScreen: (page) => pressButtons(page, 'Change status'),
   },
   { name: 'fleet-list', role: 'foreman', path: '/fleet' },
   { name: 'fleet-asset', role: 'foreman', path: `/fleet/${demoAssets.loader.id}` },

@@ -1,12 +1,7 @@
 import type { Page } from 'playwright-core';
 import { demoAssets, demoProjects } from '../../../apps/server/dev/demo/demoRecords';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../Scenario';
-
-function pressButtons(...names: (string | RegExp)[]): Scenario['prepareScreen'] {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 async function chooseFile(page: Page, lines: string[]): Promise<void> {
   const chooserPromise = page.waitForEvent('filechooser');
@@ -18,11 +13,21 @@ async function chooseFile(page: Page, lines: string[]): Promise<void> {
 
 export const scenarios: Scenario[] = [
   { name: 'plan-day', role: 'foreman', path: '/plan' },
-  { name: 'plan-empty', role: 'foreman', path: '/plan', prepareScreen: pressButtons('Next week') },
-  { name: 'plan-copy', role: 'foreman', path: '/plan', prepareScreen: pressButtons('Copy a day') },
-  { name: 'plan-warnings', role: 'foreman', path: '/plan', prepareScreen: pressButtons(/^Publish and notify/) },
-  { name: 'plan-job', role: 'foreman', path: '/plan', prepareScreen: pressButtons(/^Lina/) },
-  { name: 'plan-picker', role: 'foreman', path: '/plan', prepareScreen: pressButtons(/^Lina/, /^Machine or vehicle$/) },
+  { name: 'plan-empty', role: 'foreman', path: '/plan', prepareScreen: (page) => pressButtons(page, 'Next week') },
+  { name: 'plan-copy', role: 'foreman', path: '/plan', prepareScreen: (page) => pressButtons(page, 'Copy a day') },
+  {
+    name: 'plan-warnings',
+    role: 'foreman',
+    path: '/plan',
+    prepareScreen: (page) => pressButtons(page, /^Publish and notify/),
+  },
+  { name: 'plan-job', role: 'foreman', path: '/plan', prepareScreen: (page) => pressButtons(page, /^Lina/) },
+  {
+    name: 'plan-picker',
+    role: 'foreman',
+    path: '/plan',
+    prepareScreen: (page) => pressButtons(page, /^Lina/, /^Machine or vehicle$/),
+  },
   {
     name: 'plan-repeat',
     role: 'foreman',

@@ -8,7 +8,14 @@ export function getDemoId(key: string): string {
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }
 
-function defineUser(name: string, email: string, role: Role): { id: string; name: string; email: string; role: Role } {
+export interface DemoUser {
+  id: string;
+  name: string;
+  email: string;
+  role: Role;
+}
+
+function defineUser(name: string, email: string, role: Role): DemoUser {
   return { id: getDemoId(email), name, email, role };
 }
 

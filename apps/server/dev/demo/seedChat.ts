@@ -5,13 +5,12 @@ import { selectConversations, selectMessages } from '../../src/features/chat/que
 import { sendMessage } from '../../src/features/chat/sendMessage';
 import { updateMembersOfProjects } from '../../src/features/chat/updateProjectMembers';
 import { type DemoContext, writeAsUser } from './DemoContext';
-import { demoProjects, demoUsers, getDemoId } from './demoRecords';
+import { demoProjects, type DemoUser, demoUsers, getDemoId } from './demoRecords';
 import { storeDemoPdf, storeDemoPhoto } from './storeDemoAttachment';
 
 const DAY_MINUTES = 24 * 60;
 
 const { karin, erik, omar, lina, jonas, lukasz, asa } = demoUsers;
-type DemoUser = typeof karin;
 
 interface DemoMessage {
   sender: DemoUser;

@@ -1,18 +1,21 @@
-import { seedTrips } from './seedTrips';
-import { seedDeletionRequest } from './seedDeletionRequest';
-import { seedChat } from './seedChat';
-import { seedDeviations } from './seedDeviations';
-import { seedChecks } from './seedChecks';
-import { seedAssetDocuments } from './seedAssetDocuments';
-import { seedSiteRecords } from './seedSiteRecords';
 import { getLocalDate } from '@groundworks/domain/common/dates';
 import { createCompany } from '../../src/features/companies/createCompany';
 import type { ServerContext } from '../../src/ServerContext';
+import type { CompanySize } from './CompanySize';
 import { demoEmails } from './demoAccounts';
 import type { DemoContext } from './DemoContext';
+import { demoUsers } from './demoRecords';
+import { seedAssetDocuments } from './seedAssetDocuments';
+import { seedChat } from './seedChat';
+import { seedChecks } from './seedChecks';
+import { seedDeletionRequest } from './seedDeletionRequest';
+import { seedDeviations } from './seedDeviations';
 import { seedJobs } from './seedJobs';
+import { seedLargeCompany } from './seedLargeCompany';
 import { seedPositions } from './seedPositions';
-import { seedReferenceData } from './seedReferenceData';
+import { seedAssetsAndProjects, seedUsers } from './seedReferenceData';
+import { seedSiteRecords } from './seedSiteRecords';
+import { seedTrips } from './seedTrips';
 
 const COMPANY_NAME = 'Bergs Mark & Schakt AB';
 const TIME_ZONE = 'Europe/Stockholm';
@@ -37,17 +40,7 @@ async function findOrCreateCompany(context: ServerContext): Promise<{ companyId:
   });
 }
 
-/** Runs at every start. Each step adds only what is missing, so the demo has work today whatever the date. */
-export async function seedDemoCompany(serverContext: ServerContext): Promise<DemoContext> {
-  const { companyId, adminId } = await findOrCreateCompany(serverContext);
-  const context: DemoContext = {
-    ...serverContext,
-    companyId,
-    admin: { id: adminId, role: 'admin' },
-    today: getLocalDate(serverContext.clock.getCurrentTime(), TIME_ZONE),
-  };
-
-  await seedReferenceData(context);
+async function seedWork(context: DemoContext): Promise<void> {
   await seedJobs(context);
   await seedPositions(context);
   await seedTrips(context);
@@ -57,5 +50,24 @@ export async function seedDemoCompany(serverContext: ServerContext): Promise<Dem
   await seedAssetDocuments(context);
   await seedSiteRecords(context);
   await seedDeletionRequest(context);
+}
+
+/** Runs at every start. Each step adds only what is missing, so the demo has work today whatever the date. */
+export async function seedDemoCompany(
+  serverContext: ServerContext,
+  size: CompanySize = 'normal',
+): Promise<DemoContext> {
+  const { companyId, adminId } = await findOrCreateCompany(serverContext);
+  const context: DemoContext = {
+    ...serverContext,
+    companyId,
+    admin: { id: adminId, role: 'admin' },
+    today: getLocalDate(serverContext.clock.getCurrentTime(), TIME_ZONE),
+  };
+
+  await seedUsers(context, size === 'empty' ? [demoUsers.karin, demoUsers.erik] : Object.values(demoUsers));
+  if (size !== 'empty') await seedAssetsAndProjects(context);
+  if (size === 'normal' || size === 'large') await seedWork(context);
+  if (size === 'large') await seedLargeCompany(context);
   return context;
 }

@@ -11,12 +11,12 @@ import { changeDeviationStatus } from '../../src/features/deviations/changeDevia
 import { findVisibleDeviation } from '../../src/features/deviations/queries';
 import { saveDeviation } from '../../src/features/deviations/saveDeviation';
 import { type DemoContext, writeAsUser } from './DemoContext';
-import { demoAssets, demoProjects, demoUsers, getDemoId } from './demoRecords';
+import { demoAssets, demoProjects, type DemoUser, demoUsers, getDemoId } from './demoRecords';
 import { storeDemoPhoto } from './storeDemoAttachment';
 
 interface DemoDeviation extends DeviationFields {
   key: string;
-  reporter: typeof demoUsers.erik;
+  reporter: DemoUser;
   project: typeof demoProjects.sewer;
   dayOffset: number;
   utcTime: string;

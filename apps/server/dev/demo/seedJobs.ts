@@ -33,7 +33,11 @@ export function getPastWorkDates(today: string): string[] {
 }
 
 /** Returns the number of inserted jobs. */
-async function insertMissingJobs(scope: TenantScope, date: string, assignments = demoAssignments): Promise<number> {
+export async function insertMissingJobs(
+  scope: TenantScope,
+  date: string,
+  assignments = demoAssignments,
+): Promise<number> {
   let insertedCount = 0;
   for (const assignment of assignments) {
     const id = getDemoId(`job:${date}:${assignment.user_id}`);

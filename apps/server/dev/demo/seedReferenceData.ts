@@ -3,14 +3,14 @@ import { addDaysToDate } from '@groundworks/domain/common/dates';
 import { ProjectInputSchema } from '@groundworks/domain/projects/schemas';
 import * as v from 'valibot';
 import type { TenantScope } from '../../src/database/transactions';
-import { saveAsset } from '../../src/features/assets/queries';
+import { saveAsset, selectAssets } from '../../src/features/assets/queries';
 import { hashPassword } from '../../src/features/auth/passwords';
 import { selectChecklistTemplates } from '../../src/features/checks/queries';
 import { saveProject } from '../../src/features/projects/saveProject';
 import { findUser, markInvitationAccepted, upsertUser } from '../../src/features/users/queries';
 import { DEMO_PASSWORD } from './demoAccounts';
 import { type DemoContext, writeAsUser } from './DemoContext';
-import { demoAssets, demoProjects, demoUsers } from './demoRecords';
+import { demoAssets, demoProjects, type DemoUser } from './demoRecords';
 
 const templateNamesByAssetId = {
   [demoAssets.loader.id]: 'Wheel loader',
@@ -18,11 +18,9 @@ const templateNamesByAssetId = {
   [demoAssets.secondTruck.id]: 'Truck',
 };
 
-async function insertUsers(scope: TenantScope): Promise<void> {
-  for (const { id, ...user } of Object.values(demoUsers)) {
-    await upsertUser(scope, id, { ...user, language: 'en', is_active: true, updated_at: scope.now.toISOString() });
-    await markInvitationAccepted(scope, id);
-  }
+export async function insertUser(scope: TenantScope, { id, ...user }: DemoUser): Promise<void> {
+  await upsertUser(scope, id, { ...user, language: 'en', is_active: true, updated_at: scope.now.toISOString() });
+  await markInvitationAccepted(scope, id);
 }
 
 async function insertAssets(scope: TenantScope, today: string): Promise<void> {
@@ -46,12 +44,19 @@ async function insertProjects(scope: TenantScope, today: string): Promise<void> 
   }
 }
 
-export async function seedReferenceData(context: DemoContext): Promise<void> {
+export async function seedAssetsAndProjects(context: DemoContext): Promise<void> {
   await writeAsUser(context, context.admin, async (scope) => {
-    if (await findUser(scope, demoUsers.erik.id)) return;
-    await insertUsers(scope);
+    if (await selectAssets(scope).executeTakeFirst()) return;
     await insertAssets(scope, context.today);
     await insertProjects(scope, context.today);
+  });
+}
+
+export async function seedUsers(context: DemoContext, users: DemoUser[]): Promise<void> {
+  await writeAsUser(context, context.admin, async (scope) => {
+    for (const user of users) {
+      if (!(await findUser(scope, user.id))) await insertUser(scope, user);
+    }
   });
 
   await context.database

@@ -38,8 +38,8 @@ async function insertReadings(scope: ActorScope, vanTrips: Trip[]): Promise<void
     { at: vanTrips.at(-1)?.ended_at, odometer_km: Math.round(FIRST_ODOMETER_KM + sumKm(vanTrips) + UNEXPLAINED_KM) },
   ];
   for (const { at, odometer_km } of readings) {
-    if (at)
-      await saveOdometerReading(scope, getDemoId(`reading:${at}`), { asset_id: demoAssets.van.id, at, odometer_km });
+    if (at === undefined) continue;
+    await saveOdometerReading(scope, getDemoId(`reading:${at}`), { asset_id: demoAssets.van.id, at, odometer_km });
   }
 }
 

@@ -1,15 +1,9 @@
 import { JPEG_MIME } from '@groundworks/domain/attachments/mimeTypes';
 import { PDF_MIME } from '@groundworks/domain/documents/files';
-import type { Role } from '@groundworks/domain/users/schemas';
 import { getObjectKey, insertAttachment } from '../../src/features/attachments/queries';
-import { type DemoContext, writeAsUser } from './DemoContext';
+import { type DemoActor, type DemoContext, writeAsUser } from './DemoContext';
 import { getDemoId } from './demoRecords';
 import { drawDemoPhoto } from './drawDemoPhoto';
-
-interface Uploader {
-  id: string;
-  role: Role;
-}
 
 const SITE_PLAN_SVG = `<svg viewBox="0 0 500 320" fill="none" stroke="#16191d">
   <rect x="1" y="1" width="498" height="318"/><path d="M60 40h110v70h-110zM300 30h140v80h-140zM1 250h498M1 290h498"/>
@@ -19,7 +13,7 @@ const SITE_PLAN_SVG = `<svg viewBox="0 0 500 320" fill="none" stroke="#16191d">
 
 async function storeDemoAttachment(
   context: DemoContext,
-  user: Uploader,
+  user: DemoActor,
   key: string,
   { content, ...file }: { content: Buffer; mime: string; file_name: string },
 ): Promise<string> {
@@ -29,14 +23,14 @@ async function storeDemoAttachment(
   return id;
 }
 
-export async function storeDemoPhoto(context: DemoContext, user: Uploader, key: string): Promise<string> {
+export async function storeDemoPhoto(context: DemoContext, user: DemoActor, key: string): Promise<string> {
   const content = await drawDemoPhoto(key);
   return storeDemoAttachment(context, user, key, { content, mime: JPEG_MIME, file_name: 'foto.jpg' });
 }
 
 export async function storeDemoPdf(
   context: DemoContext,
-  user: Uploader,
+  user: DemoActor,
   key: string,
   fileName: string,
 ): Promise<string> {
