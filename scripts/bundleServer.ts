@@ -6,8 +6,6 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
   await build({
     entryPoints: [
       'apps/server/src/main.ts',
-      'apps/server/src/createCompanyCommand.ts',
-      'apps/server/src/finishRestoreCommand.ts',
       'apps/server/src/documents/pdfWorker.js',
       'apps/server/src/features/imports/spreadsheetWorker.js',
     ],

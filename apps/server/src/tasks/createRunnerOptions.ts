@@ -1,4 +1,3 @@
-import { DAY_MS } from '@groundworks/domain/common/dates';
 import { type CronItem, Logger, parseCronItems, type RunnerOptions } from 'graphile-worker';
 import * as v from 'valibot';
 import { isDatabaseUnavailable } from '../database/connectionErrors';
@@ -22,10 +21,9 @@ async function runTask(context: ServerContext, task: Task, payload: unknown): Pr
   }
 }
 
-/** A run that was due while no process was up happens at the next start. The key merges several missed runs. */
 function createCronItems({ name, schedule, maxAttempts }: Task): CronItem[] {
   if (schedule === undefined) return [];
-  return [{ task: name, match: schedule, options: { maxAttempts, backfillPeriod: DAY_MS, jobKey: name } }];
+  return [{ task: name, match: schedule, options: { maxAttempts } }];
 }
 
 export function createRunnerOptions(context: ServerContext, tasks: Task[]): RunnerOptions {
