@@ -3,7 +3,7 @@ import { Q } from '@nozbe/watermelondb';
 import * as v from 'valibot';
 import type { LocalDatabase } from '../database/openDatabase';
 import { queryRecord, queryRecords } from '../database/queryRecords';
-import { type LocalRecords, localSchemas, type OutboxEntry, type QueuedTable } from '../database/tables';
+import { type LocalRecords, localSchemas, type OutboxEntry, parseRecord, type QueuedTable } from '../database/tables';
 import { createDeletion, createUpsert, writeChanges } from '../database/writeChanges';
 import type { Clock } from '../ports/Clock';
 
@@ -26,11 +26,11 @@ export class Outbox {
   updateRecord<Table extends QueuedTable>(
     table: Table,
     id: string,
-    getNextRecord: (record: LocalRecords[Table]) => LocalRecords[Table],
+    getNextRecord: (record: LocalRecords[Table], now: Date) => LocalRecords[Table],
   ): Promise<void> {
     return this.queueChange(table, id, (storedRecord) => {
       if (!storedRecord) throw new Error(`${table} record ${id} is not in the local database`);
-      return getNextRecord(storedRecord);
+      return getNextRecord(storedRecord, this.clock.getCurrentTime());
     });
   }
 
@@ -64,7 +64,9 @@ export class Outbox {
   ): Promise<void> {
     await writeChanges(this.database, async () => {
       const storedRecord = await queryRecord(this.database, table, id);
-      const record = this.stampRecord(getNextRecord(storedRecord), storedRecord);
+      const nextRecord = getNextRecord(storedRecord);
+      // A stored record that doesn't parse would fail every query that reads it, and with that every flush.
+      const record = this.stampRecord(nextRecord && parseRecord(table, nextRecord), storedRecord);
       const entry =
         (await queryRecord(this.database, 'outbox_entries', id)) ?? (await this.createEntry(table, id, storedRecord));
       const operation = record ? 'save' : 'delete';

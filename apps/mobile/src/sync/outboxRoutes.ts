@@ -22,11 +22,11 @@ const outboxRoutes: { [Table in QueuedTable]: OutboxRoute<LocalRecords[Table]> }
   odometer_readings: {},
   work_lines: {},
   members: {
-    createRequest: ({ conversation_id, muted, has_unsent_mute, last_read_message_id }) => ({
+    createRequest: ({ conversation_id, muted, mute_updated_at, last_read_message_id }) => ({
       method: 'PATCH',
       path: `/conversations/${conversation_id}/membership`,
-      // An unchanged `muted` is left out, or a queued read cursor would undo a mute made on another device.
-      body: { muted: has_unsent_mute ? muted : undefined, last_read_message_id },
+      // Without its time, `muted` would undo a later change made on another device.
+      body: mute_updated_at ? { muted, mute_updated_at, last_read_message_id } : { last_read_message_id },
     }),
   },
   messages: {

@@ -81,6 +81,18 @@ test('delivers each change once across pages', async () => {
   expect(pages.map((page) => page.changes.assets.records.length)).toEqual([500, 10]);
 });
 
+test('delivers a joined conversation whose membership changed again on a later page', async () => {
+  const { admin, operator } = await createCrew();
+  const { id } = await fetchBody(admin, 'POST', '/conversations', { user_ids: [operator.id] });
+  await fetchBody(operator, 'DELETE', `/conversations/${id}/membership`);
+  const { cursor } = await pullChanges(operator);
+  await fetchBody(operator, 'POST', '/conversations', { user_ids: [admin.id] });
+  await createAssets(admin, 510);
+  await fetchBody(operator, 'PATCH', `/conversations/${id}/membership`, { muted: true });
+
+  expect((await pullChanges(operator, cursor)).getRecords('conversations')).toMatchObject([{ id }]);
+});
+
 test('delivers a change made between the pages of a first pull', async () => {
   const admin = await createCompanyAdmin();
   await createAssets(admin, 510);

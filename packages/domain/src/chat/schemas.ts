@@ -7,6 +7,7 @@ import {
   OptionalNameSchema,
   OptionalTextSchema,
   recordEntries,
+  TimestampSchema,
 } from '../common/fields';
 
 /** How many messages of a conversation a first pull, a join and a page of history deliver. */
@@ -38,8 +39,8 @@ export const MemberSchema = v.object({
   muted: v.optional(v.boolean()),
   /** `count` covers the messages through `through_sequence_number`. The phone holds the later ones, and adds them. */
   unread: v.optional(v.object({ count: v.number(), through_sequence_number: v.number() })),
-  /** Set on the phone until the server has stored a change to `muted`. */
-  has_unsent_mute: v.optional(v.boolean()),
+  /** Null until `muted` is first set. */
+  mute_updated_at: v.nullish(v.string()),
 });
 export type Member = v.InferOutput<typeof MemberSchema>;
 
@@ -82,6 +83,8 @@ export const MembersInputSchema = v.object({ user_ids: UserIdsSchema });
 
 export const MembershipInputSchema = v.object({
   muted: v.optional(v.boolean()),
+  /** When the user set `muted`. A value older than the stored one is ignored. */
+  mute_updated_at: v.optional(TimestampSchema),
   last_read_message_id: OptionalIdSchema,
 });
 export type MembershipInput = v.InferOutput<typeof MembershipInputSchema>;

@@ -25,6 +25,7 @@ export const DeviationStatusSchema = v.picklist(DEVIATION_STATUSES);
 export type DeviationStatus = v.InferOutput<typeof DeviationStatusSchema>;
 
 const StatusChangeSchema = v.object({
+  id: v.optional(v.string()),
   status: DeviationStatusSchema,
   comment: v.string(),
   user_id: v.string(),
@@ -32,7 +33,12 @@ const StatusChangeSchema = v.object({
 });
 export type StatusChange = v.InferOutput<typeof StatusChangeSchema>;
 
-export const StatusChangeInputSchema = v.object({ status: DeviationStatusSchema, comment: OptionalTextSchema });
+export const StatusChangeInputSchema = v.object({
+  /** With it, a repeated request changes nothing even when it arrives after a later change. */
+  id: v.optional(IdSchema),
+  status: DeviationStatusSchema,
+  comment: OptionalTextSchema,
+});
 export type StatusChangeInput = v.InferOutput<typeof StatusChangeInputSchema>;
 
 export const DeviationSchema = v.object({

@@ -19,6 +19,7 @@ export const UserSchema = v.object({
   notify_messages: v.optional(v.boolean()),
   notify_plan: v.optional(v.boolean()),
   notify_deviations: v.optional(v.boolean()),
+  settings_updated_at: v.nullish(v.string()),
   is_invitation_accepted: v.optional(v.boolean()),
   deletion_requested_at: v.nullish(v.string()),
 });

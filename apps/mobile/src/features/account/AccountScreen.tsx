@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useSession, useSessionManager } from '../../session/SessionContext';
 import { useOutboxEntries } from '../../sync/OutboxEntriesContext';
+import { queueSettings } from '../../sync/queuePreferences';
 import { RowGroup } from '../../ui/Card';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { SubmitButton } from '../../ui/forms/SubmitButton';
@@ -45,11 +46,10 @@ function SignOutButton(): ReactNode {
 
 export function AccountScreen(): ReactNode {
   const { t } = useLingui();
-  const { outbox } = useSession();
+  const session = useSession();
   const { company, currentUser } = useReferenceData();
   const settingsMutation = useMutation({
-    mutationFn: (settings: SettingsInput) =>
-      outbox.updateRecord('users', currentUser.id, (user) => ({ ...user, ...settings })),
+    mutationFn: (settings: SettingsInput) => queueSettings(session, settings),
   });
 
   return (

@@ -10,6 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { NoContentSchema } from '../../api/HttpClient';
 import { useSession } from '../../session/SessionContext';
+import { queueMute } from '../../sync/queuePreferences';
 import { useServerMutation } from '../../sync/useServerMutation';
 import { RowGroup } from '../../ui/Card';
 import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
@@ -61,11 +62,10 @@ interface ConversationMenuProps {
 
 export function ConversationMenu({ details, title, isVisible, onClose }: ConversationMenuProps): ReactNode {
   const { t } = useLingui();
-  const { outbox } = useSession();
+  const session = useSession();
   const { conversation, ownMember } = details;
   const muteMutation = useMutation({
-    mutationFn: (muted: boolean) =>
-      outbox.updateRecord('members', ownMember.id, (member) => ({ ...member, muted, has_unsent_mute: true })),
+    mutationFn: (muted: boolean) => queueMute(session, ownMember.id, muted),
     onSuccess: onClose,
   });
 

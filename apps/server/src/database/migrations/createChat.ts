@@ -46,6 +46,7 @@ CREATE TABLE members (
   conversation_id uuid NOT NULL,
   user_id uuid NOT NULL,
   muted boolean NOT NULL DEFAULT false,
+  mute_updated_at timestamptz,
   last_read_message_id uuid,
   last_read_sequence_number integer NOT NULL DEFAULT 0,
   joined_sequence_number integer NOT NULL DEFAULT 0,

@@ -1,4 +1,6 @@
 import type { Member, MembershipInput } from '@groundworks/domain/chat/schemas';
+import { getNextUpdatedAt } from '@groundworks/domain/sync/getNextUpdatedAt';
+import { isStaleTimestamp } from '../../database/conflicts';
 import type { ActorScope } from '../../database/transactions';
 import { HttpError, NotFoundError } from '../../http/HttpError';
 import { deleteMembers, publishConversationEvent } from './members';
@@ -14,18 +16,31 @@ async function findLaterCursor(scope: ActorScope, member: Member, messageId: str
   return { last_read_message_id: message.id, last_read_sequence_number: message.sequence_number };
 }
 
+/** Returns null unless the input sets `muted`, and does so later than the stored value was set. */
+function findLaterMute(
+  { mute_updated_at: storedTimestamp }: Member,
+  { muted, mute_updated_at: inputTimestamp }: MembershipInput,
+  now: Date,
+): Pick<Member, 'muted' | 'mute_updated_at'> | null {
+  if (muted === undefined || inputTimestamp === storedTimestamp) return null;
+  if (isStaleTimestamp(inputTimestamp, storedTimestamp)) return null;
+  return { muted, mute_updated_at: inputTimestamp ?? getNextUpdatedAt({ updated_at: storedTimestamp }, now) };
+}
+
 export async function updateMembership(
   scope: ActorScope,
   conversationId: string,
-  { muted, last_read_message_id: messageId }: MembershipInput,
+  input: MembershipInput,
 ): Promise<Member> {
+  const { last_read_message_id: messageId } = input;
   const member = await getOwnMember(scope, conversationId);
   const cursor = messageId === null ? null : await findLaterCursor(scope, member, messageId);
-  if (cursor === null && (muted === undefined || muted === member.muted)) return member;
+  const mute = findLaterMute(member, input, scope.now);
+  if (cursor === null && mute === null) return member;
 
   await scope.transaction
     .updateTable('members')
-    .set({ muted, ...cursor })
+    .set({ ...mute, ...cursor })
     .where('company_id', '=', scope.companyId)
     .where('id', '=', member.id)
     .execute();

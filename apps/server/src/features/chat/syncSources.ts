@@ -46,7 +46,9 @@ function selectSyncedMessages(scope: ActorScope): ReturnType<typeof selectMessag
 }
 
 function redactMember(member: Member, actor: Actor): Member {
-  return member.user_id === actor.userId ? member : { ...member, muted: undefined, unread: undefined };
+  return member.user_id === actor.userId
+    ? member
+    : { ...member, muted: undefined, mute_updated_at: undefined, unread: undefined };
 }
 
 export const conversationSyncSource: SyncSource<Conversation> = {
@@ -70,6 +72,7 @@ export const memberSyncSource: SyncSource<Member> = {
 
 export const messageSyncSource: SyncSource<Message> = {
   selectVisible: selectSyncedMessages,
+  selectReadable: (scope) => selectMessages(scope).where('conversation_id', 'in', selectOwnConversationIds(scope)),
   getInitialFilter: (_windowStartDate, scope) => filterLatestMessages(scope, selectOwnConversationIds(scope)),
   accessGrant: {
     table: 'members',

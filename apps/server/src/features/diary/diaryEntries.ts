@@ -1,6 +1,6 @@
 import type { DiaryEntry, DiaryEntryInput } from '@groundworks/domain/diary/schemas';
 import { getUpdatedAt, isStaleWrite } from '../../database/conflicts';
-import { assertNotDeleted, isDeleted } from '../../database/tombstones';
+import { assertNotDeleted } from '../../database/tombstones';
 import type { ActorScope } from '../../database/transactions';
 import { NotFoundError } from '../../http/HttpError';
 import { claimAttachments } from '../attachments/claimAttachments';
@@ -20,9 +20,7 @@ export async function saveDiaryEntry(scope: ActorScope, id: string, input: Diary
   return upsertDiaryEntry(scope, { ...input, id, author_id: authorId, updated_at: updatedAt });
 }
 
-/** A repeated request succeeds. */
 export async function removeDiaryEntry(scope: ActorScope, id: string): Promise<void> {
-  if (await isDeleted(scope, 'diary_entries', id)) return;
   const entry = await findDiaryEntry(scope, id);
   if (!entry) throw new NotFoundError('diary entry', id);
   assertCanEdit(scope, entry.author_id);

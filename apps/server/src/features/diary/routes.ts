@@ -8,6 +8,7 @@ import {
 } from '@groundworks/domain/diary/schemas';
 import * as v from 'valibot';
 import { queryListPage } from '../../database/queryListPage';
+import { runDeletionTransaction } from '../../database/tombstones';
 import { runReadTransaction, runWriteTransaction } from '../../database/transactions';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
@@ -48,7 +49,7 @@ export function registerDiaryRoutes(app: App, context: ServerContext): void {
     '/diary-entries/:id',
     { schema: { summary: 'Delete a diary entry', params: IdParamsSchema } },
     async ({ actor, params }, reply) => {
-      await runWriteTransaction(context, actor, (scope) => removeDiaryEntry(scope, params.id));
+      await runDeletionTransaction(context, actor, { table: 'diary_entries', id: params.id }, removeDiaryEntry);
       return reply.status(204).send();
     },
   );

@@ -26,7 +26,8 @@ async function planPage(scope: ActorScope, afterVersion: number, currentVersion:
   `.execute(scope.transaction);
 
   const throughVersion = rows[SYNC_PAGE_SIZE - 1]?.sync_version ?? currentVersion;
-  const changedTables = new Set(rows.filter((row) => row.sync_version <= throughVersion).map((row) => row.table_name));
+  // Rows past the page count too: one that granted access within the page may have changed again since.
+  const changedTables = new Set(rows.map((row) => row.table_name));
   return { range: { afterVersion, throughVersion }, changedTables };
 }
 

@@ -9,7 +9,6 @@ import {
 import { getTripRange } from '@groundworks/domain/trips/timeRanges';
 import * as v from 'valibot';
 import { getUpdatedAt } from '../../database/conflicts';
-import { isDeleted } from '../../database/tombstones';
 import type { ActorScope } from '../../database/transactions';
 import { HttpError } from '../../http/HttpError';
 import { createValidationError } from '../../http/validation';
@@ -58,7 +57,6 @@ export async function saveManualTrip(
 }
 
 export async function deleteManualTrip(scope: ActorScope, id: string): Promise<void> {
-  if (await isDeleted(scope, 'trips', id)) return;
   const trip = await getVisibleTrip(scope, id);
   if (trip.user_id !== scope.userId || trip.source !== 'manual') {
     throw new HttpError(403, 'forbidden', `trip ${id} must be a manual trip of user ${scope.userId} to be deleted`);

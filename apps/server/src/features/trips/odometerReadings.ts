@@ -3,7 +3,7 @@ import { hasRole } from '@groundworks/domain/users/hasRole';
 import type { SelectQueryBuilder } from 'kysely';
 import { getUpdatedAt, isStaleWrite } from '../../database/conflicts';
 import type { DB } from '../../database/generatedTableTypes';
-import { assertNotDeleted, isDeleted } from '../../database/tombstones';
+import { assertNotDeleted } from '../../database/tombstones';
 import type { ActorScope, TenantScope } from '../../database/transactions';
 import { HttpError, NotFoundError } from '../../http/HttpError';
 import { getVehicle } from './queries';
@@ -43,7 +43,6 @@ export async function saveOdometerReading(
 }
 
 export async function deleteOdometerReading(scope: ActorScope, id: string): Promise<void> {
-  if (await isDeleted(scope, 'odometer_readings', id)) return;
   if (!(await findEditableReading(scope, id))) throw new NotFoundError('odometer reading', id);
   await scope.transaction
     .deleteFrom('odometer_readings')

@@ -7,6 +7,7 @@ import {
 } from '@groundworks/domain/trips/schemas';
 import * as v from 'valibot';
 import { queryListPage } from '../../database/queryListPage';
+import { runDeletionTransaction } from '../../database/tombstones';
 import { runReadTransaction, runWriteTransaction } from '../../database/transactions';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
@@ -47,7 +48,12 @@ export function registerOdometerRoutes(app: App, context: ServerContext): void {
     '/odometer-readings/:id',
     { schema: { summary: 'Delete an odometer reading', params: IdParamsSchema } },
     async ({ actor, params }, reply) => {
-      await runWriteTransaction(context, actor, (scope) => deleteOdometerReading(scope, params.id));
+      await runDeletionTransaction(
+        context,
+        actor,
+        { table: 'odometer_readings', id: params.id },
+        deleteOdometerReading,
+      );
       return reply.status(204).send();
     },
   );

@@ -2,6 +2,7 @@ import { IdParamsSchema, IdSchema } from '@groundworks/domain/common/fields';
 import { createListSchema, listQueryEntries } from '@groundworks/domain/common/lists';
 import { TripEndSchema, TripInputSchema, TripSchema } from '@groundworks/domain/trips/schemas';
 import * as v from 'valibot';
+import { runDeletionTransaction } from '../../database/tombstones';
 import { runReadTransaction, runWriteTransaction } from '../../database/transactions';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
@@ -40,7 +41,7 @@ export function registerTripRoutes(app: App, context: ServerContext): void {
     '/trips/:id',
     { schema: { summary: 'Delete a manual trip', params: IdParamsSchema } },
     async ({ actor, params }, reply) => {
-      await runWriteTransaction(context, actor, (scope) => deleteManualTrip(scope, params.id));
+      await runDeletionTransaction(context, actor, { table: 'trips', id: params.id }, deleteManualTrip);
       return reply.status(204).send();
     },
   );

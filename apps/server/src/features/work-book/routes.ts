@@ -10,6 +10,7 @@ import {
 } from '@groundworks/domain/work-book/schemas';
 import * as v from 'valibot';
 import { queryListPage } from '../../database/queryListPage';
+import { runDeletionTransaction } from '../../database/tombstones';
 import { runReadTransaction, runWriteTransaction } from '../../database/transactions';
 import { sendDownload } from '../../documents/sendDownload';
 import type { App } from '../../http/App';
@@ -56,7 +57,7 @@ export function registerWorkBookRoutes(app: App, context: ServerContext): void {
     '/work-lines/:id',
     { schema: { summary: 'Delete a work line', params: IdParamsSchema } },
     async ({ actor, params }, reply) => {
-      await runWriteTransaction(context, actor, (scope) => removeWorkLine(scope, params.id));
+      await runDeletionTransaction(context, actor, { table: 'work_lines', id: params.id }, removeWorkLine);
       return reply.status(204).send();
     },
   );

@@ -1,6 +1,6 @@
 import type { WorkLine, WorkLineInput } from '@groundworks/domain/work-book/schemas';
 import { getUpdatedAt, isStaleWrite } from '../../database/conflicts';
-import { assertNotDeleted, isDeleted } from '../../database/tombstones';
+import { assertNotDeleted } from '../../database/tombstones';
 import type { ActorScope } from '../../database/transactions';
 import { NotFoundError } from '../../http/HttpError';
 import { assertCanEdit } from '../diary/assertCanEdit';
@@ -22,9 +22,7 @@ export async function saveWorkLine(scope: ActorScope, id: string, input: WorkLin
   });
 }
 
-/** A repeated request succeeds. */
 export async function removeWorkLine(scope: ActorScope, id: string): Promise<void> {
-  if (await isDeleted(scope, 'work_lines', id)) return;
   const line = await findWorkLine(scope, id);
   if (!line) throw new NotFoundError('work line', id);
   assertCanEdit(scope, line.user_id);
