@@ -11,6 +11,8 @@ export interface Tokens {
 interface TokenHandlers {
   storeTokens: (tokens: Tokens) => Promise<void>;
   onRefreshRefused: () => void;
+  /** The server has refused a request because it holds this user's deletion request. */
+  onDeletionConfirmed: () => void;
 }
 
 /** Sends one user's requests, and renews the access token when the server refuses it. */
@@ -42,6 +44,10 @@ export class ApiClient {
       return await sendRequest(accessToken);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
+      if (error.code === 'deletion_requested') {
+        this.handlers.onDeletionConfirmed();
+        throw error;
+      }
     }
 
     // Another request may have replaced the token already, or may be doing so.

@@ -1,4 +1,3 @@
-import { isRejection } from '../api/errors';
 import {
   REFRESH_TOKEN_LIFETIME_DAYS,
   SessionSchema,
@@ -6,6 +5,7 @@ import {
   type SignInInput,
 } from '@groundworks/domain/auth/schemas';
 import { DAY_MS } from '@groundworks/domain/common/dates';
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { ApiClient, type Tokens } from '../api/ApiClient';
 import { HttpClient, NoContentSchema } from '../api/HttpClient';
@@ -17,9 +17,6 @@ import { storeServerChanges } from '../sync/storeServerChanges';
 import { CredentialStore, type StoredSession } from './CredentialStore';
 import { SignOutSender } from './SignOutSender';
 import { UserSession } from './UserSession';
-
-/** The key of a draft that exists while the server may have accepted a deletion request whose response was lost. */
-const PENDING_DELETION_KEY = 'pending-deletion';
 
 interface SessionState {
   isRestoring: boolean;
@@ -36,6 +33,8 @@ export class SessionManager {
   private readonly signOutSender: SignOutSender;
   // WatermelonDB cannot close a database, and two instances on one file would not share their write queue.
   private readonly databasesByUserId = new Map<string, LocalDatabase>();
+  private readonly erasureMutex = new Mutex();
+  private isStopped = false;
 
   constructor(private readonly dependencies: Dependencies) {
     this.http = new HttpClient(dependencies);
@@ -45,6 +44,7 @@ export class SessionManager {
 
   /** Resumes the stored session, without the network. */
   async restoreSession(): Promise<void> {
+    this.isStopped = false;
     this.signOutSender.startSending();
     const { session } = await this.credentials.readCredentials();
     if (session && (await this.isResumable(session))) await this.openSession(session.user_id, session);
@@ -54,6 +54,7 @@ export class SessionManager {
 
   /** Stops all background work and keeps the stored session, as when the process ends. */
   stopBackgroundWork(): void {
+    this.isStopped = true;
     this.signOutSender.stopSending();
     void this.state.getState().session?.stopSession();
   }
@@ -80,25 +81,21 @@ export class SessionManager {
 
   /** Asks the server to delete the user's data, signs out, and erases what the phone stores for the user. */
   async requestDeletion(session: UserSession): Promise<void> {
-    try {
-      await session.api.sendAuthorized((accessToken) => {
-        session.drafts.saveDraft(PENDING_DELETION_KEY, true);
-        return this.http.fetchJson({ method: 'POST', path: '/me/deletion-request' }, NoContentSchema, accessToken);
-      });
-    } catch (error) {
-      if (isRejection(error)) session.drafts.deleteDraft(PENDING_DELETION_KEY);
-      throw error;
-    }
-    // A refresh that overlapped the request may have removed the draft.
-    session.drafts.saveDraft(PENDING_DELETION_KEY, true);
-    await this.endRevokedSession(session);
+    await session.api.fetchJson({ method: 'POST', path: '/me/deletion-request' }, NoContentSchema);
+    await this.eraseSession(session);
   }
 
-  private async endRevokedSession(session: UserSession): Promise<void> {
-    if (this.state.getState().session !== session) return;
-    const isDeletionRequested = session.drafts.getDraft(PENDING_DELETION_KEY) === true;
-    await this.endSession({ hasExpired: !isDeletionRequested });
-    if (isDeletionRequested) await session.eraseLocalData();
+  /** A response can arrive after its session has ended, and must not affect the next user's. */
+  private isCurrent(session: UserSession): boolean {
+    return !this.isStopped && this.state.getState().session === session;
+  }
+
+  /** Runs only when the server has confirmed the deletion request. Several responses may do that at once. */
+  private eraseSession(session: UserSession): Promise<void> {
+    return this.erasureMutex.runExclusive(async () => {
+      if (this.isCurrent(session)) await this.endSession({ hasExpired: false });
+      await session.eraseLocalData();
+    });
   }
 
   private getDatabase(userId: string): LocalDatabase {
@@ -130,23 +127,21 @@ export class SessionManager {
   }
 
   private async openSession(userId: string, tokens: Tokens): Promise<void> {
-    // A response can arrive after its session has ended, and must not affect the next user's.
-    const isCurrent = (): boolean => this.state.getState().session === session;
+    const reportError = (error: unknown): void => this.dependencies.errorReporter.reportError(error);
     const api = new ApiClient(this.http, tokens, {
       storeTokens: async (nextTokens) => {
-        if (!isCurrent()) return;
-        // A refresh succeeds only when no deletion request has reached the server.
-        session.drafts.deleteDraft(PENDING_DELETION_KEY);
-        await this.storeTokens(userId, nextTokens);
+        if (this.isCurrent(session)) await this.storeTokens(userId, nextTokens);
+      },
+      onRefreshRefused: () => {
+        if (this.isCurrent(session)) this.endSession({ hasExpired: true }).catch(reportError);
       },
       // Not awaited: erasure waits for the sync cycle, which may be the caller.
-      onRefreshRefused: () => {
-        this.endRevokedSession(session).catch((error: unknown) => this.dependencies.errorReporter.reportError(error));
-      },
+      onDeletionConfirmed: () => void this.eraseSession(session).catch(reportError),
     });
     const session: UserSession = new UserSession(this.dependencies, userId, this.getDatabase(userId), api);
     await session.startSession();
-    this.state.setState({ session, hasExpired: false });
+    if (this.isStopped) await session.stopSession();
+    else this.state.setState({ session, hasExpired: false });
   }
 
   private async endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {

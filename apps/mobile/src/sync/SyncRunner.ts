@@ -73,24 +73,31 @@ export class SyncRunner {
     this.isPullRequested = false;
     this.isRetryRequested = false;
 
-    try {
-      if (!this.isStopped()) await flushOutbox(this.context, this.deferredOrderKeys, this.stopController.signal);
-      if (isPullRequested && !this.isStopped()) await pullChanges(this.context, this.stopController.signal);
-      if (!this.isStopped()) this.handleSuccess(isPullRequested);
-    } catch (error) {
-      if (!this.isStopped()) this.handleFailure(error);
-    }
-  }
+    const { signal } = this.stopController;
+    const deferredCount = this.deferredOrderKeys.size;
+    const hasFlushed = await this.attemptStep(() => flushOutbox(this.context, this.deferredOrderKeys, signal));
+    const hasPulled = isPullRequested && (await this.attemptStep(() => pullChanges(this.context, signal)));
+    if (this.isStopped()) return;
 
-  private handleSuccess(hasPulled: boolean): void {
-    if (this.deferredOrderKeys.size > 0) this.backoff.scheduleRetry();
+    const isServerReachable = isPullRequested ? hasPulled : hasFlushed;
+    if (!isServerReachable || !hasFlushed || this.deferredOrderKeys.size > 0) this.backoff.scheduleRetry();
     else if (hasPulled) this.backoff.resetDelay();
+
+    if (!isServerReachable) return this.handlers.onFailure();
     if (hasPulled) this.handlers.onPullComplete();
+    // The failure was particular to the entry that is now deferred, so the entries after it need not wait.
+    if (!hasFlushed && this.deferredOrderKeys.size > deferredCount) void this.requestPull();
   }
 
-  private handleFailure(error: unknown): void {
-    if (!isRequestFailure(error)) this.context.errorReporter.reportError(error);
-    this.backoff.scheduleRetry();
-    this.handlers.onFailure();
+  /** Returns false when the step failed, or was skipped because the runner has stopped. */
+  private async attemptStep(runStep: () => Promise<void>): Promise<boolean> {
+    if (this.isStopped()) return false;
+    try {
+      await runStep();
+      return true;
+    } catch (error) {
+      if (!isRequestFailure(error) && !this.isStopped()) this.context.errorReporter.reportError(error);
+      return false;
+    }
   }
 }

@@ -1,26 +1,39 @@
 import { Q } from '@nozbe/watermelondb';
 import { ApiError, isRejection } from '../api/errors';
 import { NoContentSchema } from '../api/HttpClient';
+import type { LocalDatabase } from '../database/openDatabase';
 import { queryRecord, queryRecords } from '../database/queryRecords';
 import { localSchemas, type OutboxEntry, parseRecord, type QueuedTable } from '../database/tables';
 import { createDeletion, createUpsert, writeChanges } from '../database/writeChanges';
 import { getDelivery, getRecordPath } from './outboxRoutes';
 import type { SyncContext } from './SyncContext';
 
+/** An entry that was discarded and queued again starts over from revision 1, with another `queued_at`. */
+function isSameRevision(entry: OutboxEntry, sentEntry: OutboxEntry): boolean {
+  return entry.revision === sentEntry.revision && entry.queued_at === sentEntry.queued_at;
+}
+
+/** True for a message that was kept, because it was unsent, when the user lost its conversation. */
+async function isOrphanedMessage(database: LocalDatabase, { id, table_name }: OutboxEntry): Promise<boolean> {
+  const message = table_name === 'messages' ? await queryRecord(database, 'messages', id) : null;
+  return message !== null && (await queryRecord(database, 'conversations', message.conversation_id)) === null;
+}
+
 function storeResponse({ database }: SyncContext, sentEntry: OutboxEntry, record: object | null): Promise<void> {
   const { id, table_name: table } = sentEntry;
   return writeChanges(database, async () => {
     const entry = await queryRecord(database, 'outbox_entries', id);
-    const wasEditedMeanwhile = entry && entry.revision !== sentEntry.revision;
+    const wasEditedMeanwhile = entry && !isSameRevision(entry, sentEntry);
     if (wasEditedMeanwhile) return [createUpsert('outbox_entries', { ...entry, server_copy: record })];
-    return [createDeletion('outbox_entries', id), { table, id, record }];
+    const keptRecord = (await isOrphanedMessage(database, sentEntry)) ? null : record;
+    return [createDeletion('outbox_entries', id), { table, id, record: keptRecord }];
   });
 }
 
 function storeRejection({ database }: SyncContext, sentEntry: OutboxEntry, code: string): Promise<void> {
   return writeChanges(database, async () => {
     const entry = await queryRecord(database, 'outbox_entries', sentEntry.id);
-    if (entry?.revision !== sentEntry.revision) return [];
+    if (!entry || !isSameRevision(entry, sentEntry)) return [];
     return [createUpsert('outbox_entries', { ...entry, rejection_code: code })];
   });
 }
@@ -56,7 +69,12 @@ function restartMissingUpload({ uploads }: SyncContext, error: unknown, attachme
   return attachmentIds.some((id) => error.message.includes(id) && uploads.restartUpload(id));
 }
 
-async function flushEntry(context: SyncContext, id: string, deferredOrderKeys: Set<string>): Promise<void> {
+async function flushEntry(
+  context: SyncContext,
+  id: string,
+  deferredOrderKeys: Set<string>,
+  signal: AbortSignal,
+): Promise<void> {
   // The entry is read before the record, so the revision is never newer than the content that is sent.
   const entry = await queryRecord(context.database, 'outbox_entries', id);
   if (entry?.rejection_code !== null) return;
@@ -73,10 +91,12 @@ async function flushEntry(context: SyncContext, id: string, deferredOrderKeys: S
     const storedRecord = delivery
       ? await context.api.fetchJson<object>(delivery.request, localSchemas[entry.table_name])
       : await sendDeletion(context, entry);
+    // The user's next session may have sent this entry, and later edits, by now.
+    if (signal.aborted) return;
     await storeResponse(context, entry, storedRecord);
     await settleAttachments(context, entry, storedRecord);
   } catch (error) {
-    if (restartMissingUpload(context, error, attachmentIds)) return;
+    if (signal.aborted || restartMissingUpload(context, error, attachmentIds)) return;
     if (isRejection(error)) return storeRejection(context, entry, error.code);
     deferredOrderKeys.add(orderKey);
     // A 500 may be particular to this record. Any other failure would hit the next entries too.
@@ -96,6 +116,6 @@ export async function flushOutbox(
   const entries = await queryRecords(context.database, 'outbox_entries', [Q.sortBy('queue_index')]);
   for (const { id } of entries) {
     if (signal.aborted) return;
-    await flushEntry(context, id, deferredOrderKeys);
+    await flushEntry(context, id, deferredOrderKeys, signal);
   }
 }

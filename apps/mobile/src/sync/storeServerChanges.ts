@@ -2,21 +2,26 @@ import { Q } from '@nozbe/watermelondb';
 import type { LocalDatabase } from '../database/openDatabase';
 import { queryRecords } from '../database/queryRecords';
 import type { OutboxEntry } from '../database/tables';
-import { createDeletion, createUpsert, type RecordChange, writeChanges } from '../database/writeChanges';
+import {
+  createDeletion,
+  createUpsert,
+  getFinalChanges,
+  type RecordChange,
+  writeChanges,
+} from '../database/writeChanges';
 
 /** A change to a record that has an outbox entry replaces the entry's server copy, and leaves the local edit alone. */
 function mergeWithOutbox(change: RecordChange, entry: OutboxEntry | undefined): RecordChange[] {
   if (entry?.table_name !== change.table) return [change];
   // A message is never edited, so the server's copy proves that it was delivered although the response was lost.
   if (change.table === 'messages' && change.record) return [change, createDeletion('outbox_entries', entry.id)];
+  // A queued mute or read cursor ends with the membership. A user who rejoins gets a new one.
+  if (change.table === 'members' && !change.record) return [change, createDeletion('outbox_entries', entry.id)];
   return [createUpsert('outbox_entries', { ...entry, server_copy: change.record })];
 }
 
 function getDeletedConversationIds(changes: RecordChange[]): string[] {
-  const conversationChanges = changes.filter((change) => change.table === 'conversations');
-  // The last change to an id wins.
-  const recordsById = new Map(conversationChanges.map(({ id, record }) => [id, record]));
-  return [...recordsById.keys()].filter((id) => recordsById.get(id) === null);
+  return changes.filter(({ table, record }) => table === 'conversations' && record === null).map(({ id }) => id);
 }
 
 /** Deletes the members and messages of deleted conversations. An unsent message stays until the user discards it. */
@@ -39,9 +44,10 @@ export function storeServerChanges(database: LocalDatabase, changes: RecordChang
   return writeChanges(database, async () => {
     const entries = await queryRecords(database, 'outbox_entries');
     const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+    const finalChanges = getFinalChanges(changes);
     return [
-      ...changes.flatMap((change) => mergeWithOutbox(change, entriesById.get(change.id))),
-      ...(await queryCascadedDeletions(database, getDeletedConversationIds(changes), entriesById)),
+      ...finalChanges.flatMap((change) => mergeWithOutbox(change, entriesById.get(change.id))),
+      ...(await queryCascadedDeletions(database, getDeletedConversationIds(finalChanges), entriesById)),
     ];
   });
 }

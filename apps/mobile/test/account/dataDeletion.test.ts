@@ -66,8 +66,6 @@ test('a request that never reached the server removes nothing when the session i
   const { phone, session, sessionManager } = await startAppWithPhoto(operator);
   phone.network.interceptRequests(DELETION_REQUEST, () => Promise.reject(new TypeError('Network request failed')));
   await expect(sessionManager.requestDeletion(session)).rejects.toThrow('no response');
-  phone.network.answerWithError(/^GET \/sync$/, 401, 'unauthorized', 1);
-  await session.sync.runner.requestPull();
 
   await updateUser(admin, operator, { is_active: false });
   await session.sync.runner.requestPull();

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { createCrew, createWorkDay, updateUser } from '../../../server/test/support/fixtures';
 import { fetchBody, sendRequest } from '../../../server/test/support/requests';
 import { queryRecords } from '../../src/database/queryRecords';
+import { SessionManager } from '../../src/session/SessionManager';
 import { createPhone, startHeadlessApp, startSessionManager } from '../support/phones';
 import { queueCheck } from '../support/queueCheck';
 
@@ -107,4 +108,16 @@ test('asks for a sign-in after a reinstall that left the tokens in the keychain'
   const reinstalledManager = await startSessionManager({ ...createPhone(), secureStore: phone.secureStore });
 
   expect(reinstalledManager.state.getState().session).toBeNull();
+});
+
+test('opens no session when the app stops while it is being restored', async () => {
+  const { phone, sessionManager: previousManager } = await startHeadlessApp((await createCrew()).operator);
+  previousManager.stopBackgroundWork();
+  const sessionManager = new SessionManager(phone);
+
+  const restoration = sessionManager.restoreSession();
+  sessionManager.stopBackgroundWork();
+  await restoration;
+
+  expect(sessionManager.state.getState().session).toBeNull();
 });

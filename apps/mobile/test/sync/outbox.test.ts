@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createWorkDay, updateUser } from '../../../server/test/support/fixtures';
 import { fetchBody } from '../../../server/test/support/requests';
 import { queryRecord, queryRecords } from '../../src/database/queryRecords';
+import { queueSettings } from '../../src/sync/queuePreferences';
 import { createPhone, startHeadlessApp } from '../support/phones';
 import { queueCheck } from '../support/queueCheck';
 
@@ -15,10 +16,6 @@ async function startOperatorApp() {
 
 async function fetchCheckIds(user) {
   return (await fetchBody(user, 'GET', '/checks')).items.map((check) => check.id);
-}
-
-function queueSettings(session, settings) {
-  return session.outbox.updateRecord('users', session.userId, (user) => ({ ...user, ...settings }));
 }
 
 test('sends a queued record at once on reconnect', async () => {
@@ -69,7 +66,7 @@ test.each([200, 403])('keeps the entry pending when a captive portal answers wit
   expect(await queryRecords(session.database, 'outbox_entries')).toMatchObject([{ rejection_code: null }]);
 });
 
-test.each([400, 500])('sends later records past one that fails with status %d', async (status) => {
+test.each([400, 500, 503])('sends later records past one that fails with status %d', async (status) => {
   const { phone, session, asset, foreman } = await startOperatorApp();
   phone.network.setOnline(false);
   const failingId = await queueCheck(session, asset);
@@ -79,6 +76,78 @@ test.each([400, 500])('sends later records past one that fails with status %d', 
   phone.network.setOnline(true);
 
   await waitFor(async () => expect(await fetchCheckIds(foreman)).toEqual([laterId]));
+});
+
+test('pulls although an entry keeps failing', async () => {
+  const { phone, session, asset, admin, operator } = await startOperatorApp();
+  phone.network.answerWithError(/^PUT/, 503, 'unavailable');
+  await queueCheck(session, asset);
+  await updateUser(admin, operator, { name: 'Erik L' });
+
+  await session.sync.runner.requestRetry();
+
+  expect(await queryRecord(session.database, 'users', operator.id)).toMatchObject({ name: 'Erik L' });
+});
+
+test("doesn't repeat a failing entry with every pull", async () => {
+  const { phone, session, asset } = await startOperatorApp();
+  phone.network.answerWithError(/^PUT/, 503, 'unavailable');
+  await queueCheck(session, asset);
+  await session.sync.runner.requestPull();
+  await session.sync.runner.requestFlush();
+  phone.network.requestLines.length = 0;
+
+  for (let index = 0; index < 5; index++) await session.sync.runner.requestPull();
+
+  expect(phone.network.countRequests(/^PUT/)).toBe(0);
+});
+
+test("refuses a record that doesn't match its schema", async () => {
+  const { session } = await startOperatorApp();
+
+  await expect(queueSettings(session, { notify_plan: 'yes' })).rejects.toThrow('Expected boolean');
+});
+
+test('accepts an edit after the disk was full when a response was stored', async () => {
+  const { phone, session, operator } = await startOperatorApp();
+  phone.network.interceptRequests(
+    /^PATCH/,
+    (forwardRequest) => {
+      jest.spyOn(session.database.adapter, 'batch').mockRejectedValueOnce(new Error('database or disk is full'));
+      return forwardRequest();
+    },
+    1,
+  );
+  await queueSettings(session, { language: 'sv' });
+  await session.sync.runner.requestFlush();
+  phone.errorReporter.reportError.mockClear();
+
+  await queueSettings(session, { notify_plan: false });
+  await session.sync.runner.requestRetry();
+
+  expect(await fetchBody(operator, 'PATCH', '/me', {})).toMatchObject({ language: 'sv', notify_plan: false });
+});
+
+test('ignores a response that arrives after its session has ended', async () => {
+  const { phone, session, sessionManager, operator } = await startOperatorApp();
+  phone.network.interceptRequests(
+    /^PATCH/,
+    async (forwardRequest) => {
+      const lateResponse = await forwardRequest();
+      await sessionManager.signOut();
+      await sessionManager.signIn({ email: operator.email, password: operator.password });
+      const nextSession = sessionManager.state.getState().session;
+      await queueSettings(nextSession, { notify_plan: false });
+      await nextSession.sync.runner.requestPull();
+      return lateResponse;
+    },
+    1,
+  );
+
+  await queueSettings(session, { language: 'sv' });
+  await session.sync.runner.requestFlush();
+
+  expect(await queryRecord(session.database, 'users', operator.id)).toMatchObject({ notify_plan: false });
 });
 
 test('keeps an edit made while the previous version was being sent', async () => {
