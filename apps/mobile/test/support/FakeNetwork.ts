@@ -2,7 +2,11 @@ import { openWebSocket } from '../../src/adapters/openWebSocket';
 import type { Network, SocketHandlers } from '../../src/ports/Network';
 
 /** `forwardRequest` sends the request to the server. Not calling it drops the request. */
-type Interceptor = (forwardRequest: () => Promise<Response>, requestLine: string) => Promise<Response>;
+type Interceptor = (
+  forwardRequest: () => Promise<Response>,
+  requestLine: string,
+  request: { url: string; options: RequestInit },
+) => Promise<Response>;
 
 /** The real network to the test server, with switches for poor coverage. */
 export class FakeNetwork implements Network {
@@ -69,7 +73,7 @@ export class FakeNetwork implements Network {
     );
     if (!match) return fetch(url, options);
     match.remainingCount--;
-    return match.interceptor(() => fetch(url, options), requestLine);
+    return match.interceptor(() => fetch(url, options), requestLine, { url, options });
   }
 
   openSocket(url: string, handlers: SocketHandlers) {
