@@ -1,10 +1,24 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { WebSocket } = require('ws');
 
-/** The Expo preset replaces `fetch` with a stub, so Node's own is handed to `setUpTestFile.ts`. */
 module.exports = class TestEnvironment extends ReactNativeEnvironment {
+  #timers = [];
+
   async setup() {
     await super.setup();
+    // The Expo preset replaces `fetch` with a stub, so Node's own is handed to `setUpTestFile.ts`.
     this.global.nodeGlobals = { fetch, Response, AbortController, WebSocket };
+    this.global.setTimeout = (...parameters) => {
+      const timer = setTimeout(...parameters);
+      this.#timers.push(timer);
+      return timer;
+    };
+  }
+
+  async teardown() {
+    // WatermelonDB starts a 1.5 s timer for each write that has to wait, and never clears it. Jest gives a worker 0.5 s
+    // to exit.
+    for (const timer of this.#timers) clearTimeout(timer);
+    await super.teardown();
   }
 };
