@@ -6,7 +6,6 @@ import { runReadTransaction, runUnsyncedTransaction, type TenantScope } from '..
 import { enqueueTask } from '../../tasks/enqueueTask';
 import type { Task } from '../../tasks/Task';
 import { detectVehicleTrips } from './detectVehicleTrips';
-import { createEnqueueCall, DETECT_TRIPS_TASK_NAME } from './requestTripDetection';
 
 // Lets a stream of late positions be detected in batches.
 const MIN_TASK_INTERVAL_MS = 2000;
@@ -35,11 +34,13 @@ async function enqueueNextDetection(scope: TenantScope): Promise<void> {
   const requestDueMs = Date.parse(earliestRequest.from_at) + STOP_TIMEOUT_MS;
   // Rounding gives concurrent tasks the same key, so they leave one successor.
   const nextIntervalMs = (Math.floor(scope.now.getTime() / MIN_TASK_INTERVAL_MS) + 1) * MIN_TASK_INTERVAL_MS;
-  await sql`SELECT ${createEnqueueCall(scope, Math.max(requestDueMs, nextIntervalMs))}`.execute(scope.transaction);
+  const dueAt = new Date(Math.max(requestDueMs, nextIntervalMs));
+  await sql`SELECT enqueue_trip_detection(${scope.companyId}, ${dueAt}, ${scope.now})`.execute(scope.transaction);
 }
 
 export const detectTripsTask: Task<{ companyId: string }> = {
-  name: DETECT_TRIPS_TASK_NAME,
+  // The SQL function enqueue_trip_detection has this name too.
+  name: 'detect_trips',
   payloadSchema: v.object({ companyId: v.string() }),
   async run(context, tenant): Promise<void> {
     // One vehicle's failure must not hold up the others.

@@ -1,3 +1,4 @@
+import { isDatabaseUnavailable } from '../../../database/connectionErrors';
 import { HttpError } from '../../../http/HttpError';
 import type { ServerContext } from '../../../ServerContext';
 import { type Commit, commitRecords, getIngestResult } from './commitRecords';
@@ -43,7 +44,7 @@ export class IngestPipeline {
       this.publisher.addPositions(commit.companyId, commit.latestPositions);
       return commit;
     } catch (error) {
-      if (error instanceof HttpError) throw error;
+      if (error instanceof HttpError || isDatabaseUnavailable(error)) throw error;
       // Reported once for the group, and not once for each of its requests.
       this.context.logger.error({ err: error }, 'committing positions failed');
       this.context.errorReporter.reportError(error, { companyId: null });

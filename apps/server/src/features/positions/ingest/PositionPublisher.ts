@@ -1,15 +1,25 @@
 import { mergeLatestPositions } from '@groundworks/domain/positions/mergeLatestPositions';
 import type { Position } from '@groundworks/domain/positions/schemas';
-import { publishCompanyEvent } from '../../../realtime/notifications';
+import { type RealtimeNotification, sendNotifications } from '../../../realtime/notifications';
 import type { ServerContext } from '../../../ServerContext';
 
-const PUBLISH_INTERVAL_MS = 250;
+// The map draws positions once a second.
+const PUBLISH_INTERVAL_MS = 1000;
 // NOTIFY payloads must be under 8000 bytes, and a position's JSON has at most 190.
 const MAX_POSITIONS_PER_EVENT = 40;
 
+function createNotifications(companyId: string, positions: Position[]): RealtimeNotification[] {
+  const notifications: RealtimeNotification[] = [];
+  for (let index = 0; index < positions.length; index += MAX_POSITIONS_PER_EVENT) {
+    const event = { channel: 'positions', positions: positions.slice(index, index + MAX_POSITIONS_PER_EVENT) } as const;
+    notifications.push({ type: 'event', company_id: companyId, event });
+  }
+  return notifications;
+}
+
 /** Publishes committed positions in batches, because a NOTIFY inside each transaction would serialize the commits. */
 export class PositionPublisher {
-  private positionsByCompanyId = new Map<string, Map<string, Position>>();
+  private readonly positionsByCompanyId = new Map<string, Map<string, Position>>();
   private pendingPublication: Promise<void> | null = null;
   private readonly timer = setInterval(() => this.startPublication(), PUBLISH_INTERVAL_MS).unref();
 
@@ -32,16 +42,13 @@ export class PositionPublisher {
   }
 
   private async publishPositions(): Promise<void> {
-    const { positionsByCompanyId } = this;
-    this.positionsByCompanyId = new Map();
+    const notifications = [...this.positionsByCompanyId].flatMap(([companyId, positionsByAssetId]) =>
+      createNotifications(companyId, [...positionsByAssetId.values()]),
+    );
+    this.positionsByCompanyId.clear();
+    if (notifications.length === 0) return;
     try {
-      for (const [companyId, positionsByAssetId] of positionsByCompanyId) {
-        const remainingPositions = [...positionsByAssetId.values()];
-        while (remainingPositions.length > 0) {
-          const positions = remainingPositions.splice(0, MAX_POSITIONS_PER_EVENT);
-          await publishCompanyEvent(this.context.database, companyId, { channel: 'positions', positions });
-        }
-      }
+      await sendNotifications(this.context.database, notifications);
     } catch (error) {
       // The positions are stored, and an open map fetches them again.
       this.context.logger.warn({ err: error }, 'publishing positions failed');

@@ -8,7 +8,13 @@ import { IngestBodySchema, type IngestResult, IngestResultSchema } from './schem
 import { convertOsmAndRequest, convertTraccarForward } from './trackerProtocols';
 
 // The commit checks the ingest token. Log lines and browser security headers would cost more than storing the record.
-const routeOptions = { config: { access: 'public' }, logLevel: 'warn', helmet: false } as const;
+export const INGEST_ROUTE_OPTIONS = {
+  config: { access: 'public' },
+  logLevel: 'warn',
+  helmet: false,
+  compress: false,
+} as const;
+const TokenParamsSchema = v.object({ token: v.pipe(v.string(), v.maxLength(100)) });
 const response = { 200: IngestResultSchema };
 const description = 'Takes the header `Authorization: Bearer <ingest token>`.';
 
@@ -24,13 +30,19 @@ export function registerIngestRoutes(app: App, context: ServerContext): void {
 
   app.post(
     '/ingest/positions',
-    { ...routeOptions, schema: { summary: 'Store tracker records', description, body: IngestBodySchema, response } },
+    {
+      ...INGEST_ROUTE_OPTIONS,
+      schema: { summary: 'Store tracker records', description, body: IngestBodySchema, response },
+    },
     (request) => ingestRequest(request, getBearerToken(request), request.body),
   );
 
   app.post(
     '/ingest/traccar',
-    { ...routeOptions, schema: { summary: 'Store a position that Traccar forwards as JSON', description, response } },
+    {
+      ...INGEST_ROUTE_OPTIONS,
+      schema: { summary: 'Store a position that Traccar forwards as JSON', description, response },
+    },
     (request) => ingestRequest(request, getBearerToken(request), [convertTraccarForward(request.body)]),
   );
 
@@ -42,10 +54,10 @@ export function registerIngestRoutes(app: App, context: ServerContext): void {
       (_request, body, onParsed) => onParsed(null, Object.fromEntries(new URLSearchParams(body))),
     );
     plugin.withTypeProvider<ValibotTypeProvider>().route({
-      ...routeOptions,
+      ...INGEST_ROUTE_OPTIONS,
       method: ['GET', 'POST'],
       url: '/ingest/osmand/:token',
-      schema: { summary: 'Store a position in the OsmAnd protocol', params: v.object({ token: v.string() }), response },
+      schema: { summary: 'Store a position in the OsmAnd protocol', params: TokenParamsSchema, response },
       handler(request) {
         const fields = Object.assign({}, request.query, typeof request.body === 'object' ? request.body : null);
         const record = convertOsmAndRequest(fields, context.clock.getCurrentTime());

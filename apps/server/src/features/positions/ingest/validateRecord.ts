@@ -27,8 +27,12 @@ export interface Fix {
   ignition: boolean | null;
 }
 
+export interface TrackerFix extends Fix {
+  tracker_id: string;
+}
+
 export type ValidatedRecord =
-  | { trackerId: string; fix: Fix; rejectionCode: null }
+  | { trackerId: string; fix: TrackerFix; rejectionCode: null }
   | { trackerId: string | null; fix: null; rejectionCode: RejectionCode };
 
 /** Returns the epoch milliseconds of an ISO 8601 timestamp with a UTC offset, or NaN. `TimestampSchema` is slower. */
@@ -49,7 +53,9 @@ export function validateRecord(input: unknown, nowMs: number): ValidatedRecord {
   const result = v.safeParse(TrackerRecordSchema, input);
   if (!result.success) return rejectRecord(null, 'invalid_record');
 
-  const { tracker_id: trackerId, at, lat, lon, speed_kmh, ignition } = result.output;
+  const { at, lat, lon, speed_kmh, ignition } = result.output;
+  // PostgreSQL refuses JSON that holds half of a surrogate pair.
+  const trackerId = result.output.tracker_id.replace(/\p{Surrogate}/gu, '\uFFFD');
   if (!v.is(LatitudeSchema, lat) || !v.is(LongitudeSchema, lon) || (lat === 0 && lon === 0)) {
     return rejectRecord(trackerId, 'invalid_coordinates');
   }
@@ -60,6 +66,6 @@ export function validateRecord(input: unknown, nowMs: number): ValidatedRecord {
   if (epoch_ms < nowMs - MAX_AGE_MS) return rejectRecord(trackerId, 'timestamp_too_old');
 
   // A speed such as 1e-50 would underflow the column's type.
-  const fix = { epoch_ms, lat, lon, speed_kmh: Math.round(speed_kmh * 1000) / 1000, ignition };
+  const fix = { tracker_id: trackerId, epoch_ms, lat, lon, speed_kmh: Math.round(speed_kmh * 1000) / 1000, ignition };
   return { trackerId, fix, rejectionCode: null };
 }
