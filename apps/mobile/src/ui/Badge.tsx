@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { radius, spacing, type Tone, toneColors, useColors } from './theme';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
@@ -29,6 +29,7 @@ export function BadgeRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -1,8 +1,6 @@
-import { useLingui } from '@lingui/react/macro';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { EmptyState } from './EmptyState';
+import { NoMatchesState } from './EmptyState';
 import { matchesSearch } from './matchesSearch';
 import { SearchField } from './SearchField';
 import { SyncRefreshControl } from './SyncRefreshControl';
@@ -32,12 +30,10 @@ export function CardList<Item extends { id: string }>({
   footer,
   isRefreshable = true,
 }: CardListProps<Item>): ReactNode {
-  const { t } = useLingui();
   const colors = useColors();
   const [searchText, setSearchText] = useState('');
   const hasSearch = getSearchText !== undefined && items.length > MAX_COUNT_WITHOUT_SEARCH;
   const visibleItems = hasSearch ? items.filter((item) => matchesSearch(getSearchText(item), searchText)) : items;
-  const noMatchState = <EmptyState icon={SearchX} title={t`No matches`} message={t`Try a shorter search.`} />;
 
   return (
     <>
@@ -64,7 +60,7 @@ export function CardList<Item extends { id: string }>({
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={footer}
         ListFooterComponentStyle={styles.footer}
-        ListEmptyComponent={items.length > 0 ? noMatchState : emptyState}
+        ListEmptyComponent={items.length > 0 ? <NoMatchesState /> : emptyState}
         refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
         contentContainerStyle={styles.content}
         initialNumToRender={14}

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from './Text';
@@ -29,6 +30,11 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyStateP
       {children}
     </View>
   );
+}
+
+export function NoMatchesState(): ReactNode {
+  const { t } = useLingui();
+  return <EmptyState icon={SearchX} title={t`No matches`} message={t`Try a shorter search.`} />;
 }
 
 /** For a wait on the network. A local query answers too quickly to need one. */

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps, BadgeRow } from './Badge';
 import { Text } from './Text';
 import { spacing, TOUCH_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -13,6 +14,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** Shown below the subtitle. */
   children?: ReactNode;
+  /** Shown last, and read by a screen reader. */
+  badges?: BadgeProps[];
   /** Tells a screen reader what `trailing` and `children` show. */
   statusLabel?: string;
   onPress?: () => void;
@@ -24,6 +27,7 @@ export function ListRow({
   leading,
   trailing,
   children,
+  badges = [],
   statusLabel,
   onPress,
 }: ListRowProps): ReactNode {
@@ -39,6 +43,13 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {badges.length > 0 && (
+          <BadgeRow>
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </BadgeRow>
+        )}
       </View>
       {trailing ?? (onPress && <ChevronRight size={22} color={colors.textMuted} />)}
     </>
@@ -47,7 +58,7 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      aria-label={[title, subtitle, statusLabel].filter(Boolean).join(', ')}
+      aria-label={[title, subtitle, ...badges.map((badge) => badge.label), statusLabel].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >

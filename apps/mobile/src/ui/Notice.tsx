@@ -30,7 +30,13 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, !isFullWidth && styles.rounded]}>
       <Icon size={20} color={colors[foreground]} />
-      <Text role="alert" aria-live="polite" variant="detailLabel" color={foreground} style={styles.message}>
+      <Text
+        role="alert"
+        accessibilityLiveRegion="polite"
+        variant="detailLabel"
+        color={foreground}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (

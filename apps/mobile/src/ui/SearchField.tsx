@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  input: { flex: 1, minHeight: TOUCH_TARGET_SIZE, fontSize: typography.body.fontSize },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET_SIZE, fontSize: typography.body.fontSize },
 });

@@ -31,6 +31,17 @@ test('saves every field of a vehicle', async () => {
   ]);
 });
 
+test("drops a machine's checklist when the type changes to vehicle", async () => {
+  await launchSignedIn(await createCompanyAdmin(), `${LIST_PATH}/new`);
+  await selectOption('Checklist', 'Wheel loader');
+
+  await pressButton('Vehicle', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Checklist' })).toHaveAccessibilityValue({
+    text: 'No pre-start check required',
+  });
+});
+
 test('explains that a tracker ID is taken', async () => {
   const admin = await createCompanyAdmin();
   await createAsset(admin, { tracker_id: 'TRK-4471' });

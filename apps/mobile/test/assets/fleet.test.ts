@@ -8,7 +8,7 @@ import { launchSignedIn } from '../support/launchApp';
 
 test("finds one of 80 assets by the name of today's user", async () => {
   const { admin, foreman } = await createWorkDay();
-  for (let number = 1; number < 80; number++) await createAsset(admin, { name: `Dumper ${number}` });
+  for (let index = 1; index < 80; index++) await createAsset(admin, { name: `Dumper ${index}` });
   await launchSignedIn(foreman, '/fleet');
 
   await enterText('Search', 'erik');
@@ -26,6 +26,12 @@ test('narrows the list to the assets with a warning', async () => {
 
   expect(await screen.findByLabelText('Loader, Inspection overdue')).toBeOnTheScreen();
   expect(screen.queryByText(asset.name)).toBeNull();
+});
+
+test('offers an admin the import when the list is empty', async () => {
+  await launchSignedIn((await createCrew()).admin, '/fleet');
+
+  expect(await screen.findByRole('button', { name: 'Import from a spreadsheet' })).toBeOnTheScreen();
 });
 
 test("shows today's user of an asset", async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createAsset, createWorkDay, getDate } from '../../../server/test/support/fixtures';
+import { createAsset, createJob, createWorkDay, getDate, publishPlan } from '../../../server/test/support/fixtures';
 import { submitCheck } from '../../../server/test/support/submitCheck';
 import { pickDateTime, pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
@@ -19,6 +19,18 @@ test('lists failed checks, then missing ones, then passed ones', async () => {
     'Excavator 22 t, Erik Operator, Missing',
     expect.stringMatching(/^Dumper, .*, OK$/),
   ]);
+});
+
+test('lists missing checks by the name of their asset', async () => {
+  const { admin, job } = await createWorkDay();
+  const dumper = await createAsset(admin, { name: 'Dumper' });
+  await createJob(admin, { ...job, asset_id: dumper.id, start_time: '10:00' });
+  await publishPlan(admin);
+
+  await launchSignedIn(admin, '/checks');
+
+  const titles = await screen.findAllByText(/^(Dumper|Excavator 22 t)$/);
+  expect(titles.map((title) => title.props.children)).toEqual(['Dumper', 'Excavator 22 t']);
 });
 
 test('opens a check with its notes', async () => {

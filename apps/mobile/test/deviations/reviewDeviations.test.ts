@@ -22,6 +22,15 @@ test("leads from the foreman's My Day to the open deviations, most severe first"
   await waitForListedTexts(['Brake fault', 'Lamp fault']);
 });
 
+test("opens a foreman's list with everyone's deviations", async () => {
+  const { foreman, operator } = await createCrew();
+  await reportDeviation(operator, { text: 'Pump fault' });
+
+  await launchSignedIn(foreman, '/deviations');
+
+  await waitForListedTexts(['Pump fault']);
+});
+
 test('filters the review list by project', async () => {
   const { foreman, operator, project } = await createWorkDay();
   await reportDeviation(operator, { project_id: project.id, text: 'Pump fault' });

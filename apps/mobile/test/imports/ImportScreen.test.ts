@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import {
   createAsset,
   createCompanyAdmin,
-  createWorkDay,
   generateEmail,
   startUserSession,
 } from '../../../server/test/support/fixtures';
@@ -49,14 +48,6 @@ test('takes an empty company from three spreadsheets to a published plan', async
   expect((await pullChanges(operator)).getRecords('jobs')).toMatchObject([{ user_id: operator.id, published: true }]);
 });
 
-test('leaves the first steps out of My Day once a plan is published', async () => {
-  await launchSignedIn((await createWorkDay()).admin);
-
-  await screen.findByText('Nothing planned yet');
-
-  expect(screen.queryByText('Get started')).toBeNull();
-});
-
 test('previews which fields an import will update', async () => {
   const admin = await createCompanyAdmin();
   await createAsset(admin, { name: 'Bil 4' });
@@ -75,7 +66,15 @@ test("names the row, the column and the reason in the admin's language", async (
 
   expect(await screen.findByText('Rad 3 · Besiktning')).toBeOnTheScreen();
   expect(screen.getByText('”06/05/2027” kan betyda flera datum. Skriv det som ÅÅÅÅ-MM-DD.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Importera/ })).toBeNull();
+});
+
+test('offers no import while a row has an error', async () => {
+  const phone = await launchSignedIn(await createCompanyAdmin(), ASSET_IMPORT_PATH);
+
+  await chooseFile(phone, ['Namn;Typ', 'Bil 4;Fordon', 'Släp 1;Släp']);
+
+  await screen.findByText('To correct (1)');
+  expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
 });
 
 test('shows a conflict that arose after the preview', async () => {

@@ -31,7 +31,7 @@ test("reports a screen's error", async () => {
 test('shows a failed screen on the next attempt', async () => {
   await openFailingScreen();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
 });
@@ -51,9 +51,19 @@ test('recovers from a failed start', async () => {
   await screen.findByText('Something went wrong');
   getItem.mockRestore();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  phone.errorReporter.reportError.mockClear();
+});
+
+test('hides the splash screen after a failed start', async () => {
+  const phone = createPhone();
+  jest.spyOn(phone.secureStore, 'getItem').mockRejectedValue(error);
+
+  launchApp(phone);
+
+  await waitFor(() => expect(phone.splashScreen.hideScreen).toHaveBeenCalled());
   phone.errorReporter.reportError.mockClear();
 });
 

@@ -5,8 +5,10 @@ import {
   createJob,
   createProject,
   createWorkDay,
+  getDate,
   publishPlan,
 } from '../../../server/test/support/fixtures';
+import { fetchBody } from '../../../server/test/support/requests';
 import { launchSignedIn, restartApp } from '../support/launchApp';
 import { createPhone } from '../support/phones';
 
@@ -51,4 +53,41 @@ test("leaves out a foreman's own draft job", async () => {
   await launchSignedIn(foreman);
 
   expect(await screen.findByText('No work planned today.')).toBeOnTheScreen();
+});
+
+test('shows a missing check above the job', async () => {
+  await launchSignedIn((await createWorkDay()).operator);
+
+  const texts = await screen.findAllByText(/^(Pre-start check missing|07:00–16:00)$/);
+
+  expect(texts.map((text) => text.props.children)).toEqual(['Pre-start check missing', '07:00–16:00']);
+});
+
+test('counts the to-dos below the job in the header', async () => {
+  await launchSignedIn((await createWorkDay()).operator);
+
+  expect(await screen.findByRole('button', { name: '2 to do' })).toBeOnTheScreen();
+});
+
+test.each([
+  [3, /^The utility marking expires/],
+  [-1, /^The utility marking is not valid after/],
+])('warns on My Day about a utility marking that expires in %i days', async (dayOffset, expectedText) => {
+  const { admin, operator, project } = await createWorkDay();
+  await fetchBody(admin, 'PUT', `/projects/${project.id}`, {
+    ...project,
+    utility_locate_expiry_date: getDate(dayOffset),
+  });
+
+  await launchSignedIn(operator);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('leaves the first steps out of My Day once a plan is published', async () => {
+  await launchSignedIn((await createWorkDay()).admin);
+
+  await screen.findByText('Nothing planned yet');
+
+  expect(screen.queryByText('Get started')).toBeNull();
 });

@@ -1,4 +1,9 @@
-import { type AssetInput, type AssetInputSchema, AssetKindSchema } from '@groundworks/domain/assets/schemas';
+import {
+  type AssetInput,
+  type AssetInputSchema,
+  type AssetKind,
+  AssetKindSchema,
+} from '@groundworks/domain/assets/schemas';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type * as v from 'valibot';
@@ -22,9 +27,15 @@ export function AssetFormFields({ form }: AssetFormFieldsProps): ReactNode {
   const inspectionField = form.bindField('inspection_due_date');
   const kindChoices = AssetKindSchema.options.map((value) => ({ value, label: t(assetKindLabels[value]) }));
 
+  function changeKind(newKind: AssetKind): void {
+    form.bindField('kind').onChange(newKind);
+    // A checklist is for one kind of asset.
+    if (newKind !== kind) form.bindField('checklist_id').onChange(null);
+  }
+
   return (
     <>
-      <ChoiceField {...form.bindField('kind')} label={t`Type`} choices={kindChoices} />
+      <ChoiceField {...form.bindField('kind')} label={t`Type`} choices={kindChoices} onChange={changeKind} />
       <TextField {...form.bindField('name')} label={t`Name`} />
       <FieldRow>
         <TextField
@@ -38,7 +49,7 @@ export function AssetFormFields({ form }: AssetFormFieldsProps): ReactNode {
       <OptionalSelectField
         {...form.bindField('checklist_id')}
         label={t`Checklist`}
-        noneLabel={kind === 'machine' ? t`The default checklist` : t`No daily check required`}
+        noneLabel={kind === 'machine' ? t`The default checklist` : t`No pre-start check required`}
         options={checklistTemplates.filter((template) => template.asset_kind === kind || template.id === checklist_id)}
       />
       <DateTimeField
@@ -51,7 +62,7 @@ export function AssetFormFields({ form }: AssetFormFieldsProps): ReactNode {
         <OptionalSelectField
           {...form.bindField('default_driver_id')}
           label={t`Usual driver`}
-          hint={t`Gets the trips of days when nobody has a job with this vehicle.`}
+          hint={t`Gets the trips on days when nobody has a job with this vehicle.`}
           noneLabel={t`Nobody`}
           options={users.filter((user) => user.is_active || user.id === default_driver_id)}
         />

@@ -5,10 +5,9 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../session/useCurrentTime';
-import { Badge, BadgeRow } from '../../ui/Badge';
+import type { BadgeProps } from '../../ui/Badge';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import type { Tone } from '../../ui/theme';
 import { assetIcons } from './assetIcons';
 
 interface AssetRowProps {
@@ -22,7 +21,7 @@ export function AssetRow({ asset, userNames, deviationCount = 0 }: AssetRowProps
   const { t } = useLingui();
   const today = useToday();
 
-  const badges: { label: string; tone: Tone }[] = [];
+  const badges: BadgeProps[] = [];
   if (asset.out_of_service) badges.push({ label: t`Out of service`, tone: 'danger' });
   if (isInspectionOverdue(asset, today)) badges.push({ label: t`Inspection overdue`, tone: 'warning' });
   if (deviationCount > 0) {
@@ -35,16 +34,8 @@ export function AssetRow({ asset, userNames, deviationCount = 0 }: AssetRowProps
       title={asset.name}
       subtitle={[asset.reg_no, userNames].filter(Boolean).join(' · ')}
       leading={<IconTile icon={assetIcons[asset.kind]} tone={asset.out_of_service ? 'danger' : 'neutral'} />}
-      statusLabel={badges.map((badge) => badge.label).join(', ')}
+      badges={badges}
       onPress={() => router.navigate(`/fleet/${asset.id}`)}
-    >
-      {badges.length > 0 && (
-        <BadgeRow>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </BadgeRow>
-      )}
-    </ListRow>
+    />
   );
 }

@@ -10,9 +10,10 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { Screen } from '../../ui/Screen';
 import { useUnclosedDeviations } from '../deviations/queries';
+import { ImportEmptyState } from '../imports/ImportEmptyState';
+import { usePublishedJobs } from '../planning/queries';
 import { assetIcons } from './assetIcons';
 import { AssetRow } from './AssetRow';
-import { usePublishedJobs } from './queries';
 
 interface FleetItem {
   id: string;
@@ -49,6 +50,18 @@ export function FleetScreen(): ReactNode {
   const items = useFleetItems();
   const attentionItems = items.filter((item) => item.needsAttention);
   const attentionCount = attentionItems.length;
+  const scopeField = (
+    <ChoiceField
+      label={t`Show`}
+      isLabelHidden
+      choices={[
+        { value: 'all', label: t`All` },
+        { value: 'attention', label: t`With warnings (${attentionCount})` },
+      ]}
+      value={scope}
+      onChange={setScope}
+    />
+  );
 
   return (
     <Screen title={t`Machines and vehicles`} isScrollable={false}>
@@ -56,27 +69,12 @@ export function FleetScreen(): ReactNode {
         items={scope === 'all' ? items : attentionItems}
         renderItem={(item) => <AssetRow {...item} />}
         getSearchText={({ asset, userNames }) => `${asset.name} ${asset.reg_no ?? ''} ${userNames}`}
-        header={
-          <ChoiceField
-            label={t`Show`}
-            isLabelHidden
-            choices={[
-              { value: 'all', label: t`All` },
-              { value: 'attention', label: t`With warnings (${attentionCount})` },
-            ]}
-            value={scope}
-            onChange={setScope}
-          />
-        }
+        header={items.length > 0 ? scopeField : undefined}
         emptyState={
           items.length > 0 ? (
             <EmptyState icon={CircleCheck} title={t`No warnings`} />
           ) : (
-            <EmptyState
-              icon={assetIcons.machine}
-              title={t`No machines or vehicles yet`}
-              message={t`An admin adds these under Administration.`}
-            />
+            <ImportEmptyState kind="assets" icon={assetIcons.machine} title={t`No machines or vehicles yet`} />
           )
         }
       />

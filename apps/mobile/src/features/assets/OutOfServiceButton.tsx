@@ -27,7 +27,7 @@ export function OutOfServiceButton({ asset }: { asset: Asset }): ReactNode {
   const label = isOutOfService ? t`Put back in service` : t`Take out of service`;
   const confirmation = isOutOfService
     ? { title: t`Put ${name} back in service?`, message: t`Do this only when it is safe to use.` }
-    : { title: t`Take ${name} out of service?`, message: t`Everyone who is planned on it is warned not to use it.` };
+    : { title: t`Take ${name} out of service?`, message: t`Everyone assigned to it is warned not to use it.` };
 
   return (
     <OnlineSubmitButton

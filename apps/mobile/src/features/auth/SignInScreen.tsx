@@ -38,7 +38,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useLingui();
   const sessionManager = useSessionManager();
   const hasExpired = useStore(sessionManager.state, (state) => state.hasExpired);
-  const passwordInput = useRef<TextInput>(null);
+  const passwordInputRef = useRef<TextInput>(null);
   const form = useValidatedForm(SignInInputSchema, { email: '', password: '' });
   const mutation = useMutation({ mutationFn: (input: SignInInput) => sessionManager.signIn(input) });
   const params = { email: form.values.email };
@@ -59,11 +59,11 @@ export function SignInScreen(): ReactNode {
         autoComplete="username"
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => passwordInput.current?.focus()}
+        onSubmitEditing={() => passwordInputRef.current?.focus()}
       />
       <PasswordField
         {...form.bindField('password')}
-        ref={passwordInput}
+        ref={passwordInputRef}
         label={t`Password`}
         autoComplete="current-password"
         onSubmitEditing={submitCredentials}

@@ -9,8 +9,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ShowOlderButton } from '../../ui/ShowOlderButton';
 import { useOlderRecords } from '../../ui/useOlderRecords';
+import { AssetCheckRow } from './AssetCheckRow';
 import { useAssetChecks } from './queries';
-import { AssetCheckRow } from './RecentChecksSection';
 
 export function AssetChecksScreen(): ReactNode {
   const { t } = useLingui();

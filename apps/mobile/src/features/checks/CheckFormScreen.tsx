@@ -8,6 +8,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useToday } from '../../session/useCurrentTime';
 import { SubmitButton } from '../../ui/forms/SubmitButton';
@@ -17,10 +18,9 @@ import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { AssetWarnings } from '../assets/AssetWarnings';
 import { CheckItemCard } from './CheckItemCard';
-import { CheckProgressBar } from './CheckProgressBar';
+import { CheckProgressBar, CheckProgressCount } from './CheckProgressBar';
 import { useUserCheck } from './queries';
 import { type CheckDraft, useCheckDraft } from './useCheckDraft';
-import { useLabelLanguage } from './useLabelLanguage';
 import { useSubmitCheck } from './useSubmitCheck';
 
 function getAnsweredResults(items: ChecklistItem[], draft: CheckDraft): CheckResult[] {
@@ -50,7 +50,7 @@ function AlreadyCheckedNotice({ assetId }: { assetId: string }): ReactNode {
 
 function CheckForm({ asset, items }: { asset: Asset; items: ChecklistItem[] }): ReactNode {
   const { t } = useLingui();
-  const language = useLabelLanguage();
+  const language = useLanguage();
   const draft = useCheckDraft(asset.id);
   const mutation = useSubmitCheck(asset.id, draft.deleteDraft);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -73,7 +73,8 @@ function CheckForm({ asset, items }: { asset: Asset; items: ChecklistItem[] }): 
   return (
     <Screen
       title={t`Pre-start check`}
-      subtitle={`${asset.name} · ${t`${answeredCount} of ${itemCount} answered`}`}
+      subtitle={asset.name}
+      headerAction={<CheckProgressCount answeredCount={answeredCount} itemCount={itemCount} />}
       subheader={<CheckProgressBar answeredCount={answeredCount} itemCount={itemCount} />}
       scrollViewRef={scrollViewRef}
       footer={

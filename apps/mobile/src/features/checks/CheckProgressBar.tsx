@@ -1,15 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../ui/theme';
+import { Text } from '../../ui/Text';
+import { TOUCH_TARGET_SIZE, useColors } from '../../ui/theme';
 
-export function CheckProgressBar({
-  answeredCount,
-  itemCount,
-}: {
+interface CheckProgressProps {
   answeredCount: number;
   itemCount: number;
-}): ReactNode {
+}
+
+export function CheckProgressBar({ answeredCount, itemCount }: CheckProgressProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   return (
@@ -27,4 +27,16 @@ export function CheckProgressBar({
   );
 }
 
-const styles = StyleSheet.create({ track: { height: 4, flexDirection: 'row' } });
+/** Hidden from a screen reader, which gets the same from the bar. */
+export function CheckProgressCount({ answeredCount, itemCount }: CheckProgressProps): ReactNode {
+  return (
+    <Text aria-hidden variant="label" allowFontScaling={false} style={styles.count}>
+      {`${answeredCount}/${itemCount}`}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 4, flexDirection: 'row' },
+  count: { minWidth: TOUCH_TARGET_SIZE, textAlign: 'center' },
+});

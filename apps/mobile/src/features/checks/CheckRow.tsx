@@ -3,6 +3,7 @@ import type { Check } from '@groundworks/domain/checks/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useOutboxEntry } from '../../sync/OutboxEntriesContext';
 import { Badge, BadgeRow } from '../../ui/Badge';
 import { IconTile } from '../../ui/IconTile';
@@ -10,11 +11,10 @@ import { ListRow } from '../../ui/ListRow';
 import { OutboxBadge } from '../../ui/OutboxBadge';
 import { Text } from '../../ui/Text';
 import { answerLabels } from './answerLabels';
-import { useLabelLanguage } from './useLabelLanguage';
 
 export function CheckRow({ check, title, subtitle }: { check: Check; title: string; subtitle: string }): ReactNode {
   const { t } = useLingui();
-  const language = useLabelLanguage();
+  const language = useLanguage();
   const isUnsent = useOutboxEntry(check.id) !== undefined;
   const failedLabels = getFailedResults(check).map((result) => result.label[language]);
   const { message, icon, tone } = answerLabels[failedLabels.length > 0 ? 'not_ok' : 'ok'];

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecord } from '../../database/useRecords';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useReferenceData } from '../../session/ReferenceData';
 import { Badge } from '../../ui/Badge';
 import { RowGroup } from '../../ui/Card';
@@ -20,11 +21,10 @@ import { AssetRow } from '../assets/AssetRow';
 import { OutOfServiceButton } from '../assets/OutOfServiceButton';
 import { PhotoStrip } from '../attachments/PhotoStrip';
 import { answerLabels } from './answerLabels';
-import { useLabelLanguage } from './useLabelLanguage';
 
 function ResultSection({ title, results }: { title: string; results: CheckResult[] }): ReactNode {
   const { t } = useLingui();
-  const language = useLabelLanguage();
+  const language = useLanguage();
   if (results.length === 0) return null;
 
   function renderResult({ item_id, label, result, note, photo_id }: CheckResult): ReactNode {

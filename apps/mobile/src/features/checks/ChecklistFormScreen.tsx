@@ -23,7 +23,7 @@ import { Screen } from '../../ui/Screen';
 import { useConfirmation } from '../../ui/useConfirmation';
 import { useFinishScreen } from '../../ui/useFinishScreen';
 import { assetKindLabels } from '../assets/assetKindLabels';
-import { ChecklistItemsEditor } from './ChecklistItemsEditor';
+import { ChecklistItemsSection } from './ChecklistItemsSection';
 
 function DeleteTemplateButton({ template }: { template: ChecklistTemplate }): ReactNode {
   const { t } = useLingui();
@@ -88,7 +88,7 @@ function ChecklistForm({ template, copiedTemplate }: ChecklistFormProps): ReactN
           choices={AssetKindSchema.options.map((kind) => ({ value: kind, label: t(assetKindLabels[kind]) }))}
         />
       )}
-      <ChecklistItemsEditor form={form} />
+      <ChecklistItemsSection form={form} />
       {template && (
         <Button
           icon={Copy}

@@ -1,74 +1,19 @@
 import { type DayChecks, getDayChecks } from '@groundworks/domain/checks/getDayChecks';
-import type { Check } from '@groundworks/domain/checks/schemas';
 import { addDaysToDate } from '@groundworks/domain/common/dates';
-import type { Job } from '@groundworks/domain/planning/schemas';
 import { SYNC_WINDOW_DAYS } from '@groundworks/domain/sync/schemas';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useToday } from '../../session/useCurrentTime';
 import { useHistory } from '../../sync/useHistory';
-import { Badge } from '../../ui/Badge';
-import { CardList } from '../../ui/CardList';
-import { EmptyState, LoadingState } from '../../ui/EmptyState';
-import { IconTile } from '../../ui/IconTile';
-import { ListRow } from '../../ui/ListRow';
+import { DayStepper } from '../../ui/DayStepper';
+import { LoadingState } from '../../ui/EmptyState';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { contentWidth, spacing } from '../../ui/theme';
-import { CheckRow } from './CheckRow';
-import { DayStepper } from './DayStepper';
+import { DayCheckList } from './DayCheckList';
 import { useDayCheckRecords } from './queries';
-
-function DayCheckList({ failedChecks, uncheckedJobs, passedChecks }: DayChecks): ReactNode {
-  const { t } = useLingui();
-  const { assetsById, usersById } = useReferenceData();
-  const { formatTime } = useFormatters();
-
-  function getNames(record: Check | Job): [assetName: string, userName: string] {
-    return [assetsById.get(record.asset_id)?.name ?? '', usersById.get(record.user_id)?.name ?? ''];
-  }
-
-  function renderRecord(record: Check | Job): ReactNode {
-    const [assetName, userName] = getNames(record);
-    if ('results' in record) {
-      return (
-        <CheckRow check={record} title={assetName} subtitle={`${userName} · ${formatTime(record.submitted_at)}`} />
-      );
-    }
-    const missingLabel = t({ message: 'Missing', context: 'check' });
-    return (
-      <ListRow
-        title={assetName}
-        subtitle={userName}
-        leading={<IconTile icon={ClipboardX} tone="warning" />}
-        trailing={<Badge label={missingLabel} tone="warning" />}
-        statusLabel={missingLabel}
-        onPress={() => router.navigate(`/fleet/${record.asset_id}`)}
-      />
-    );
-  }
-
-  return (
-    <CardList
-      items={[...failedChecks, ...uncheckedJobs, ...passedChecks]}
-      renderItem={renderRecord}
-      getSearchText={(record) => getNames(record).join(' ')}
-      emptyState={
-        <EmptyState
-          icon={ClipboardCheck}
-          title={t`No checks this day`}
-          message={t`A check is expected for each published job with a machine.`}
-        />
-      }
-    />
-  );
-}
 
 export function DayChecksScreen(): ReactNode {
   const { t } = useLingui();

@@ -3,7 +3,7 @@ import type { Check } from '@groundworks/domain/checks/schemas';
 import { addDaysToDate } from '@groundworks/domain/common/dates';
 import { Q } from '@nozbe/watermelondb';
 import { useRecords } from '../../database/useRecords';
-import { usePublishedJobs } from '../assets/queries';
+import { usePublishedJobs } from '../planning/queries';
 
 /** Returns the latest `maxCount` that the phone holds, newest first. */
 export function useAssetChecks(assetId: string, maxCount: number): Check[] | undefined {

@@ -4,23 +4,23 @@ import { createDeviationDraft } from '@groundworks/domain/deviations/createDevia
 import { useLingui } from '@lingui/react/macro';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useDependencies } from '../../ports/Dependencies';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useSession } from '../../session/SessionContext';
+import { useNewRecordId } from '../../ui/forms/useNewRecordId';
 import { getDeviationDraftHref, getDeviationDraftKey } from '../deviations/deviationDrafts';
-import { useActiveJob } from '../deviations/useActiveJob';
-import { useLabelLanguage } from './useLabelLanguage';
+import { useActiveJob } from '../my-day/useActiveJob';
 
 /** Queues the check and returns to My Day. "Not OK" items become a deviation draft, which opens over it. */
 export function useSubmitCheck(assetId: string, onQueued: () => void): UseMutationResult<Check, Error, CheckResult[]> {
   const { t } = useLingui();
-  const { clock, dialogs, idGenerator } = useDependencies();
+  const { clock, dialogs } = useDependencies();
   const { company } = useReferenceData();
   const { drafts, outbox, userId } = useSession();
-  const language = useLabelLanguage();
+  const language = useLanguage();
   const job = useActiveJob(assetId);
-  const [id] = useState(() => idGenerator.generateId());
+  const id = useNewRecordId();
 
   return useMutation({
     async mutationFn(results: CheckResult[]): Promise<Check> {

@@ -1,7 +1,8 @@
+import { hasRole } from '@groundworks/domain/users/hasRole';
 import { useLingui } from '@lingui/react/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
-import { useSession } from '../../session/SessionContext';
+import { useReferenceData } from '../../session/ReferenceData';
 import { EmptyState } from '../../ui/EmptyState';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { Screen } from '../../ui/Screen';
@@ -12,9 +13,9 @@ import { useFilteredDeviations } from './useFilteredDeviations';
 
 export function DeviationListScreen(): ReactNode {
   const { t } = useLingui();
-  const { userId } = useSession();
-  const [scope, setScope] = useState<'own' | 'all'>('own');
-  const { deviations, olderRecords } = useFilteredDeviations(scope === 'own' ? { reporter_id: userId } : {});
+  const { currentUser } = useReferenceData();
+  const [scope, setScope] = useState<'own' | 'all'>(hasRole(currentUser, 'foreman') ? 'all' : 'own');
+  const { deviations, olderRecords } = useFilteredDeviations(scope === 'own' ? { reporter_id: currentUser.id } : {});
 
   return (
     <Screen title={t`Deviations`} isScrollable={false} footer={<ReportDeviationButton variant="primary" />}>
@@ -26,8 +27,8 @@ export function DeviationListScreen(): ReactNode {
               label={t`Reported by`}
               isLabelHidden
               choices={[
-                { value: 'own', label: t`My reports` },
-                { value: 'all', label: t`All reports` },
+                { value: 'own', label: t`Mine` },
+                { value: 'all', label: t`All` },
               ]}
               value={scope}
               onChange={setScope}

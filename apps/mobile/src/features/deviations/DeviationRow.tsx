@@ -27,7 +27,7 @@ export function DeviationRow({ deviation }: { deviation: Deviation }): ReactNode
   return (
     <ListRow
       title={subject ? `${t(category.message)} · ${subject.name}` : t(category.message)}
-      subtitle={`${reporter?.name ?? ''} · ${formatTimestamp(deviation.created_at)}`}
+      subtitle={`${formatTimestamp(deviation.created_at)} · ${reporter?.name ?? ''}`}
       leading={<IconTile icon={category.icon} tone={deviation.status === 'closed' ? 'neutral' : severity.tone} />}
       statusLabel={[excerpt, t(severity.message), status].join(', ')}
       onPress={() => router.navigate(`/deviations/${deviation.id}`)}

@@ -1,58 +1,26 @@
-import { getLocalDate } from '@groundworks/domain/common/dates';
-import type { DeviationInput } from '@groundworks/domain/deviations/schemas';
 import { useLingui } from '@lingui/react/macro';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Send from 'lucide-react-native/icons/send';
-import { type ReactNode, useState } from 'react';
-import { useDependencies } from '../../ports/Dependencies';
-import { useReferenceData } from '../../session/ReferenceData';
-import { useSession } from '../../session/SessionContext';
+import type { ReactNode } from 'react';
 import { useIsOnline } from '../../sync/useSyncStatus';
 import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useConfirmation } from '../../ui/useConfirmation';
 import { useFinishScreen } from '../../ui/useFinishScreen';
+import { useActiveJob } from '../my-day/useActiveJob';
 import { DeviationFormFields } from './DeviationFormFields';
 import { LocationNotice } from './LocationNotice';
-import { useActiveJob } from './useActiveJob';
 import { type PrefilledFields, useNewDeviationForm } from './useNewDeviationForm';
+import { useReportDeviation } from './useReportDeviation';
 
-function useReportDeviation(onQueued: () => void): UseMutationResult<void, Error, DeviationInput> {
-  const { clock, idGenerator } = useDependencies();
-  const { company } = useReferenceData();
-  const { outbox, userId } = useSession();
-  const [id] = useState(() => idGenerator.generateId());
-
-  return useMutation({
-    mutationFn(input: DeviationInput): Promise<void> {
-      const timestamp = clock.getCurrentTime().toISOString();
-      return outbox.saveRecord('deviations', {
-        ...input,
-        id,
-        company_id: company.id,
-        reporter_id: userId,
-        status: 'open',
-        close_comment: null,
-        status_changes: [],
-        date: getLocalDate(timestamp, company.time_zone),
-        created_at: timestamp,
-        updated_at: timestamp,
-      });
-    },
-    onSuccess: onQueued,
-  });
-}
-
-function NewDeviationForm({
-  draftId,
-  prefilledFields,
-}: {
+interface NewDeviationFormProps {
   draftId: string;
   prefilledFields: PrefilledFields;
-}): ReactNode {
+}
+
+function NewDeviationForm({ draftId, prefilledFields }: NewDeviationFormProps): ReactNode {
   const { t } = useLingui();
   const confirmAction = useConfirmation();
   const finishScreen = useFinishScreen();

@@ -13,6 +13,7 @@ import { useServerMutation } from '../../sync/useServerMutation';
 import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
 import { TextField } from '../../ui/forms/TextField';
 import { useDraftForm } from '../../ui/forms/useDraftForm';
+import { useNewRecordId } from '../../ui/forms/useNewRecordId';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { StatusField } from './StatusField';
@@ -26,6 +27,7 @@ const nextStatuses: Record<DeviationStatus, DeviationStatus> = {
 export function StatusChangeSheet({ deviation, onClose }: { deviation: Deviation; onClose: () => void }): ReactNode {
   const { t } = useLingui();
   const { dialogs } = useDependencies();
+  const id = useNewRecordId();
   const asset = useReferenceData().assetsById.get(deviation.asset_id);
   const name = asset?.name ?? '';
   const form = useDraftForm(`deviation-status:${deviation.id}`, StatusChangeInputSchema, {
@@ -33,8 +35,11 @@ export function StatusChangeSheet({ deviation, onClose }: { deviation: Deviation
     comment: '',
   });
   const mutation = useServerMutation(
-    (api, body: StatusChangeInput) =>
-      api.fetchJson({ method: 'POST', path: `/deviations/${deviation.id}/status`, body }, DeviationSchema),
+    (api, input: StatusChangeInput) =>
+      api.fetchJson(
+        { method: 'POST', path: `/deviations/${deviation.id}/status`, body: { ...input, id } },
+        DeviationSchema,
+      ),
     () => {
       form.deleteDraft();
       onClose();

@@ -8,7 +8,7 @@ import { getDeviationDraftHref, useDeviationDrafts } from './deviationDrafts';
 import { getDeviationExcerpt } from './getDeviationExcerpt';
 import { useUnclosedDeviations } from './queries';
 
-type DeviationTodo = LinkRowProps & { id: string };
+export type DeviationTodo = LinkRowProps & { id: string };
 
 /** Returns My Day's rows for unsent drafts and, for a foreman, for the deviations that await review. */
 export function useDeviationTodos(): DeviationTodo[] {

@@ -13,7 +13,7 @@ export function ColumnGuide({ kind }: { kind: ImportKind }): ReactNode {
   const { t } = useLingui();
   const { getColumnName, getChoiceList } = useColumnTexts(kind);
   return (
-    <Section title={t`The file's columns`}>
+    <Section title={t`Columns in the file`}>
       <Text color="textMuted">
         {t`Use an Excel or CSV file, with column names in English or Swedish. You see what will change before anything is saved.`}
       </Text>

@@ -32,16 +32,14 @@ function ErrorRow({ kind, error }: { kind: ImportKind; error: ImportError }): Re
   );
 }
 
-/** `totalCount` exceeds the number of `children` when the server listed only the first rows. */
-function CountedSection({
-  title,
-  totalCount,
-  children,
-}: {
+interface CountedSectionProps {
   title: string;
   totalCount: number;
   children: ReactNode[];
-}): ReactNode {
+}
+
+/** `totalCount` exceeds the number of `children` when the server listed only the first rows. */
+function CountedSection({ title, totalCount, children }: CountedSectionProps): ReactNode {
   const { t } = useLingui();
   const remainingCount = totalCount - children.length;
   if (totalCount === 0) return null;

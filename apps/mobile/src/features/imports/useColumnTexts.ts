@@ -1,6 +1,6 @@
 import { importColumns } from '@groundworks/domain/imports/importColumns';
 import type { ImportKind } from '@groundworks/domain/imports/schemas';
-import { useLingui } from '@lingui/react';
+import { useLanguage } from '../../i18n/useLanguage';
 
 interface ColumnTexts {
   getColumnName: (field: string) => string;
@@ -10,7 +10,7 @@ interface ColumnTexts {
 
 /** These texts come from the spellings that the server accepts, not from the catalogs, so that the two cannot differ. */
 export function useColumnTexts(kind: ImportKind): ColumnTexts {
-  const language = useLingui().i18n.locale === 'sv' ? 'sv' : 'en';
+  const language = useLanguage();
   const columns = importColumns[kind];
   return {
     getColumnName: (field) => columns[field]?.[language][0] ?? field,

@@ -10,11 +10,13 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { navigateBack } from '../../ui/navigateBack';
 import { contentWidth, spacing, useColors } from '../../ui/theme';
+import { useHiddenSplashScreen } from '../../ui/useHiddenSplashScreen';
 
 /** Replaces the whole app when a layout throws, so it uses none of the root layout's providers. */
 export function AppErrorScreen({ error, retry, children }: ErrorBoundaryProps & { children?: ReactNode }): ReactNode {
   const { errorReporter, deviceLanguage } = useDependencies();
   const colors = useColors();
+  useHiddenSplashScreen();
   useEffect(() => errorReporter.reportError(error), [errorReporter, error]);
   if (i18n.locale === '') activateLanguage(deviceLanguage);
 
@@ -25,7 +27,7 @@ export function AppErrorScreen({ error, retry, children }: ErrorBoundaryProps & 
         title={t`Something went wrong`}
         message={t`What you have written is still on this phone.`}
       />
-      <Button variant="primary" label={t`Try again`} onPress={() => void retry()} />
+      <Button variant="primary" label={t`Retry`} onPress={() => void retry()} />
       {children}
     </ScrollView>
   );

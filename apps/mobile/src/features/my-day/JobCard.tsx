@@ -15,13 +15,14 @@ export function JobCard({ job }: { job: Job }): ReactNode {
   const project = useReferenceData().projectsById.get(job.project_id);
   if (!project) return null;
 
+  const hasSite = project.lat !== null || project.site_address !== '';
   return (
     <Card style={styles.card}>
       <SiteMapPreview project={project} />
       <View style={styles.details}>
         <JobDetails job={job} renderAsset={(asset) => <AssignedAsset asset={asset} />} />
         <ButtonRow>
-          <DirectionsButton project={project} />
+          {hasSite && <DirectionsButton project={project} />}
           <ProjectChatButton projectId={project.id} />
         </ButtonRow>
       </View>

@@ -1,27 +1,27 @@
-import { useDeviationTodos } from '../deviations/useDeviationTodos';
-import { LinkRow } from '../../ui/LinkRow';
 import { hasRole } from '@groundworks/domain/users/hasRole';
-import { GettingStartedSection } from '../planning/GettingStartedSection';
-import { NextPlanRow } from '../planning/NextPlanRow';
-import { UpcomingJobsSection } from '../planning/UpcomingJobsSection';
-import { getLocalTime, MINUTE_MS } from '@groundworks/domain/common/dates';
-import { getCurrentJobs } from '@groundworks/domain/my-day/getCurrentJobs';
-import { getTodos } from '@groundworks/domain/my-day/getTodos';
 import { useLingui } from '@lingui/react/macro';
 import Coffee from 'lucide-react-native/icons/coffee';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useReferenceData } from '../../session/ReferenceData';
-import { useCurrentTime, useToday } from '../../session/useCurrentTime';
+import { useToday } from '../../session/useCurrentTime';
 import { useSyncStatus } from '../../sync/useSyncStatus';
-import { ReportDeviationButton } from '../deviations/ReportDeviationButton';
 import { Card, RowGroup } from '../../ui/Card';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { LinkRow } from '../../ui/LinkRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { spacing } from '../../ui/theme';
+import { ReportDeviationButton } from '../deviations/ReportDeviationButton';
+import { NextPlanCard } from '../planning/NextPlanCard';
+import { UpcomingJobsSection } from '../planning/UpcomingJobsSection';
+import { GettingStartedSection } from './GettingStartedSection';
 import { JobCard } from './JobCard';
-import { useDayRecords } from './queries';
+import { TodoCountButton } from './TodoCountButton';
 import { TodoRow } from './TodoRow';
+import { type MyDay, useMyDay } from './useMyDay';
 
 function NoJobsCard(): ReactNode {
   const { t } = useLingui();
@@ -32,66 +32,71 @@ function NoJobsCard(): ReactNode {
       <EmptyState
         icon={Coffee}
         title={t`No work planned today.`}
-        message={t`Jobs show here when the plan is published.`}
+        message={t`Your jobs show here when the plan is published.`}
       />
     </Card>
   );
 }
 
-function DayContent({ today }: { today: string }): ReactNode {
+function TodoSection({ deviationTodos, reportingTodos }: MyDay): ReactNode {
   const { t } = useLingui();
-  const { company, currentUser, assets } = useReferenceData();
-  const time = getLocalTime(useCurrentTime(MINUTE_MS), company.time_zone);
-  const records = useDayRecords(currentUser.id, today);
-  const deviationTodos = useDeviationTodos();
-  if (!records) return null;
-
-  const jobs = getCurrentJobs(records.jobs, today, time);
-  const todos = getTodos({ ...records, jobs }, assets);
   return (
-    <>
-      {hasRole(currentUser, 'admin') && <GettingStartedSection />}
-      {hasRole(currentUser, 'foreman') && (
-        <RowGroup>
-          <NextPlanRow />
-        </RowGroup>
-      )}
-      {jobs.length === 0 && <NoJobsCard />}
-      {jobs.map((job) => (
-        <JobCard key={job.id} job={job} />
-      ))}
-      {todos.length + deviationTodos.length > 0 && (
-        <Section title={t`To do`}>
-          <RowGroup>
-            {deviationTodos.map(({ id, ...row }) => (
-              <LinkRow key={id} {...row} />
-            ))}
-            {todos.map((todo) => (
-              <TodoRow key={todo.id} todo={todo} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      <UpcomingJobsSection />
-    </>
+    <Section title={t`To do`}>
+      <RowGroup>
+        {deviationTodos.map(({ id, ...row }) => (
+          <LinkRow key={id} {...row} />
+        ))}
+        {reportingTodos.map((todo) => (
+          <TodoRow key={todo.id} todo={todo} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 
+/** A job's card can fill a small screen, so a missing check stands above it, and the header counts the other to-dos. */
 export function MyDayScreen(): ReactNode {
   const { t } = useLingui();
-  const { formatLongDate, formatDatePattern } = useFormatters();
+  const { formatDatePattern } = useFormatters();
+  const { currentUser } = useReferenceData();
   const today = useToday();
+  const day = useMyDay();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const todoOffset = useRef(0);
+
   const weekNumber = formatDatePattern(today, 'I');
+  const todoCount = day ? day.deviationTodos.length + day.reportingTodos.length : 0;
+  const todoCountButton = (
+    <TodoCountButton todoCount={todoCount} onPress={() => scrollViewRef.current?.scrollTo({ y: todoOffset.current })} />
+  );
 
   return (
     <Screen
       isTabRoot
       isRefreshable
       title={t`My Day`}
-      subtitle={`${formatLongDate(today)} · ${t`Week ${weekNumber}`}`}
+      subtitle={`${formatDatePattern(today, 'EEE d MMM')} · ${t`Week ${weekNumber}`}`}
+      headerAction={day && day.jobs.length > 0 && todoCount > 0 && todoCountButton}
+      scrollViewRef={scrollViewRef}
       footer={<ReportDeviationButton variant="primary" />}
     >
-      <DayContent today={today} />
+      {day?.checkTodos.map((todo) => (
+        <RowGroup key={todo.id}>
+          <TodoRow todo={todo} />
+        </RowGroup>
+      ))}
+      {hasRole(currentUser, 'admin') && <GettingStartedSection />}
+      {hasRole(currentUser, 'foreman') && <NextPlanCard />}
+      {day?.jobs.map((job) => (
+        <JobCard key={job.id} job={job} />
+      ))}
+      {day && todoCount > 0 && (
+        <View onLayout={(event) => (todoOffset.current = event.nativeEvent.layout.y - spacing.md)}>
+          <TodoSection {...day} />
+        </View>
+      )}
+      {day?.jobs.length === 0 && <NoJobsCard />}
+      {day && <UpcomingJobsSection />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { DeletionRequestsRow } from '../account/DeletionRequestsRow';
 import { useLingui } from '@lingui/react/macro';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -11,6 +10,7 @@ import { useReferenceData } from '../../session/ReferenceData';
 import { RowGroup } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
 import { Screen } from '../../ui/Screen';
+import { DeletionRequestsRow } from '../account/DeletionRequestsRow';
 
 export function AdministrationScreen(): ReactNode {
   const { t } = useLingui();
@@ -38,7 +38,7 @@ export function AdministrationScreen(): ReactNode {
           href="/administration/checklists"
           icon={ClipboardList}
           title={t`Checklists`}
-          subtitle={t`The items of the pre-start check`}
+          subtitle={t`Items in the pre-start check`}
         />
         <LinkRow
           href="/administration/trackers"

@@ -1,6 +1,4 @@
 import { hasRole } from '@groundworks/domain/users/hasRole';
-import { useCompanyTag } from '../monitoring/useCompanyTag';
-import { usePushNotifications } from '../notifications/usePushNotifications';
 import { Stack } from 'expo-router';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
@@ -8,6 +6,9 @@ import { activateLanguage } from '../../i18n/activateLanguage';
 import { ReferenceDataProvider, useReferenceData } from '../../session/ReferenceData';
 import { SessionContext, useSessionManager } from '../../session/SessionContext';
 import { OutboxEntriesProvider } from '../../sync/OutboxEntriesContext';
+import { useCompanyTag } from '../monitoring/useCompanyTag';
+import { usePushNotifications } from '../notifications/usePushNotifications';
+import { useHiddenSplashScreen } from '../../ui/useHiddenSplashScreen';
 import { ADMIN_ROUTES, FOREMAN_ROUTES } from './restrictedRoutes';
 import { stackScreenOptions } from './stackScreenOptions';
 
@@ -17,6 +18,7 @@ function SignedInStack(): ReactNode {
   useLayoutEffect(() => {
     if (language) activateLanguage(language);
   }, [language]);
+  useHiddenSplashScreen();
   useCompanyTag();
   usePushNotifications();
 

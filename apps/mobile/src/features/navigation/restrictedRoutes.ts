@@ -7,6 +7,7 @@ export const FOREMAN_ROUTES = [
   'jobs/[id]',
   'known-places/[id]',
   'known-places/index',
+  'plan',
   'report-preview',
   'report-sends/[id]',
   'report-sends/index',

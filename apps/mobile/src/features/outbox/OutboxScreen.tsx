@@ -11,7 +11,7 @@ import { CardList } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
 import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { Screen } from '../../ui/Screen';
-import { OutboxEntryCard } from './OutboxEntryCard';
+import { OutboxEntryRow } from './OutboxEntryRow';
 
 export function OutboxScreen(): ReactNode {
   const { t } = useLingui();
@@ -34,7 +34,7 @@ export function OutboxScreen(): ReactNode {
     >
       <CardList
         items={[...rejectedEntries, ...pendingEntries]}
-        renderItem={(entry) => <OutboxEntryCard entry={entry} />}
+        renderItem={(entry) => <OutboxEntryRow entry={entry} />}
         emptyState={
           <EmptyState
             icon={CircleCheck}

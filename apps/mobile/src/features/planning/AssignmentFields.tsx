@@ -9,10 +9,10 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useReferenceData } from '../../session/ReferenceData';
 import { OptionalSelectField, SelectField, type SelectOption } from '../../ui/forms/SelectField';
-import type { JobForm } from './JobFormSchema';
+import { getWarningTexts } from './getWarningTexts';
+import type { JobDraftForm } from './JobFormSchema';
 import { useJobsBetween } from './queries';
 import { WarningNotices } from './WarningNotices';
-import { getWarningTexts } from './warningTexts';
 
 function sortByAvailability(options: Required<SelectOption>[]): SelectOption[] {
   return [
@@ -22,7 +22,7 @@ function sortByAvailability(options: Required<SelectOption>[]): SelectOption[] {
 }
 
 /** The project, person and asset of a job. Warnings show on each option, and below the chosen one. */
-export function AssignmentFields({ jobId, form }: { jobId: string; form: JobForm }): ReactNode {
+export function AssignmentFields({ jobId, form }: { jobId: string; form: JobDraftForm }): ReactNode {
   const { t } = useLingui();
   const { projects, users, assets, projectsById, usersById, assetsById } = useReferenceData();
   const { date, project_id, user_id, asset_id = null } = form.values;

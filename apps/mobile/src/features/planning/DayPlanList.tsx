@@ -2,13 +2,13 @@ import type { Job } from '@groundworks/domain/planning/schemas';
 import { useLingui } from '@lingui/react/macro';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useReferenceData } from '../../session/ReferenceData';
 import { Button } from '../../ui/Button';
 import { MAX_COUNT_WITHOUT_SEARCH } from '../../ui/CardList';
-import { EmptyState } from '../../ui/EmptyState';
+import { EmptyState, NoMatchesState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
 import { matchesSearch } from '../../ui/matchesSearch';
 import { SearchField } from '../../ui/SearchField';
 import { SyncRefreshControl } from '../../ui/SyncRefreshControl';
@@ -19,7 +19,7 @@ import { ProjectJobsSection } from './ProjectJobsSection';
 
 function NoJobsState({ isSearching }: { isSearching: boolean }): ReactNode {
   const { t } = useLingui();
-  if (isSearching) return <EmptyState icon={SearchX} title={t`No matches`} message={t`Try a shorter search.`} />;
+  if (isSearching) return <NoMatchesState />;
   return (
     <EmptyState icon={CalendarPlus} title={t`Nothing planned yet`} message={t`Add a job, or copy an earlier day.`} />
   );
@@ -40,10 +40,19 @@ export function DayPlanList({ date, nearbyJobs }: { date: string; nearbyJobs: Jo
   });
   const projectIds = new Set(matchingJobs.map((job) => job.project_id));
 
+  const addButtonProps = { icon: Plus, label: t`Add job`, onPress: (): void => openNewJob(date) };
   const controls = (
     <View style={styles.controls}>
-      {hasSearch && <SearchField value={searchText} onChange={setSearchText} />}
-      {!isSearching && <Button icon={Plus} label={t`Add job`} onPress={() => openNewJob(date)} />}
+      {hasSearch ? (
+        <View style={styles.searchRow}>
+          <View style={styles.search}>
+            <SearchField value={searchText} onChange={setSearchText} />
+          </View>
+          <IconButton {...addButtonProps} variant="outlined" />
+        </View>
+      ) : (
+        <Button {...addButtonProps} />
+      )}
       {!isSearching && <AvailabilityRows date={date} dayJobs={dayJobs} />}
     </View>
   );
@@ -64,6 +73,8 @@ export function DayPlanList({ date, nearbyJobs }: { date: string; nearbyJobs: Jo
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentWidth, padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.sm },
+  content: { ...contentWidth, padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
   controls: { marginTop: spacing.xs, gap: spacing.md },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: { flex: 1 },
 });

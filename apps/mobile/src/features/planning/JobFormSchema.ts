@@ -14,4 +14,4 @@ export const JobFormSchema = v.pipe(
   ),
 );
 export type JobFormOutput = v.InferOutput<typeof JobFormSchema>;
-export type JobForm = DraftForm<v.InferInput<typeof JobFormSchema>, JobFormOutput>;
+export type JobDraftForm = DraftForm<v.InferInput<typeof JobFormSchema>, JobFormOutput>;

@@ -2,10 +2,9 @@ import { WORK_WEEKDAYS } from '@groundworks/domain/planning/calendar';
 import type { Job, JobInput } from '@groundworks/domain/planning/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useRecord } from '../../database/useRecords';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useDependencies } from '../../ports/Dependencies';
 import { useToday } from '../../session/useCurrentTime';
 import { DateTimeField } from '../../ui/forms/DateTimeField';
 import { DraftNotice } from '../../ui/forms/DraftNotice';
@@ -13,9 +12,11 @@ import { FieldRow } from '../../ui/forms/FieldRow';
 import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
 import { TextField } from '../../ui/forms/TextField';
 import { useDraftForm } from '../../ui/forms/useDraftForm';
+import { useNewRecordId } from '../../ui/forms/useNewRecordId';
 import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useDateParameter } from '../../ui/useDateParameter';
 import { useFinishScreen } from '../../ui/useFinishScreen';
 import { AssignmentFields } from './AssignmentFields';
 import { JobFormSchema } from './JobFormSchema';
@@ -23,19 +24,18 @@ import type { NewJobParameters } from './openNewJob';
 import { useJobsBetween } from './queries';
 import { RemoveJobButton } from './RemoveJobButton';
 import { RepeatFields } from './RepeatFields';
-import { useDateParameter } from './useDateParameter';
-import { useSaveJobMutation } from './useSaveJobMutation';
+import { useSaveJob } from './useSaveJob';
 
 const DEFAULT_TIMES = { start_time: '07:00', end_time: '16:00' };
 
-interface JobEditorProps {
+interface JobFormProps {
   id: string;
   draftKey: string;
   initialValues: JobInput;
   storedJob?: Job;
 }
 
-function JobEditor({ id, draftKey, initialValues, storedJob }: JobEditorProps): ReactNode {
+function JobForm({ id, draftKey, initialValues, storedJob }: JobFormProps): ReactNode {
   const { t } = useLingui();
   const { formatLongDate } = useFormatters();
   const finishScreen = useFinishScreen();
@@ -44,7 +44,7 @@ function JobEditor({ id, draftKey, initialValues, storedJob }: JobEditorProps): 
     repeat_to: null,
     repeat_weekdays: WORK_WEEKDAYS,
   });
-  const mutation = useSaveJobMutation(id, storedJob, finishEditing);
+  const mutation = useSaveJob(id, storedJob, finishEditing);
   const { date, start_time, end_time } = form.values;
 
   function finishEditing(toastTitle: string): void {
@@ -66,7 +66,7 @@ function JobEditor({ id, draftKey, initialValues, storedJob }: JobEditorProps): 
       <FieldRow>
         <DateTimeField {...form.bindField('start_time')} mode="time" label={t`Start time`} />
         <DateTimeField
-          {...form.bindField('end_time', t`Choose another time than the start.`)}
+          {...form.bindField('end_time', t`Choose a different time from the start time.`)}
           mode="time"
           label={t`End time`}
           hint={end_time < start_time ? t`Ends the next day` : undefined}
@@ -80,12 +80,11 @@ function JobEditor({ id, draftKey, initialValues, storedJob }: JobEditorProps): 
   );
 }
 
-function NewJobEditor(): ReactNode {
-  const { idGenerator } = useDependencies();
+function NewJobForm(): ReactNode {
   const { projectId = '', userId = '', assetId } = useLocalSearchParams<NewJobParameters>();
   const today = useToday();
   const date = useDateParameter() ?? today;
-  const [id] = useState(() => idGenerator.generateId());
+  const id = useNewRecordId();
   const dayJobs = useJobsBetween(date, date);
   if (!dayJobs) return null;
 
@@ -93,7 +92,7 @@ function NewJobEditor(): ReactNode {
   const { start_time, end_time } = dayJobs.find((job) => job.project_id === projectId) ?? DEFAULT_TIMES;
   const assignment = { project_id: projectId, user_id: userId, asset_id: assetId ?? null };
   return (
-    <JobEditor
+    <JobForm
       id={id}
       draftKey={['job:new', date, projectId, userId, assetId].join(':')}
       initialValues={{ ...assignment, date, start_time, end_time, notes: '' }}
@@ -101,14 +100,14 @@ function NewJobEditor(): ReactNode {
   );
 }
 
-function StoredJobEditor({ id }: { id: string }): ReactNode {
+function StoredJobForm({ id }: { id: string }): ReactNode {
   const { t } = useLingui();
   const job = useRecord('jobs', id);
   if (job === null) return <MissingRecordScreen title={t`Edit job`} />;
-  return job && <JobEditor id={id} draftKey={`job:${id}`} initialValues={job} storedJob={job} />;
+  return job && <JobForm id={id} draftKey={`job:${id}`} initialValues={job} storedJob={job} />;
 }
 
 export function JobFormScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return id === 'new' ? <NewJobEditor /> : <StoredJobEditor key={id} id={id} />;
+  return id === 'new' ? <NewJobForm /> : <StoredJobForm key={id} id={id} />;
 }

@@ -1,24 +1,22 @@
 import { addDaysToDate } from '@groundworks/domain/common/dates';
 import { getWeekStartDate } from '@groundworks/domain/planning/calendar';
 import { SYNC_WINDOW_DAYS } from '@groundworks/domain/sync/schemas';
-import { hasRole } from '@groundworks/domain/users/hasRole';
 import { useLingui } from '@lingui/react/macro';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useReferenceData } from '../../session/ReferenceData';
 import { useToday } from '../../session/useCurrentTime';
 import { useHistory } from '../../sync/useHistory';
 import { LoadingState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { useDateParameter } from '../../ui/useDateParameter';
 import { CopyDaySheet } from './CopyDaySheet';
 import { DayPlanList } from './DayPlanList';
 import { PlanAction } from './PlanAction';
 import { useJobsBetween, useNextWorkDay } from './queries';
-import { useDateParameter } from './useDateParameter';
 import { WeekStrip } from './WeekStrip';
 
 function PlanDay({ date }: { date: string }): ReactNode {
@@ -65,9 +63,7 @@ function PlanDay({ date }: { date: string }): ReactNode {
 }
 
 export function PlanDayScreen(): ReactNode {
-  const { currentUser } = useReferenceData();
   const nextWorkDay = useNextWorkDay(useToday());
   const date = useDateParameter() ?? nextWorkDay?.date;
-  if (!hasRole(currentUser, 'foreman')) return <Redirect href="/schedule" />;
   return date !== undefined && <PlanDay date={date} />;
 }

@@ -18,7 +18,7 @@ export function RemoveJobButton({ job, onRemoved }: { job: Job; onRemoved: () =>
     confirmAction(
       {
         title: t`Remove this job?`,
-        message: job.published ? t`It is published, and leaves the person's day at once.` : undefined,
+        message: job.published ? t`It is published, so it disappears from the person's day at once.` : undefined,
         confirmLabel: t`Remove`,
         isDestructive: true,
       },

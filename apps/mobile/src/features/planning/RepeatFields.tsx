@@ -12,7 +12,7 @@ import { Field, type FieldProps, useControlStyle } from '../../ui/forms/Field';
 import { Text } from '../../ui/Text';
 import { spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import type { JobForm } from './JobFormSchema';
+import type { JobDraftForm } from './JobFormSchema';
 
 interface WeekdaysFieldProps extends FieldProps {
   value: number[];
@@ -51,7 +51,7 @@ function WeekdaysField({ value, onChange, ...field }: WeekdaysFieldProps): React
   );
 }
 
-export function RepeatFields({ form }: { form: JobForm }): ReactNode {
+export function RepeatFields({ form }: { form: JobDraftForm }): ReactNode {
   const { t } = useLingui();
   const { date, repeat_to, repeat_weekdays } = form.values;
   const lastDateField = form.bindField('repeat_to', t`Choose a date 1 to ${MAX_REPEAT_DAY_COUNT} days after the job.`);
@@ -86,5 +86,6 @@ export function RepeatFields({ form }: { form: JobForm }): ReactNode {
 
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  weekday: { flexGrow: 1, minWidth: '12%', alignItems: 'center', justifyContent: 'center', paddingHorizontal: 0 },
+  // Five in a row keep the full touch size on a small phone, and put the weekend on a row of its own.
+  weekday: { flexGrow: 1, minWidth: '18%', alignItems: 'center', justifyContent: 'center', paddingHorizontal: 0 },
 });

@@ -13,9 +13,9 @@ import { Section } from '../../ui/Section';
 import { SyncRefreshControl } from '../../ui/SyncRefreshControl';
 import { Text } from '../../ui/Text';
 import { contentWidth, spacing } from '../../ui/theme';
+import { useDateParameter } from '../../ui/useDateParameter';
 import { JobDetails } from './JobDetails';
 import { useScheduledJobs } from './queries';
-import { useDateParameter } from './useDateParameter';
 
 function ScheduleDay({ date, jobs }: { date: string; jobs: Job[] }): ReactNode {
   const { t } = useLingui();
@@ -62,7 +62,7 @@ export function ScheduleScreen(): ReactNode {
             ) : null
           }
           ListFooterComponent={
-            <Text variant="detail" color="textMuted">{t`Jobs show here when the plan is published.`}</Text>
+            <Text variant="detail" color="textMuted">{t`Your jobs show here when the plan is published.`}</Text>
           }
           refreshControl={<SyncRefreshControl />}
           contentContainerStyle={styles.content}

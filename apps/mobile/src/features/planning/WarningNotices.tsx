@@ -2,7 +2,7 @@ import { type PlanWarning, sortBySeverity } from '@groundworks/domain/planning/w
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Notice } from '../../ui/Notice';
-import { getWarningTexts } from './warningTexts';
+import { getWarningTexts } from './getWarningTexts';
 
 interface WarningNoticesProps {
   warnings: PlanWarning[];

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../session/useCurrentTime';
 import { Text } from '../../ui/Text';
-import { radius, spacing, useColors } from '../../ui/theme';
+import { radius, spacing, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const STATUS_ICON_SIZE = 12;
@@ -37,26 +37,34 @@ export function WeekStripDay({ date, jobs, isSelected, onPress }: WeekStripDayPr
       aria-label={`${formatRelativeDate(date)}, ${jobs.length > 0 ? status.label : t`No jobs`}`}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.day, isToday && { borderColor: colors.textMuted }, isSelected && { backgroundColor: colors.text }]}
+      style={styles.button}
     >
-      <Text variant="detail" color={isSelected ? 'surface' : 'textMuted'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatDatePattern(date, 'EEE')}
-      </Text>
-      <Text variant="heading" color={isSelected ? 'surface' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatDatePattern(date, 'd')}
-      </Text>
-      <View style={styles.status}>
-        {jobs.length > 0 && (
-          <status.Icon size={STATUS_ICON_SIZE} strokeWidth={3} color={isSelected ? colors.surface : status.color} />
-        )}
+      <View
+        style={[
+          styles.day,
+          isToday && { borderColor: colors.textMuted },
+          isSelected && { backgroundColor: colors.text },
+        ]}
+      >
+        <Text variant="detail" color={isSelected ? 'surface' : 'textMuted'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatDatePattern(date, 'EEE')}
+        </Text>
+        <Text variant="heading" color={isSelected ? 'surface' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatDatePattern(date, 'd')}
+        </Text>
+        <View style={styles.status}>
+          {jobs.length > 0 && (
+            <status.Icon size={STATUS_ICON_SIZE} strokeWidth={3} color={isSelected ? colors.surface : status.color} />
+          )}
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xs },
   day: {
-    flex: 1,
     alignItems: 'center',
     paddingVertical: spacing.xs,
     borderWidth: 1,

@@ -34,6 +34,12 @@ export function useScheduledJobs(userId: string, fromDate: string): Job[] | unde
   return jobs && sortByShiftStart(jobs);
 }
 
+/** In the order of their start times. */
+export function usePublishedJobs(date: string): Job[] | undefined {
+  const jobs = useRecords('jobs', [Q.where('date', date), Q.where('published', true)]);
+  return jobs && sortByShiftStart(jobs);
+}
+
 export function useHasPublishedJob(): boolean | undefined {
   const jobs = useRecords('jobs', [Q.where('published', true), Q.take(1)]);
   return jobs && jobs.length > 0;

@@ -14,7 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { useFinishScreen } from '../../ui/useFinishScreen';
 import { languageChoices } from './languageChoices';
 import { roleLabels } from './roleLabels';
-import { UserActions } from './UserActions';
+import { UserFormActions } from './UserFormActions';
 
 function UserForm({ user }: { user?: User }): ReactNode {
   const { t } = useLingui();
@@ -58,7 +58,7 @@ function UserForm({ user }: { user?: User }): ReactNode {
         choices={ROLES.map((role) => ({ value: role, label: t(roleLabels[role]) }))}
       />
       {!isAccepted && <ChoiceField {...form.bindField('language')} label={t`Language`} choices={languageChoices} />}
-      {user && <UserActions user={user} />}
+      {user && <UserFormActions user={user} />}
     </Screen>
   );
 }

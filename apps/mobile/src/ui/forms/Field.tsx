@@ -28,7 +28,7 @@ export function Field({
       )}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="detailLabel" color="danger">
+        <Text role="alert" accessibilityLiveRegion="polite" variant="detailLabel" color="danger">
           {error}
         </Text>
       ) : null}

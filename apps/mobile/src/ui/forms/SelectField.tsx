@@ -4,7 +4,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Inbox from 'lucide-react-native/icons/inbox';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
-import { Badge, BadgeRow } from '../Badge';
 import { CardList } from '../CardList';
 import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
@@ -42,20 +41,13 @@ export function OptionSheet({ title, options, selectedId, isVisible, onSelect, o
         title={name}
         subtitle={subtitle}
         trailing={id === selectedId && <Check size={24} color={colors.success} />}
-        statusLabel={(id === selectedId ? [...warnings, t`Selected`] : warnings).join(', ')}
+        badges={warnings.map((label) => ({ label, tone: 'warning', icon: TriangleAlert }))}
+        statusLabel={id === selectedId ? t`Selected` : undefined}
         onPress={() => {
           onClose();
           onSelect(id);
         }}
-      >
-        {warnings.length > 0 && (
-          <BadgeRow>
-            {warnings.map((warning) => (
-              <Badge key={warning} tone="warning" icon={TriangleAlert} label={warning} />
-            ))}
-          </BadgeRow>
-        )}
-      </ListRow>
+      />
     );
   }
 

@@ -1,5 +1,5 @@
-import { useIsMutating } from '@tanstack/react-query';
 import { useLingui } from '@lingui/react/macro';
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../sync/useSyncStatus';
 import { Button, type ButtonProps } from '../Button';
@@ -9,7 +9,7 @@ import { Text } from '../Text';
 /** Marks a mutation whose result is about to become a field's value, such as a photo that is being converted. */
 export const PREPARE_INPUT_MUTATION_KEY = ['prepare-input'];
 
-interface SubmitButtonProps extends ButtonProps {
+export interface SubmitButtonProps extends ButtonProps {
   mutation: { isPending: boolean; error: Error | null };
 }
 

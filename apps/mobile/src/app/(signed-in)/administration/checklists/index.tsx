@@ -1,1 +1,1 @@
-export { ChecklistListScreen as default } from '../../../../features/checks/ChecklistListScreen';
+export { ChecklistAdminScreen as default } from '../../../../features/checks/ChecklistAdminScreen';

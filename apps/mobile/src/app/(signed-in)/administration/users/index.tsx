@@ -1,1 +1,1 @@
-export { UserListScreen as default } from '../../../../features/users/UserListScreen';
+export { UserAdminScreen as default } from '../../../../features/users/UserAdminScreen';

@@ -30,7 +30,7 @@ function UserRow({ user }: { user: User }): ReactNode {
   );
 }
 
-export function UserListScreen(): ReactNode {
+export function UserAdminScreen(): ReactNode {
   const { t } = useLingui();
   const users = useReferenceData().users.filter((user) => !user.deletion_requested_at && !user.is_erased);
   return (

@@ -34,7 +34,7 @@ function TemplateRow({ template }: { template: ChecklistTemplate }): ReactNode {
   );
 }
 
-export function ChecklistListScreen(): ReactNode {
+export function ChecklistAdminScreen(): ReactNode {
   const { t } = useLingui();
   const { checklistTemplates } = useReferenceData();
   return (

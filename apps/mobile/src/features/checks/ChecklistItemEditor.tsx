@@ -1,32 +1,23 @@
-import {
-  type ChecklistItem,
-  type ChecklistTemplateInput,
-  MAX_CHECKLIST_ITEM_COUNT,
-} from '@groundworks/domain/checks/schemas';
+import type { ChecklistItem, ChecklistTemplateInput } from '@groundworks/domain/checks/schemas';
 import { useLingui } from '@lingui/react/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDependencies } from '../../ports/Dependencies';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/Button';
-import { RowGroup } from '../../ui/Card';
-import { Field } from '../../ui/forms/Field';
 import { TextField } from '../../ui/forms/TextField';
 import type { ValidatedForm } from '../../ui/forms/useValidatedForm';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
-import { Section } from '../../ui/Section';
 import { spacing, useColors } from '../../ui/theme';
 import { useConfirmation } from '../../ui/useConfirmation';
-import { useLabelLanguage } from './useLabelLanguage';
 
-type TemplateForm = ValidatedForm<ChecklistTemplateInput, ChecklistTemplateInput>;
+export type TemplateForm = ValidatedForm<ChecklistTemplateInput, ChecklistTemplateInput>;
 
-interface ItemEditorProps {
+interface ChecklistItemEditorProps {
   form: TemplateForm;
   item: ChecklistItem;
   index: number;
@@ -34,7 +25,7 @@ interface ItemEditorProps {
   onToggle: () => void;
 }
 
-function ItemActions({ form, item, index, onToggle }: ItemEditorProps): ReactNode {
+function ItemActions({ form, item, index, onToggle }: ChecklistItemEditorProps): ReactNode {
   const { t } = useLingui();
   const confirmAction = useConfirmation();
   const { value: items, onChange: setItems } = form.bindField('items');
@@ -73,11 +64,11 @@ function ItemActions({ form, item, index, onToggle }: ItemEditorProps): ReactNod
   );
 }
 
-function ItemEditor(props: ItemEditorProps): ReactNode {
+export function ChecklistItemEditor(props: ChecklistItemEditorProps): ReactNode {
   const { form, item, index, isExpanded, onToggle } = props;
   const { t } = useLingui();
   const colors = useColors();
-  const language = useLabelLanguage();
+  const language = useLanguage();
   const englishField = form.bindField(`items.${index}.label.en`);
   const swedishField = form.bindField(`items.${index}.label.sv`);
 
@@ -97,51 +88,6 @@ function ItemEditor(props: ItemEditorProps): ReactNode {
       <TextField {...swedishField} label={t`In Swedish`} />
       <ItemActions {...props} />
     </View>
-  );
-}
-
-export function ChecklistItemsEditor({ form }: { form: TemplateForm }): ReactNode {
-  const { t } = useLingui();
-  const { idGenerator } = useDependencies();
-  const [expandedItemId, setExpandedItemId] = useState<string | null>(null);
-  const { value: items, onChange: setItems, error } = form.bindField('items', t`Add at least one item.`);
-
-  function addItem(): void {
-    const id = idGenerator.generateId();
-    setItems([...items, { id, label: { en: '', sv: '' } }]);
-    setExpandedItemId(id);
-  }
-
-  return (
-    <Section title={t`Checklist items`}>
-      {items.length > 0 && (
-        <RowGroup>
-          {items.map((item, index) => (
-            <ItemEditor
-              key={item.id}
-              form={form}
-              item={item}
-              index={index}
-              isExpanded={item.id === expandedItemId}
-              onToggle={() => setExpandedItemId(item.id === expandedItemId ? null : item.id)}
-            />
-          ))}
-        </RowGroup>
-      )}
-      <Field
-        label={t`Checklist items`}
-        isLabelHidden
-        hint={t`Up to ${MAX_CHECKLIST_ITEM_COUNT} items. Checks that are already done keep their wording.`}
-        error={items.length === 0 ? error : undefined}
-      >
-        <Button
-          icon={Plus}
-          label={t`Add item`}
-          isDisabled={items.length >= MAX_CHECKLIST_ITEM_COUNT}
-          onPress={addItem}
-        />
-      </Field>
-    </Section>
   );
 }
 

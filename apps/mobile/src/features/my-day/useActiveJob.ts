@@ -3,7 +3,7 @@ import { findActiveJob } from '@groundworks/domain/deviations/findActiveJob';
 import type { Job } from '@groundworks/domain/planning/schemas';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useCurrentTime, useToday } from '../../session/useCurrentTime';
-import { useDayRecords } from '../my-day/queries';
+import { useDayRecords } from './queries';
 
 /** With `assetId`, only the user's jobs with that asset count. Returns undefined while loading. */
 export function useActiveJob(assetId?: string): Job | null | undefined {

@@ -49,7 +49,7 @@ function RejectionActions({ entryId, onOpen }: { entryId: string; onOpen?: () =>
   );
 }
 
-export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
+export function OutboxEntryRow({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useLingui();
   const { formatTimestamp } = useFormatters();
   const description = useEntryDescription(entry);

@@ -4,11 +4,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../session/useCurrentTime';
+import { RowGroup } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
 import { useNextWorkDay } from './queries';
 
 /** Leads a foreman to the next work day's plan, and says how far it has come. */
-export function NextPlanRow(): ReactNode {
+export function NextPlanCard(): ReactNode {
   const { t } = useLingui();
   const { formatLongDate } = useFormatters();
   const nextWorkDay = useNextWorkDay(useToday());
@@ -24,12 +25,14 @@ export function NextPlanRow(): ReactNode {
       : t`${plural(jobCount, { 0: 'Nothing planned yet', one: '# job is published', other: '# jobs are published' })}`;
 
   return (
-    <LinkRow
-      href={`/plan?date=${date}`}
-      icon={CalendarDays}
-      tone={jobCount > 0 && draftCount === 0 ? 'success' : 'warning'}
-      title={t`Plan ${dayName}`}
-      subtitle={summary}
-    />
+    <RowGroup>
+      <LinkRow
+        href={`/plan?date=${date}`}
+        icon={CalendarDays}
+        tone={jobCount > 0 && draftCount === 0 ? 'success' : 'warning'}
+        title={t`Plan ${dayName}`}
+        subtitle={summary}
+      />
+    </RowGroup>
   );
 }

@@ -14,7 +14,7 @@ import { RowGroup } from '../../ui/Card';
 import { LinkRow, type LinkRowProps } from '../../ui/LinkRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useHasPublishedJob } from './queries';
+import { useHasPublishedJob } from '../planning/queries';
 
 function StepRow({ isDone, ...row }: LinkRowProps & { isDone: boolean }): ReactNode {
   const { t } = useLingui();

@@ -8,7 +8,7 @@ import { useServerMutation } from '../../sync/useServerMutation';
 import type { JobFormOutput } from './JobFormSchema';
 
 /** Saves the job `id`, and then repeats it when the form says so. Both requests are safe to retry. */
-export function useSaveJobMutation(
+export function useSaveJob(
   id: string,
   storedJob: Job | undefined,
   onSaved: (toastTitle: string) => void,
