@@ -13,6 +13,12 @@ import { launchConversation, submitMessage } from '../support/chatInteractions';
 import { enterText, pressButton } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 
+/** The list is transparent, and ignores touches, until it has reached its start position. */
+async function findVisibleText(text) {
+  await waitFor(() => expect(screen.getByText(text)).toBeVisible());
+  return screen.getByText(text);
+}
+
 test('shows a message as pending until the server has it', async () => {
   const { sender, conversation } = await createDirectConversation();
   const phone = await launchConversation(sender, conversation);
@@ -96,7 +102,7 @@ test('names the readers on a tap on "Read by"', async () => {
   await launchConversation(operator, conversation);
 
   await updateMembership(foreman, conversation.id, { last_read_message_id: id });
-  await pressButton(/ · Read by 1$/);
+  fireEvent.press(await findVisibleText(/ · Read by 1$/));
 
   const texts = await screen.findAllByText(/^(Read by|Not read yet|Karin Foreman|Anna Admin)$/);
   expect(texts.map((text) => text.props.children)).toEqual(['Read by', 'Karin Foreman', 'Not read yet', 'Anna Admin']);
@@ -107,7 +113,7 @@ test('copies the text of a message', async () => {
   await sendMessage(sender, conversation.id, 'Gate code 4471');
   const phone = await launchConversation(recipient, conversation);
 
-  fireEvent(await screen.findByText('Gate code 4471'), 'longPress');
+  fireEvent(await findVisibleText('Gate code 4471'), 'longPress');
   await pressButton('Copy text');
 
   await waitFor(() => expect(phone.clipboard.copyText).toHaveBeenCalledWith('Gate code 4471'));
@@ -118,7 +124,8 @@ test('opens a web address, and offers no file address', async () => {
   await sendMessage(sender, conversation.id, 'See example.com/forecast, not file:///plans/a.');
   const phone = await launchConversation(recipient, conversation);
 
-  fireEvent.press(await screen.findByRole('link'));
+  await findVisibleText('example.com/forecast');
+  fireEvent.press(screen.getByRole('link'));
 
   expect(phone.linkOpener.openUrl).toHaveBeenCalledWith('https://example.com/forecast');
 });
