@@ -13,7 +13,8 @@ const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('sv-SE', {
+    // Swedish has the fields in ISO order. The locale has no region, so that it never is the one that a user customizes.
+    new Intl.DateTimeFormat('sv', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
@@ -26,14 +27,21 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-/** Returns `YYYY-MM-DD`. Swedish formatting is `YYYY-MM-DD HH:mm`, which avoids Hermes' faulty `formatToParts`. */
+/** Returns the year, month, day, hour and minute. On Hermes, separators and padding vary, and `formatToParts` is faulty. */
+function getLocalFields(instant: Date | string, timeZone: string): string[] {
+  const text = getFormatter(timeZone).format(new Date(instant));
+  return (text.match(/\d+/g) ?? []).map((field) => field.padStart(2, '0'));
+}
+
+/** Returns `YYYY-MM-DD`. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return getFormatter(timeZone).format(new Date(instant)).slice(0, 10);
+  return getLocalFields(instant, timeZone).slice(0, 3).join('-');
 }
 
 /** Returns `HH:mm`. */
 export function getLocalTime(instant: Date | string, timeZone: string): string {
-  return getFormatter(timeZone).format(new Date(instant)).slice(-5);
+  // On Android, Hermes requests hours from 1 to 24 for the hour cycle h23.
+  return getLocalFields(instant, timeZone).slice(3).join(':').replace(/^24/, '00');
 }
 
 /** Formats a `Date` from date-fns or a date picker, whose calendar day is in the system's time zone. */

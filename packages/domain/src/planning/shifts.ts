@@ -1,3 +1,4 @@
+import { compareCodeUnits } from '../common/compareCodeUnits';
 import { addDaysToDate } from '../common/dates';
 import type { Job } from './schemas';
 
@@ -28,6 +29,7 @@ export function formatShiftTimes({ start_time, end_time }: Shift): string {
 
 export function sortByShiftStart<Item extends Shift>(shifts: Item[]): Item[] {
   return [...shifts].sort(
-    (first, second) => first.date.localeCompare(second.date) || first.start_time.localeCompare(second.start_time),
+    (first, second) =>
+      compareCodeUnits(first.date, second.date) || compareCodeUnits(first.start_time, second.start_time),
   );
 }

@@ -1,3 +1,4 @@
+import { compareCodeUnits } from '@groundworks/domain/common/compareCodeUnits';
 import { filterByPeriod, type Period } from '@groundworks/domain/reports/periods';
 import type { ReportSend } from '@groundworks/domain/reports/schemas';
 import { Q } from '@nozbe/watermelondb';
@@ -10,7 +11,7 @@ import { useRecords } from '../../database/useRecords';
 /** Returns a project's sends, newest first. */
 export function useReportSends(projectId: string): ReportSend[] | undefined {
   const sends = useRecords('report_sends', [Q.where('project_id', projectId)]);
-  return sends && [...sends].sort((first, second) => second.created_at.localeCompare(first.created_at));
+  return sends && [...sends].sort((first, second) => compareCodeUnits(second.created_at, first.created_at));
 }
 
 async function queryUnsentRecords(database: LocalDatabase): Promise<{ project_id: string; date: string }[]> {
