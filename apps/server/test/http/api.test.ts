@@ -22,6 +22,12 @@ test('names the invalid field and its value', async () => {
   expect(body.error.message).toMatch(/^kind: .*"boat"/);
 });
 
+test('forbids storing a response in an HTTP cache', async () => {
+  const { headers } = await sendRequest(await createCompanyAdmin(), 'GET', '/sync');
+
+  expect(headers.get('cache-control')).toBe('no-store');
+});
+
 test('answers an unknown route in the error format', async () => {
   expect(await sendRequest(anonymous, 'GET', '/unknown')).toMatchObject(createRefusal(404, 'route_not_found'));
 });
