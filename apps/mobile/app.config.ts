@@ -23,12 +23,15 @@ const permissionTexts = {
   en: {
     NSCameraUsageDescription: 'Groundworks uses the camera for photos in checks, deviations, the site diary and chat.',
     NSPhotoLibraryUsageDescription: 'Groundworks attaches the photos that you choose to a report or a message.',
+    // Without it, Save Image in the share sheet terminates the app.
+    NSPhotoLibraryAddUsageDescription: 'Groundworks saves a photo to your library when you choose Save Image.',
     NSLocationWhenInUseUsageDescription:
       'Groundworks adds your position to a deviation that you report, and can place a site pin where you stand.',
   },
   sv: {
     NSCameraUsageDescription: 'Groundworks använder kameran för foton i tillsyn, avvikelser, dagbok och chatt.',
     NSPhotoLibraryUsageDescription: 'Groundworks bifogar de foton som du väljer till en rapport eller ett meddelande.',
+    NSPhotoLibraryAddUsageDescription: 'Groundworks sparar ett foto i ditt bibliotek när du väljer Spara bild.',
     NSLocationWhenInUseUsageDescription:
       'Groundworks lägger till din position när du rapporterar en avvikelse och kan sätta en kartnål där du står.',
   },
@@ -46,7 +49,8 @@ const blockedPermissions = [
 ].map((name) => `android.permission.${name}`);
 
 const plugins: ExpoConfig['plugins'] = [
-  'expo-router',
+  // The sitemap would list every route to anyone who opens groundworks://_sitemap.
+  ['expo-router', { sitemap: false }],
   '@maplibre/maplibre-react-native',
   // Without scene support, an app built with Xcode 27 crashes at launch.
   ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -4,25 +4,26 @@ import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/sv.js';
 import { BlobUtilFileTransfer } from './src/adapters/BlobUtilFileTransfer';
+import { ExpoClipboard } from './src/adapters/ExpoClipboard';
 import { ExpoFilePicker } from './src/adapters/ExpoFilePicker';
 import { ExpoFileSharer } from './src/adapters/ExpoFileSharer';
 import { ExpoFileStorage } from './src/adapters/ExpoFileStorage';
-import { ExpoImageConverter } from './src/adapters/ExpoImageConverter';
-import { NativeCamera } from './src/adapters/NativeCamera';
-import { NativePdfView } from './src/adapters/NativePdfView';
-import { SentryErrorReporter } from './src/adapters/SentryErrorReporter';
-import { ExpoPushReceiver } from './src/adapters/ExpoPushReceiver';
-import { ExpoLocationProvider } from './src/adapters/ExpoLocationProvider';
-import { ExpoClipboard } from './src/adapters/ExpoClipboard';
 import { ExpoIdGenerator } from './src/adapters/ExpoIdGenerator';
+import { ExpoImageConverter } from './src/adapters/ExpoImageConverter';
+import { ExpoLocationProvider } from './src/adapters/ExpoLocationProvider';
+import { ExpoPushReceiver } from './src/adapters/ExpoPushReceiver';
 import { ExpoSecureStore } from './src/adapters/ExpoSecureStore';
+import { ExpoSplashScreen } from './src/adapters/ExpoSplashScreen';
 import { getDeviceLanguage } from './src/adapters/getDeviceLanguage';
 import { MapLibreMapView } from './src/adapters/MapLibreMapView';
 import { NativeAppLifecycle } from './src/adapters/NativeAppLifecycle';
+import { NativeCamera } from './src/adapters/NativeCamera';
 import { NativeDateTimePicker } from './src/adapters/NativeDateTimePicker';
 import { NativeDialogs } from './src/adapters/NativeDialogs';
 import { NativeLinkOpener } from './src/adapters/NativeLinkOpener';
 import { NativeNetwork } from './src/adapters/NativeNetwork';
+import { NativePdfView } from './src/adapters/NativePdfView';
+import { SentryErrorReporter } from './src/adapters/SentryErrorReporter';
 import { SqliteDatabaseDriver } from './src/adapters/SqliteDatabaseDriver';
 import { SystemClock } from './src/adapters/SystemClock';
 import { registerApp } from './src/registerApp';
@@ -48,6 +49,7 @@ registerApp({
   network: new NativeNetwork(),
   pushReceiver: new ExpoPushReceiver(),
   secureStore: new ExpoSecureStore(),
+  splashScreen: new ExpoSplashScreen(),
   DateTimePicker: NativeDateTimePicker,
   PdfView: NativePdfView,
   MapView: MapLibreMapView,

@@ -1,13 +1,12 @@
 // The entry point of the browser preview. It is for looking at screens, and proves nothing about a phone.
 import '@expo/metro-runtime';
-import { browserFilePorts } from './browserFilePorts';
-import { FakePushReceiver } from './FakePushReceiver';
 import { router } from 'expo-router';
 import { NativeAppLifecycle } from '../src/adapters/NativeAppLifecycle';
 import { SystemClock } from '../src/adapters/SystemClock';
 import { activateLanguage } from '../src/i18n/activateLanguage';
 import { registerApp } from '../src/registerApp';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFilePorts } from './browserFilePorts';
 import { BrowserMapView } from './BrowserMapView';
 import {
   browserDatabaseDriver,
@@ -16,6 +15,7 @@ import {
   browserNetwork,
   browserSecureStore,
 } from './browserPorts';
+import { FakePushReceiver } from './FakePushReceiver';
 
 const pushReceiver = new FakePushReceiver(crypto.randomUUID());
 
@@ -39,6 +39,7 @@ registerApp({
   network: browserNetwork,
   pushReceiver,
   secureStore: browserSecureStore,
+  splashScreen: { hideScreen: () => undefined },
   DateTimePicker: BrowserDateTimePicker,
   MapView: BrowserMapView,
 });

@@ -1,26 +1,27 @@
-import type { Camera } from './Camera';
-import type { FilePicker } from './FilePicker';
-import type { FileSharer } from './FileSharer';
-import type { FileStorage } from './FileStorage';
-import type { FileTransfer } from './FileTransfer';
-import type { ImageConverter } from './ImageConverter';
-import type { PdfView } from './PdfView';
-import type { MapView } from './MapView';
-import type { PushReceiver } from './PushReceiver';
-import type { Clipboard } from './Clipboard';
-import type { LocationProvider } from './LocationProvider';
 import type { Language } from '@groundworks/domain/common/fields';
 import { createContext, use } from 'react';
 import type { AppLifecycle } from './AppLifecycle';
+import type { Camera } from './Camera';
+import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { DateTimePicker } from './DateTimePicker';
 import type { Dialogs } from './Dialogs';
 import type { ErrorReporter } from './ErrorReporter';
+import type { FilePicker } from './FilePicker';
+import type { FileSharer } from './FileSharer';
+import type { FileStorage } from './FileStorage';
+import type { FileTransfer } from './FileTransfer';
 import type { IdGenerator } from './IdGenerator';
+import type { ImageConverter } from './ImageConverter';
 import type { LinkOpener } from './LinkOpener';
+import type { LocationProvider } from './LocationProvider';
+import type { MapView } from './MapView';
 import type { Network } from './Network';
+import type { PdfView } from './PdfView';
+import type { PushReceiver } from './PushReceiver';
 import type { SecureStore } from './SecureStore';
+import type { SplashScreen } from './SplashScreen';
 
 /** What an entry point passes to `registerApp`. */
 export interface Dependencies {
@@ -45,6 +46,7 @@ export interface Dependencies {
   network: Network;
   pushReceiver: PushReceiver;
   secureStore: SecureStore;
+  splashScreen: SplashScreen;
   DateTimePicker: DateTimePicker;
   PdfView: PdfView;
   MapView: MapView;

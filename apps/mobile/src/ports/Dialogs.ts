@@ -9,5 +9,6 @@ export interface Confirmation {
 export interface Dialogs {
   /** Resolves to true when the user confirms. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+  /** A `title` that is too long for a toast is shown in a dialog. */
   showToast(title: string, kind?: 'success' | 'error'): void;
 }

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { contentWidth, spacing } from './theme';
 
@@ -15,12 +15,12 @@ export interface ScreenHeaderProps {
   headerAction?: ReactNode;
 }
 
-/** Configures the native stack header. */
-export function StackHeader({ title, subtitle, headerAction }: ScreenHeaderProps): ReactNode {
+/** Configures the native stack header. It is memoized because each of its renders also renders the whole stack. */
+export const StackHeader = memo(function StackHeader({ title, subtitle, headerAction }: ScreenHeaderProps): ReactNode {
   const { width } = useWindowDimensions();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
   const headerTitle = (
-    <View style={{ maxWidth: width - HEADER_BUTTONS_WIDTH }}>
+    <View style={[styles.stackTitle, { maxWidth: width - HEADER_BUTTONS_WIDTH }]}>
       <Text {...textProps} role="heading" variant="heading">
         {title}
       </Text>
@@ -36,7 +36,7 @@ export function StackHeader({ title, subtitle, headerAction }: ScreenHeaderProps
       options={{ title, headerTitle: () => headerTitle, headerRight: headerAction ? () => headerAction : undefined }}
     />
   );
-}
+});
 
 /** The large title of a tab's first screen. */
 export function TabHeader({ title, subtitle, headerAction }: ScreenHeaderProps): ReactNode {
@@ -58,6 +58,7 @@ export function TabHeader({ title, subtitle, headerAction }: ScreenHeaderProps):
 }
 
 const styles = StyleSheet.create({
+  stackTitle: { alignItems: Platform.OS === 'ios' ? 'center' : 'stretch' },
   tabHeader: {
     ...contentWidth,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,8 @@ interface SheetProps {
   onDismiss?: () => void;
   children: ReactNode;
 }
+
+const IsInSheetContext = createContext(false);
 
 function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
   const { t } = useLingui();
@@ -33,22 +35,29 @@ function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>):
 export function Sheet({ title, isVisible, onClose, onDismiss, children }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isNested = use(IsInSheetContext);
   return (
     <Modal
       visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // On iOS, a sheet that closes while a nested one fades out stays presented and blocks every touch.
+      animationType={isNested ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.fill, { backgroundColor: colors.scrim }]}
+      >
         <Pressable accessible={false} onPress={onClose} style={[styles.fill, { minHeight: insets.top + spacing.xl }]} />
         <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
           <SheetHeader title={title} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" bounces={false}>
-            {children}
+            <IsInSheetContext value>{children}</IsInSheetContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
@@ -65,6 +74,7 @@ export function PageSheet({ title, isVisible, onClose, onDismiss, children }: Sh
       presentationStyle="pageSheet"
       animationType="slide"
       allowSwipeDismissal
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >

@@ -8,6 +8,7 @@ const APP_DIRECTORY = join(__dirname, '../..');
 const USAGE_DESCRIPTION_KEYS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 

@@ -1,14 +1,14 @@
-import { createFakeFilePorts } from './createFakeFilePorts';
-import { FakeMapView } from './FakeMapView';
-import { FakePushReceiver } from '../../dev/FakePushReceiver';
-import { FakeLocationProvider } from './FakeLocationProvider';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { TextInput } from 'react-native';
+import { FakePushReceiver } from '../../dev/FakePushReceiver';
 import { SqliteDatabaseDriver } from '../../src/adapters/SqliteDatabaseDriver';
+import { createFakeFilePorts } from './createFakeFilePorts';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClock } from './FakeClock';
 import { FakeDialogs } from './FakeDialogs';
+import { FakeLocationProvider } from './FakeLocationProvider';
+import { FakeMapView } from './FakeMapView';
 import { FakeNetwork } from './FakeNetwork';
 
 /** Returns the app's dependencies: real SQLite files in `storageDirectory`, and a fake for each device port. */
@@ -44,6 +44,7 @@ export function createFakePorts(storageDirectory: string) {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),
     },
+    splashScreen: { hideScreen: jest.fn() },
     MapView: FakeMapView,
     DateTimePicker: ({ onConfirm }) => <TextInput testID="date-time-picker" onChangeText={onConfirm} />,
   };

@@ -6,9 +6,9 @@ import { activateLanguage } from '../../i18n/activateLanguage';
 import { ReferenceDataProvider, useReferenceData } from '../../session/ReferenceData';
 import { SessionContext, useSessionManager } from '../../session/SessionContext';
 import { OutboxEntriesProvider } from '../../sync/OutboxEntriesContext';
+import { useHiddenSplashScreen } from '../../ui/useHiddenSplashScreen';
 import { useCompanyTag } from '../monitoring/useCompanyTag';
 import { usePushNotifications } from '../notifications/usePushNotifications';
-import { useHiddenSplashScreen } from '../../ui/useHiddenSplashScreen';
 import { ADMIN_ROUTES, FOREMAN_ROUTES } from './restrictedRoutes';
 import { stackScreenOptions } from './stackScreenOptions';
 

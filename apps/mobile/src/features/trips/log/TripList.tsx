@@ -63,6 +63,7 @@ export function TripList({ trips, emptyState, header, footer }: TripListProps): 
       ListFooterComponent={<View style={[styles.row, styles.footer]}>{footer}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={<SyncRefreshControl />}
+      keyboardShouldPersistTaps="handled"
       style={styles.list}
     />
   );
