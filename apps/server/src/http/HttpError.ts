@@ -10,6 +10,14 @@ export class HttpError extends Error {
   }
 }
 
+/** `limit` is a count with its unit, such as `10 invitations an hour`. */
+export class RateLimitError extends HttpError {
+  constructor(limit: string, retryAfterSeconds: number) {
+    const message = `the limit is ${limit}, retry after ${retryAfterSeconds} s`;
+    super(429, 'rate_limited', message, { 'retry-after': String(retryAfterSeconds) });
+  }
+}
+
 /** Also the answer for a record that exists but that the actor may not read. */
 export class NotFoundError extends HttpError {
   constructor(recordType: string, id: string) {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@groundworks/domain/common/dates';
 import { hasRole } from '@groundworks/domain/users/hasRole';
 import type { Role } from '@groundworks/domain/users/schemas';
 import type { FastifyRequest } from 'fastify';
@@ -6,7 +7,10 @@ import type { Actor } from '../database/transactions';
 import type { ServerContext } from '../ServerContext';
 import { type AccessTokenClaims, verifyAccessToken } from './accessTokens';
 import type { App } from './App';
-import { HttpError } from './HttpError';
+import { HttpError, RateLimitError } from './HttpError';
+
+// For each user and server process.
+const MAX_REQUESTS_PER_MINUTE = 10_000;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -14,7 +18,8 @@ declare module 'fastify' {
     access?: Role | 'public';
   }
   interface FastifyRequest {
-    /** Set on every route that is not public. */
+    /** `claims` and `actor` are set on every route that is not public. */
+    claims: AccessTokenClaims;
     actor: Actor;
     /** Tags error reports. Null until the request is authenticated. */
     companyId: string | null;
@@ -23,6 +28,18 @@ declare module 'fastify' {
 
 export function getBearerToken(request: FastifyRequest): string {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+/** `deletion_requested` proves to a phone that the user's request went through, so that it may erase its data. */
+async function createRevocationError(database: Database, claims: AccessTokenClaims): Promise<HttpError> {
+  const user = await database
+    .selectFrom('users')
+    .select('deletion_requested_at')
+    .where('company_id', '=', claims.company_id)
+    .where('id', '=', claims.sub)
+    .executeTakeFirst();
+  const code = user?.deletion_requested_at ? 'deletion_requested' : 'unauthorized';
+  return new HttpError(401, code, 'access token was revoked');
 }
 
 /** Reads the role and the token family from the database, so that a change applies to the next request. */
@@ -36,7 +53,7 @@ export async function getActor(database: Database, claims: AccessTokenClaims): P
     .where('users.id', '=', claims.sub)
     .where('users.is_active', '=', true)
     .executeTakeFirst();
-  if (!user) throw new HttpError(401, 'unauthorized', 'access token was revoked');
+  if (!user) throw await createRevocationError(database, claims);
   return { companyId: claims.company_id, userId: claims.sub, role: user.role, tokenFamilyId: claims.sid };
 }
 
@@ -48,14 +65,27 @@ export function assertRole(actor: Actor, minimumRole: Role): void {
 
 export function registerAuthentication(app: App, context: ServerContext): void {
   app.decorateRequest('actor');
+  app.decorateRequest('claims');
   app.decorateRequest('companyId', null);
+
+  const countRequest = app.createRateLimit({
+    max: MAX_REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    keyGenerator: (request) => request.claims.sub,
+  });
 
   app.addHook('onRequest', async (request) => {
     const { access = 'operator' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
-    const claims = await verifyAccessToken(context, getBearerToken(request));
-    request.actor = await getActor(context.database, claims);
+    request.claims = await verifyAccessToken(context, getBearerToken(request));
+    // Before the first query, so that a refused request needs no database connection.
+    const usage = await countRequest(request);
+    if (!usage.isAllowed && usage.isExceeded) {
+      throw new RateLimitError(`${MAX_REQUESTS_PER_MINUTE} requests a minute`, usage.ttlInSeconds);
+    }
+
+    request.actor = await getActor(context.database, request.claims);
     request.companyId = request.actor.companyId;
     assertRole(request.actor, access);
   });

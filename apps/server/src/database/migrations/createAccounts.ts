@@ -25,6 +25,18 @@ CREATE TABLE rate_limits (
   expires_at timestamptz NOT NULL
 );
 
+-- Adds to a fixed-window counter. window_end applies when the counter is new or has expired.
+CREATE FUNCTION count_attempts(counter_key text, added_count integer, counted_at timestamptz, window_end timestamptz)
+RETURNS rate_limits LANGUAGE sql SECURITY DEFINER SET search_path = '' AS $$
+  INSERT INTO public.rate_limits AS counter VALUES (counter_key, added_count, window_end)
+  ON CONFLICT (key_hash) DO UPDATE SET
+    attempt_count = added_count + CASE WHEN counter.expires_at > counted_at THEN counter.attempt_count ELSE 0 END,
+    expires_at = CASE WHEN counter.expires_at > counted_at THEN counter.expires_at ELSE window_end END
+  RETURNING *
+$$;
+REVOKE EXECUTE ON FUNCTION count_attempts FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION count_attempts TO groundworks_tenant;
+
 CREATE FUNCTION upsert_account(account_email text) RETURNS uuid LANGUAGE sql SECURITY DEFINER SET search_path = '' AS $$
   INSERT INTO public.accounts (email) VALUES (account_email)
   ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id
@@ -43,6 +55,7 @@ CREATE TABLE users (
   notify_messages boolean NOT NULL DEFAULT true,
   notify_plan boolean NOT NULL DEFAULT true,
   notify_deviations boolean NOT NULL DEFAULT true,
+  settings_updated_at timestamptz,
   is_active boolean NOT NULL DEFAULT true,
   is_invitation_accepted boolean NOT NULL DEFAULT false,
   is_erased boolean NOT NULL DEFAULT false,

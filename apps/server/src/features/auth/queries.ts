@@ -5,7 +5,7 @@ import type { TenantScope } from '../../database/transactions';
 import { hashSecretToken } from '../../http/secretTokens';
 import { disconnectUser } from '../../realtime/notifications';
 
-// The first three queries run before the company is known, so they run as the tables' owner.
+// The first four queries run before the company is known, so they run as the tables' owner.
 
 export interface Membership {
   companyId: string;
@@ -14,6 +14,17 @@ export interface Membership {
 
 export function findAccount(database: Database, email: string): Promise<Selectable<Accounts> | undefined> {
   return database.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+/** The lock makes it wait for a password reset that is in progress. */
+export async function isPasswordUnchanged(database: Database, account: Selectable<Accounts>): Promise<boolean> {
+  const storedAccount = await database
+    .selectFrom('accounts')
+    .select('password_hash')
+    .where('id', '=', account.id)
+    .forShare()
+    .executeTakeFirst();
+  return storedAccount?.password_hash === account.password_hash;
 }
 
 export function findActiveMembership(database: Database, email: string): Promise<Membership | undefined> {

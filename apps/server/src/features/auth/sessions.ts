@@ -10,6 +10,7 @@ import type { ServerContext } from '../../ServerContext';
 import { getCompany } from '../companies/queries';
 import { getUser, markInvitationAccepted } from '../users/queries';
 import { findActiveMembership, findRefreshToken, revokeTokenFamily } from './queries';
+import { countRefresh } from './usageLimits';
 
 /** Issues an access token, and a refresh token that succeeds the family's last used one. */
 async function issueTokens(
@@ -59,6 +60,7 @@ export async function startSession(context: ServerContext, email: string): Promi
 async function rotateTokens(context: ServerContext, refreshToken: string): Promise<Session | null> {
   const token = await findRefreshToken(context.database, refreshToken);
   if (!token || new Date(token.expires_at) <= context.clock.getCurrentTime()) return null;
+  await countRefresh(context, token.token_family_id);
 
   return runUnsyncedTransaction(context, { companyId: token.company_id }, async (scope) => {
     // A token is valid as a successor of the last used one, and stays valid until its own successor is used.

@@ -45,6 +45,6 @@ export async function setPassword(
   input: SetPasswordInput,
   ipAddress: string,
 ): Promise<Session> {
-  await limitFailedAttempts(context, [getAddressLimit(ipAddress)], () => replacePassword(context, input));
+  await limitFailedAttempts(context, [getAddressLimit(context, ipAddress)], () => replacePassword(context, input));
   return startSession(context, input.email);
 }

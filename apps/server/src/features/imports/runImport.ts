@@ -5,6 +5,7 @@ import {
   runWriteTransaction,
   type TransactionContext,
 } from '../../database/transactions';
+import { countImport } from '../auth/usageLimits';
 import { describeImport } from './describeImport';
 import { findTable } from './findTable';
 import type { Importer, ImportRecord } from './Importer';
@@ -25,6 +26,7 @@ export async function runImport<Values, Item extends ImportRecord>(
   importer: Importer<Values, Item>,
   { actor, body, query }: ImportRequest,
 ): Promise<ImportResult> {
+  await countImport(context, actor);
   const table = findTable(await reader.readSheets(body), importer.kind);
   const parsedRows = parseRows(table, importer.rowSchema);
 

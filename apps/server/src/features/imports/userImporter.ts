@@ -9,6 +9,7 @@ import { HttpError } from '../../http/HttpError';
 import { disconnectUser } from '../../realtime/notifications';
 import { enqueueTask } from '../../tasks/enqueueTask';
 import { revokeUserTokens } from '../auth/queries';
+import { countCompanyInvitations } from '../auth/usageLimits';
 import { getUser, selectUsers, type UserRow } from '../users/queries';
 import { fanOutInvitationsTask } from './fanOutInvitations';
 import {
@@ -126,6 +127,7 @@ async function writeChanges(scope: ActorScope, changes: ResolvedRow<UserRecord>[
       ({ record, storedRecord }) => record.is_active && !storedRecord?.is_active && !record.is_invitation_accepted,
     )
     .map(({ record }) => record.id);
+  await countCompanyInvitations(scope, userIds.length);
   await enqueueTask(scope.transaction, fanOutInvitationsTask, { companyId: scope.companyId, userIds });
 }
 

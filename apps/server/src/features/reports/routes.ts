@@ -12,6 +12,7 @@ import { runReadTransaction, runWriteTransaction } from '../../database/transact
 import { sendDownload } from '../../documents/sendDownload';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
+import { countDocument } from '../auth/usageLimits';
 import { listReportSends } from './queries';
 import { queryReport } from './queryReport';
 import { readSentReport, renderPreview } from './reportDownloads';
@@ -50,6 +51,7 @@ function registerPreviewRoutes(app: App, context: ServerContext): void {
     },
     async ({ actor, params, query }, reply) => {
       const request = { ...query, project_id: params.id, sender_id: actor.userId };
+      await countDocument(context, actor);
       return sendDownload(reply, await renderPreview(context, actor, request));
     },
   );

@@ -8,6 +8,7 @@ import { sendDownload } from '../../documents/sendDownload';
 import { writeXlsx } from '../../documents/writeXlsx';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
+import { countDocument } from '../auth/usageLimits';
 import { createDriversLogPdf } from './createDriversLogPdf';
 import { createDriversLogSheets } from './createDriversLogSheets';
 import { queryDriversLog } from './queryDriversLog';
@@ -22,6 +23,7 @@ export function registerDriversLogRoutes(app: App, context: ServerContext): void
     '/assets/:id/drivers-log.pdf',
     { schema: { summary: "Export a vehicle's driver's log for a month or a year as PDF", ...requestSchemas } },
     async ({ actor, params, query }, reply) => {
+      await countDocument(context, actor);
       const log = await runReadTransaction(context, actor, (scope) => queryDriversLog(scope, params.id, query));
       const content = await context.pdfRenderer.renderPdf(createDriversLogPdf(log));
       return sendDownload(reply, { fileName: getLogFileName(log, 'pdf'), mime: PDF_MIME, content });
@@ -32,6 +34,7 @@ export function registerDriversLogRoutes(app: App, context: ServerContext): void
     '/assets/:id/drivers-log.xlsx',
     { schema: { summary: "Export a vehicle's driver's log for a month or a year as XLSX", ...requestSchemas } },
     async ({ actor, params, query }, reply) => {
+      await countDocument(context, actor);
       const log = await runReadTransaction(context, actor, (scope) => queryDriversLog(scope, params.id, query));
       const content = await writeXlsx(createDriversLogSheets(log));
       return sendDownload(reply, { fileName: getLogFileName(log, 'xlsx'), mime: XLSX_MIME, content });

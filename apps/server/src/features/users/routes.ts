@@ -2,10 +2,8 @@ import { IdParamsSchema } from '@groundworks/domain/common/fields';
 import { UserInputSchema, UserSchema } from '@groundworks/domain/users/schemas';
 import { runWriteTransaction } from '../../database/transactions';
 import type { App } from '../../http/App';
-import { HttpError } from '../../http/HttpError';
 import type { ServerContext } from '../../ServerContext';
-import { getUser } from './queries';
-import { enqueueInvitation, saveUser } from './saveUser';
+import { repeatInvitation, saveUser } from './saveUser';
 
 export function registerUserRoutes(app: App, context: ServerContext): void {
   app.put(
@@ -26,13 +24,7 @@ export function registerUserRoutes(app: App, context: ServerContext): void {
     '/users/:id/invitation',
     { config: { access: 'admin' }, schema: { summary: 'Send a new invitation', params: IdParamsSchema } },
     async ({ actor, params }, reply) => {
-      await runWriteTransaction(context, actor, async (scope) => {
-        const user = await getUser(scope, params.id);
-        if (user.is_invitation_accepted || !user.is_active) {
-          throw new HttpError(409, 'invitation_not_pending', `user ${user.id} is inactive or has already signed in`);
-        }
-        await enqueueInvitation(scope, user.id);
-      });
+      await runWriteTransaction(context, actor, (scope) => repeatInvitation(scope, params.id));
       return reply.status(204).send();
     },
   );

@@ -6,6 +6,7 @@ import { disconnectUser } from '../../realtime/notifications';
 import { enqueueTask } from '../../tasks/enqueueTask';
 import { revokeUserTokens } from '../auth/queries';
 import { sendPasswordCodeTask } from '../auth/sendPasswordCode';
+import { countInvitation } from '../auth/usageLimits';
 import { assertOtherAdminExists, findUser, getUser, upsertUser, type UserRow } from './queries';
 
 export function enqueueInvitation({ transaction, companyId }: TenantScope, userId: string): Promise<void> {
@@ -17,6 +18,19 @@ export function enqueueInvitation({ transaction, companyId }: TenantScope, userI
   );
 }
 
+async function inviteUser(scope: TenantScope, userId: string, email: string): Promise<void> {
+  await countInvitation(scope, email);
+  await enqueueInvitation(scope, userId);
+}
+
+export async function repeatInvitation(scope: TenantScope, userId: string): Promise<void> {
+  const { email, is_active, is_invitation_accepted } = await getUser(scope, userId);
+  if (email === null || !is_active || is_invitation_accepted) {
+    throw new HttpError(409, 'invitation_not_pending', `user ${userId} is inactive or has already signed in`);
+  }
+  await inviteUser(scope, userId, email);
+}
+
 async function createUser(scope: ActorScope, id: string, input: UserInput): Promise<UserRow> {
   const user = await upsertUser(scope, id, {
     ...input,
@@ -24,7 +38,7 @@ async function createUser(scope: ActorScope, id: string, input: UserInput): Prom
     is_active: input.is_active ?? true,
     updated_at: getUpdatedAt(input, undefined, scope.now),
   });
-  if (user.is_active) await enqueueInvitation(scope, id);
+  if (user.is_active) await inviteUser(scope, id, input.email);
   return user;
 }
 
@@ -49,7 +63,9 @@ async function updateUser(scope: ActorScope, storedUser: UserRow, input: UserInp
     await assertOtherAdminExists(scope, id);
   if (!user.is_active) await revokeUserTokens(scope, id);
   else if (user.role !== storedUser.role) await disconnectUser(scope, id);
-  if (user.is_active && !isAccepted && (isEmailChanged || !storedUser.is_active)) await enqueueInvitation(scope, id);
+  if (user.is_active && !isAccepted && (isEmailChanged || !storedUser.is_active)) {
+    await inviteUser(scope, id, input.email);
+  }
   return user;
 }
 

@@ -8,6 +8,7 @@ import { type Actor, type ActorScope, runReadTransaction } from '../../database/
 import type { Download } from '../../documents/sendDownload';
 import { writeXlsx, type XlsxSheet } from '../../documents/writeXlsx';
 import type { ServerContext } from '../../ServerContext';
+import { countDocument } from '../auth/usageLimits';
 import { getProject, selectProjects } from '../projects/queries';
 import { getUser } from '../users/queries';
 import { selectPeriodWorkLines } from './queries';
@@ -107,6 +108,7 @@ function createTotalSheets({ language, lines, getUserName, getAssetName }: Expor
 
 /** Without `project_id` it exports the whole company. The default language is the actor's. */
 export async function exportWorkLines(context: ServerContext, actor: Actor, request: ExportRequest): Promise<Download> {
+  await countDocument(context, actor);
   const data = await runReadTransaction(context, actor, (scope) => queryExportData(scope, request));
   return {
     fileName: createFileName([workBookLabels[data.language].workBook, request.from, request.to], 'xlsx'),
