@@ -12,6 +12,8 @@ export interface VersionRange {
 export interface SyncSource<SyncRecord> {
   /** Selects the records that the actor may read. */
   selectVisible: (scope: ActorScope) => RecordQuery<SyncRecord>;
+  /** Selects all that the actor may read, for a table whose `selectVisible` leaves out what loads on demand. */
+  selectReadable?: (scope: ActorScope) => RecordQuery<SyncRecord>;
   /** Removes the fields of a visible record that the actor may not read. */
   redactRecord?: (record: SyncRecord, actor: Actor) => SyncRecord;
   /** Narrows a first pull. Without it, every visible record is sent. A raw `OR` needs its own parentheses. */

@@ -1,6 +1,7 @@
 import type { ErrorResponse } from '@groundworks/domain/common/errors';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { DatabaseError } from 'pg';
+import { isDatabaseUnavailable } from '../database/connectionErrors';
 import type { ErrorReporter } from '../ports/ErrorReporter';
 import type { App } from './App';
 import { HttpError } from './HttpError';
@@ -18,9 +19,9 @@ function convertDatabaseError({ code, constraint = '' }: DatabaseError): HttpErr
   if (code === FOREIGN_KEY_VIOLATION) {
     return new HttpError(404, 'not_found', `a referenced record does not exist (${constraint})`);
   }
-  // Upserts conflict on (company_id, id), so a primary key violation means that another company has this id.
-  if (code === UNIQUE_VIOLATION && constraint.endsWith('_pkey')) {
-    return new HttpError(404, 'not_found', 'id does not belong to a record of this company');
+  // The id is another company's, or is hidden from the actor. Which index reports that changes with a restore.
+  if (code === UNIQUE_VIOLATION && /_(pkey|company_id_id_key)$/.test(constraint)) {
+    return new HttpError(404, 'not_found', 'id does not belong to a record that the caller may read');
   }
   return null;
 }
@@ -45,6 +46,12 @@ export function registerErrorResponses(app: App, errorReporter: ErrorReporter): 
   );
 
   app.setErrorHandler<FastifyError>((error, request, reply) => {
+    if (isDatabaseUnavailable(error)) {
+      request.log.warn({ err: error }, 'database is unavailable');
+      const headers = { 'retry-after': '5' };
+      return sendError(reply, new HttpError(503, 'database_unavailable', 'database does not answer', headers));
+    }
+
     const expectedError = convertExpectedError(error);
     if (expectedError) return sendError(reply, expectedError);
 

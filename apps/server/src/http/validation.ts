@@ -10,6 +10,12 @@ export function createValidationError(requestPart: string, issue: v.BaseIssue<un
 }
 
 export function registerValidation(app: App): void {
+  // Many HTTP clients send this content type with every request, also one without a body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, onParsed) => {
+    if (body === '') onParsed(null);
+    else void parseJson(request, body, onParsed);
+  });
   app.setValidatorCompiler<v.GenericSchema>(({ schema, httpPart = 'request' }) => (input: unknown) => {
     const result = v.safeParse(schema, input, { abortEarly: true });
     return result.success ? { value: result.output } : { error: createValidationError(httpPart, result.issues[0]) };

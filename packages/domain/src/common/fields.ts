@@ -24,6 +24,12 @@ function isSupportedDate(isoText: string): boolean {
   return isValid(parseISO(isoText)) && isoText >= '1970' && isoText < '3000';
 }
 
+/** A UTC offset can move a timestamp into another year. */
+function isSupportedTimestamp(timestamp: string): boolean {
+  const instant = parseISO(timestamp);
+  return isValid(instant) && isSupportedDate(instant.toISOString());
+}
+
 export const IdSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 export const OptionalIdSchema = v.nullish(IdSchema, null);
 export const IdParamsSchema = v.object({ id: IdSchema });
@@ -61,7 +67,7 @@ export const TimestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check(
-    isSupportedDate,
+    isSupportedTimestamp,
     (issue) => `timestamp must exist and be in the years 1970 to 2999, received ${issue.received}`,
   ),
   v.transform((timestamp) => parseISO(timestamp).toISOString()),

@@ -74,7 +74,8 @@ export const TripInputSchema = v.object({
   asset_id: v.optional(IdSchema),
   started_at: v.optional(TimestampSchema),
   ended_at: v.optional(TimestampSchema),
-  km: v.optional(v.number()),
+  /** Wider than `TripKmSchema`, because a phone sends back an automatic trip's km, which GPS errors can inflate. */
+  km: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1e10))),
   /** A foreman assigns the driver with it. Left out, the driver stays. */
   user_id: v.nullish(IdSchema),
   /** Left out, a stored trip keeps its state, and a new trip is confirmed. */

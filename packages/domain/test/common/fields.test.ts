@@ -16,6 +16,13 @@ test('normalizes a timestamp to UTC', () => {
   expect(v.parse(TimestampSchema, '2026-05-12T09:41:09+02:00')).toBe('2026-05-12T07:41:09.000Z');
 });
 
+test.each(['1970-01-01T00:00:00+01:00', '2999-12-31T23:59:59-01:00'])(
+  'refuses %s, whose UTC year is out of range',
+  (timestamp) => {
+    expect(v.is(TimestampSchema, timestamp)).toBe(false);
+  },
+);
+
 test('ignores the case and outer spaces of an e-mail address', () => {
   expect(v.parse(EmailSchema, ' Erik@Example.COM ')).toBe('erik@example.com');
 });

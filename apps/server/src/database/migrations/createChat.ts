@@ -40,7 +40,10 @@ CALL enable_sync('messages', notifies_company => false);
 CREATE TABLE members (
   -- A user who rejoins gets the same id, so a change queued before that still names the right record.
   id uuid PRIMARY KEY GENERATED ALWAYS AS (
-    encode(substr(sha256(uuid_send(conversation_id) || uuid_send(user_id)), 1, 16), 'hex')::uuid
+    -- The overlays set the version and the variant, without which IdSchema refuses the id in a cursor.
+    overlay(overlay(
+      encode(substr(sha256(uuid_send(conversation_id) || uuid_send(user_id)), 1, 16), 'hex')
+      PLACING '8' FROM 13) PLACING '8' FROM 17)::uuid
   ) STORED,
   company_id uuid NOT NULL,
   conversation_id uuid NOT NULL,

@@ -22,8 +22,8 @@ export async function canReadAttachment(scope: ActorScope, attachment: StoredAtt
     .execute();
 
   for (const { table_name, record_ids } of claims) {
-    const visibleRecords = await syncSources[v.parse(SyncTableSchema, table_name)]
-      .selectVisible(scope)
+    const { selectVisible, selectReadable = selectVisible } = syncSources[v.parse(SyncTableSchema, table_name)];
+    const visibleRecords = await selectReadable(scope)
       .where(sql`${sql.table(table_name)}.id = ANY(${record_ids})`)
       .limit(1)
       .execute();

@@ -16,6 +16,7 @@ const ByteCountSchema = v.pipe(v.string(), v.maxLength(15), v.regex(/^(0|[1-9]\d
 // The tus server refuses a malformed header too, but in plain text.
 const MetadataHeaderSchema = v.pipe(
   v.string(),
+  v.maxLength(4096),
   v.rawCheck(({ dataset, addIssue }) => {
     try {
       Metadata.parse(String(dataset.value));

@@ -117,7 +117,9 @@ function registerMessageRoutes(app: App, context: ServerContext): void {
         params: IdParamsSchema,
         querystring: v.object({
           cursor: CursorSchema,
-          before_sequence_number: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number), SequenceNumberSchema)),
+          before_sequence_number: v.optional(
+            v.pipe(v.string(), v.maxLength(10), v.digits(), v.transform(Number), SequenceNumberSchema),
+          ),
         }),
         response: { 200: createListSchema(MessageResponseSchema) },
       },
