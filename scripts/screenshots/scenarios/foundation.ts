@@ -4,8 +4,7 @@ import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../Scenario';
 
 async function openRejectedDeviation(page: Page): Promise<void> {
-  const json = { error: { code: 'forbidden', message: 'refused by the scenario' } };
-  await page.route('**/deviations/*', (route) => route.fulfill({ status: 403, json }));
+  await page.route('**/deviations/*', (route) => route.continue({ postData: {} }));
   await page.getByRole('radio', { name: 'Safety' }).click();
   await page.getByLabel('What happened?').fill('Schaktkanten rasar vid brunn 5.');
   await pressButtons(page, 'Send deviation');

@@ -56,7 +56,7 @@ test('previews which fields an import will update', async () => {
   await chooseFile(phone, ['Namn;Typ;Regnr', 'Bil 4;Fordon;MLB 735']);
 
   expect(await screen.findByText('Will be updated (1)')).toBeOnTheScreen();
-  expect(screen.getByText('Type, Registration')).toBeOnTheScreen();
+  expect(screen.getByText('Changes: Type, Registration')).toBeOnTheScreen();
 });
 
 test("names the row, the column and the reason in the admin's language", async () => {

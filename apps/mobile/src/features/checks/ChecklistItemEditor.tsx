@@ -12,6 +12,7 @@ import { TextField } from '../../ui/forms/TextField';
 import type { ValidatedForm } from '../../ui/forms/useValidatedForm';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
 import { spacing, useColors } from '../../ui/theme';
 import { useConfirmation } from '../../ui/useConfirmation';
 
@@ -69,13 +70,14 @@ export function ChecklistItemEditor(props: ChecklistItemEditorProps): ReactNode 
   const { t } = useLingui();
   const colors = useColors();
   const language = useLanguage();
+  const itemNumber = index + 1;
   const englishField = form.bindField(`items.${index}.label.en`);
   const swedishField = form.bindField(`items.${index}.label.sv`);
 
   if (!isExpanded && !englishField.error && !swedishField.error) {
     return (
       <ListRow
-        title={`${index + 1}. ${item.label[language]}`}
+        title={`${itemNumber}. ${item.label[language]}`}
         subtitle={item.label[language === 'en' ? 'sv' : 'en']}
         trailing={<Pencil size={20} color={colors.textMuted} />}
         onPress={onToggle}
@@ -84,6 +86,7 @@ export function ChecklistItemEditor(props: ChecklistItemEditorProps): ReactNode 
   }
   return (
     <View style={styles.editor}>
+      <Text variant="label">{t`Item ${itemNumber}`}</Text>
       <TextField {...englishField} label={t`In English`} />
       <TextField {...swedishField} label={t`In Swedish`} />
       <ItemActions {...props} />

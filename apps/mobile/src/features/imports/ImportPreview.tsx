@@ -85,9 +85,10 @@ export function ImportPreview({ kind, result }: ImportPreviewProps): ReactNode {
   function renderChanges(action: ImportChange['action']): ReactNode[] {
     return result.changes
       .filter((change) => change.action === action)
-      .map(({ row, name, fields }) => (
-        <ListRow key={row} title={name} subtitle={fields.map(getColumnName).join(', ')} />
-      ));
+      .map(({ row, name, fields }) => {
+        const columnNames = fields.map(getColumnName).join(', ');
+        return <ListRow key={row} title={name} subtitle={columnNames && t`Changes: ${columnNames}`} />;
+      });
   }
 
   return (

@@ -1,5 +1,6 @@
 import { i18n } from '@lingui/core';
-import { t } from '@lingui/core/macro';
+import { I18nProvider } from '@lingui/react';
+import { useLingui } from '@lingui/react/macro';
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useEffect } from 'react';
@@ -12,14 +13,9 @@ import { navigateBack } from '../../ui/navigateBack';
 import { contentWidth, spacing, useColors } from '../../ui/theme';
 import { useHiddenSplashScreen } from '../../ui/useHiddenSplashScreen';
 
-/** Replaces the whole app when a layout throws, so it uses none of the root layout's providers. */
-export function AppErrorScreen({ error, retry, children }: ErrorBoundaryProps & { children?: ReactNode }): ReactNode {
-  const { errorReporter, deviceLanguage } = useDependencies();
+function ErrorState({ canGoBack, onRetry }: { canGoBack: boolean; onRetry: () => void }): ReactNode {
+  const { t } = useLingui();
   const colors = useColors();
-  useHiddenSplashScreen();
-  useEffect(() => errorReporter.reportError(error), [errorReporter, error]);
-  if (i18n.locale === '') activateLanguage(deviceLanguage);
-
   return (
     <ScrollView style={{ backgroundColor: colors.background }} contentContainerStyle={styles.content}>
       <EmptyState
@@ -27,19 +23,33 @@ export function AppErrorScreen({ error, retry, children }: ErrorBoundaryProps & 
         title={t`Something went wrong`}
         message={t`What you have written is still on this phone.`}
       />
-      <Button variant="primary" label={t`Retry`} onPress={() => void retry()} />
-      {children}
+      <Button variant="primary" label={t`Retry`} onPress={onRetry} />
+      {canGoBack && <Button label={t`Go back`} onPress={navigateBack} />}
     </ScrollView>
+  );
+}
+
+/** Replaces the whole app when a layout throws, so it uses none of the root layout's providers. */
+export function AppErrorScreen({
+  error,
+  retry,
+  canGoBack = false,
+}: ErrorBoundaryProps & { canGoBack?: boolean }): ReactNode {
+  const { errorReporter, deviceLanguage } = useDependencies();
+  useHiddenSplashScreen();
+  useEffect(() => errorReporter.reportError(error), [errorReporter, error]);
+  if (i18n.locale === '') activateLanguage(deviceLanguage);
+
+  return (
+    <I18nProvider i18n={i18n}>
+      <ErrorState onRetry={() => void retry()} canGoBack={canGoBack} />
+    </I18nProvider>
   );
 }
 
 /** Replaces one screen. The other screens and the sync keep running. */
 export function RouteErrorScreen(props: ErrorBoundaryProps): ReactNode {
-  return (
-    <AppErrorScreen {...props}>
-      {router.canGoBack() && <Button label={t`Go back`} onPress={navigateBack} />}
-    </AppErrorScreen>
-  );
+  return <AppErrorScreen {...props} canGoBack={router.canGoBack()} />;
 }
 
 const styles = StyleSheet.create({

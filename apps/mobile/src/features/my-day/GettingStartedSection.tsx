@@ -34,7 +34,7 @@ export function GettingStartedSection(): ReactNode {
 
   return (
     <Section title={t`Get started`}>
-      <Text color="textMuted">{t`Add them one by one, or import the spreadsheets that you already have.`}</Text>
+      <Text color="textMuted">{t`Import the spreadsheets that you already have, or enter the details by hand.`}</Text>
       <RowGroup>
         <StepRow
           href="/administration/import?kind=users"
