@@ -5,7 +5,10 @@ import type { VersionRange } from '../../database/SyncSource';
 import type { ActorScope } from '../../database/transactions';
 import { redactRecords, SYNC_PAGE_SIZE, syncSources } from './syncSources';
 
-const VERSIONED_TABLES = [...SYNC_TABLES, 'sync_tombstones'];
+interface SyncVersions {
+  currentVersion: number;
+  tableVersions: Partial<Record<SyncTable, number>>;
+}
 
 interface PagePlan {
   range: VersionRange;
@@ -13,8 +16,13 @@ interface PagePlan {
 }
 
 /** Finds where the page ends and which tables it touches. A page never splits a transaction. */
-async function planPage(scope: ActorScope, afterVersion: number, currentVersion: number): Promise<PagePlan> {
-  const subqueries = VERSIONED_TABLES.map(
+async function planPage(
+  scope: ActorScope,
+  afterVersion: number,
+  { currentVersion, tableVersions }: SyncVersions,
+): Promise<PagePlan> {
+  const writtenTables = SYNC_TABLES.filter((table) => (tableVersions[table] ?? 0) > afterVersion);
+  const subqueries = [...writtenTables, 'sync_tombstones'].map(
     (table) => sql`(
       SELECT ${sql.lit(table)} AS table_name, sync_version FROM ${sql.table(table)}
       WHERE company_id = ${scope.companyId} AND sync_version > ${afterVersion}
@@ -22,7 +30,7 @@ async function planPage(scope: ActorScope, afterVersion: number, currentVersion:
     )`,
   );
   const { rows } = await sql<{ table_name: string; sync_version: number }>`
-    ${sql.join(subqueries, sql` UNION ALL `)} ORDER BY sync_version
+    SELECT * FROM (${sql.join(subqueries, sql` UNION ALL `)}) AS changes ORDER BY sync_version
   `.execute(scope.transaction);
 
   const throughVersion = rows[SYNC_PAGE_SIZE - 1]?.sync_version ?? currentVersion;
@@ -76,9 +84,9 @@ async function excludeVisibleIds(scope: ActorScope, table: SyncTable, ids: strin
 export async function readChanges(
   scope: ActorScope,
   afterVersion: number,
-  currentVersion: number,
+  versions: SyncVersions,
 ): Promise<{ changes: SyncPage['changes']; throughVersion: number }> {
-  const plan = await planPage(scope, afterVersion, currentVersion);
+  const plan = await planPage(scope, afterVersion, versions);
   const tombstonedIds = plan.changedTables.has('sync_tombstones') ? await queryTombstonedIds(scope, plan.range) : null;
 
   const changes: SyncPage['changes'] = {};

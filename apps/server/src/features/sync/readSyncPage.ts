@@ -1,6 +1,7 @@
 import { IdSchema } from '@groundworks/domain/common/fields';
 import { SYNC_TABLES } from '@groundworks/domain/sync/records';
 import type { SyncPage } from '@groundworks/domain/sync/schemas';
+import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { ActorScope } from '../../database/transactions';
 import { decodeCursor, encodeCursor } from '../../http/cursors';
@@ -18,9 +19,13 @@ const SyncCursorSchema = v.object({
 type SyncCursor = v.InferOutput<typeof SyncCursorSchema>;
 
 export async function readSyncPage(scope: ActorScope, encodedCursor: string): Promise<SyncPage> {
-  const { sync_epoch: epoch, version: currentVersion } = await scope.transaction
+  const {
+    sync_epoch: epoch,
+    version: currentVersion,
+    tableVersions,
+  } = await scope.transaction
     .selectFrom('sync_versions')
-    .select(['sync_epoch', 'version'])
+    .select(['sync_epoch', 'version', sql<Record<string, number>>`table_versions`.as('tableVersions')])
     .where('company_id', '=', scope.companyId)
     .executeTakeFirstOrThrow();
 
@@ -43,7 +48,7 @@ export async function readSyncPage(scope: ActorScope, encodedCursor: string): Pr
 
   if (cursor.version === currentVersion) return { changes: {}, cursor: encodedCursor, has_more: false };
 
-  const { changes, throughVersion } = await readChanges(scope, cursor.version, currentVersion);
+  const { changes, throughVersion } = await readChanges(scope, cursor.version, { currentVersion, tableVersions });
   return {
     changes,
     cursor: encodeCursor({ ...cursor, version: throughVersion }),
