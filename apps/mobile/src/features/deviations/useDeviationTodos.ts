@@ -25,12 +25,13 @@ export function useDeviationTodos(): DeviationTodo[] {
   }));
 
   const openCount = openDeviations.length;
-  if (openCount === 0 || !hasRole(currentUser, 'foreman')) return draftTodos;
+  const [firstDeviation] = openDeviations;
+  if (!firstDeviation || !hasRole(currentUser, 'foreman')) return draftTodos;
 
   const severeCount = openDeviations.filter((deviation) => deviation.severity === 'high').length;
   const reviewTodo: DeviationTodo = {
     id: 'review',
-    href: '/deviations/review',
+    href: openCount === 1 ? `/deviations/${firstDeviation.id}` : '/deviations/review',
     icon: ListChecks,
     tone: severeCount > 0 ? 'danger' : 'warning',
     title: t`Deviations to review (${openCount})`,

@@ -4,9 +4,10 @@ import { Q } from '@nozbe/watermelondb';
 import { queryRecords } from '../../database/queryRecords';
 import { useLocalQuery } from '../../database/useLocalQuery';
 
-/** Includes yesterday, whose night shift may still be running. */
+// Last night's shift may still be running, and on a Monday, Friday's hours may be missing.
+const RECENT_DAY_OFFSETS = [-3, -2, -1, 0];
 export function useDayRecords(userId: string, today: string): DayRecords | undefined {
-  const isRecent = Q.where('date', Q.oneOf([addDaysToDate(today, -1), today]));
+  const isRecent = Q.where('date', Q.oneOf(RECENT_DAY_OFFSETS.map((offset) => addDaysToDate(today, offset))));
   const isOwn = Q.where('user_id', userId);
 
   return useLocalQuery({

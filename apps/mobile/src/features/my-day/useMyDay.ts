@@ -2,6 +2,7 @@ import { getLocalTime, MINUTE_MS } from '@groundworks/domain/common/dates';
 import { getCurrentJobs } from '@groundworks/domain/my-day/getCurrentJobs';
 import { getTodos, type Todo } from '@groundworks/domain/my-day/getTodos';
 import type { Job } from '@groundworks/domain/planning/schemas';
+import { sortByShiftStart } from '@groundworks/domain/planning/shifts';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useCurrentTime, useToday } from '../../session/useCurrentTime';
 import { type DeviationTodo, useDeviationTodos } from '../deviations/useDeviationTodos';
@@ -26,7 +27,8 @@ export function useMyDay(): MyDay | undefined {
   if (!records) return undefined;
 
   const jobs = getCurrentJobs(records.jobs, today, time);
-  const todos = getTodos({ ...records, jobs }, assets);
+  const earlierJobs = sortByShiftStart(records.jobs).filter((job) => !jobs.includes(job));
+  const todos = getTodos({ ...records, jobs }, assets, earlierJobs);
   return {
     jobs,
     checkTodos: todos.filter((todo) => todo.kind === 'check_missing'),

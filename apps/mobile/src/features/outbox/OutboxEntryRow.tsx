@@ -8,6 +8,7 @@ import { getErrorCodeMessage } from '../../api/errorMessages';
 import type { OutboxEntry } from '../../database/tables';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSession } from '../../session/SessionContext';
+import { BadgeRow } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ListRow } from '../../ui/ListRow';
@@ -67,10 +68,13 @@ export function OutboxEntryRow({ entry }: { entry: OutboxEntry }): ReactNode {
         subtitle={[isDeletion && t`To be deleted`, subject, formatTimestamp(entry.queued_at)]
           .filter(Boolean)
           .join(' · ')}
-        trailing={<OutboxBadge recordId={entry.id} />}
         statusLabel={rejectionCode === null ? t`Pending` : t`Not accepted`}
         onPress={openRecord}
-      />
+      >
+        <BadgeRow>
+          <OutboxBadge recordId={entry.id} />
+        </BadgeRow>
+      </ListRow>
       {text ? (
         <Text selectable numberOfLines={rejectionCode === null ? 3 : undefined} style={styles.details}>
           {text}

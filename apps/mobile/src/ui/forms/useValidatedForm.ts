@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -13,6 +12,7 @@ import {
 import { Keyboard } from 'react-native';
 import type * as v from 'valibot';
 import { useDependencies } from '../../ports/Dependencies';
+import { createResolver } from './createResolver';
 
 const messagesByIssueType: Record<string, MessageDescriptor> = {
   non_empty: msg`Fill in this field.`,
@@ -49,7 +49,7 @@ export function useValidatedForm<Input extends FieldValues, Output>(
 ): ValidatedForm<Input, Output> {
   const { t } = useLingui();
   const { dialogs } = useDependencies();
-  const controller = useForm<Input, unknown, Output>({ resolver: valibotResolver(schema), defaultValues });
+  const controller = useForm<Input, unknown, Output>({ resolver: createResolver(schema), defaultValues });
   const { formState } = controller;
   const { isSubmitted } = formState;
 
