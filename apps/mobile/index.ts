@@ -1,8 +1,5 @@
-// Hermes has no Intl.Locale or Intl.PluralRules, which Lingui's plurals need.
-import '@formatjs/intl-locale/polyfill-force.js';
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/sv.js';
+// Hermes has no Intl.PluralRules, which Lingui's plurals need.
+import 'intl-pluralrules';
 import { BlobUtilFileTransfer } from './src/adapters/BlobUtilFileTransfer';
 import { ExpoClipboard } from './src/adapters/ExpoClipboard';
 import { ExpoFilePicker } from './src/adapters/ExpoFilePicker';

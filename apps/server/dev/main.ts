@@ -1,6 +1,7 @@
 import { startTrackerSimulator } from './startTrackerSimulator';
 import { FakeWeatherProvider } from './FakeWeatherProvider';
 import { fileURLToPath } from 'node:url';
+import * as v from 'valibot';
 import { DiskFileStore } from '../src/adapters/DiskFileStore';
 import { SystemClock } from '../src/adapters/SystemClock';
 import { DEFAULT_MAP_STYLE_URL } from '../src/configuration';
@@ -10,6 +11,7 @@ import { migrateDatabase } from '../src/database/migrateDatabase';
 import { createLogger } from '../src/logging/createLogger';
 import { allowBrowserPreview } from './allowBrowserPreview';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './databases';
+import { CompanySizeSchema } from './demo/CompanySize';
 import { DEMO_PASSWORD, demoEmails } from './demo/demoAccounts';
 import { seedDemoCompany } from './demo/seedDemoCompany';
 import { FakeErrorReporter } from './FakeErrorReporter';
@@ -18,6 +20,7 @@ import { FakePushSender } from './FakePushSender';
 
 const databaseUrl = getDevelopmentDatabaseUrl();
 const port = Number(process.env.PORT ?? 3000);
+const companySize = v.parse(CompanySizeSchema, process.env.DEMO_COMPANY_SIZE);
 const logger = createLogger('warn');
 
 await createDatabaseIfMissing(databaseUrl);
@@ -41,11 +44,11 @@ const server = await createServer({
 });
 
 allowBrowserPreview(server.app);
-const demoContext = await seedDemoCompany(server.context);
+const demoContext = await seedDemoCompany(server.context, companySize);
 await server.startTaskRunner();
 // The demo passwords are public, so other machines reach this server only when HOST says so.
 await server.app.listen({ host: process.env.HOST ?? 'localhost', port });
-await startTrackerSimulator(server.app, demoContext);
+if (companySize === 'normal' || companySize === 'large') await startTrackerSimulator(server.app, demoContext);
 
 console.log(`API: http://localhost:${port} (described at /openapi.json)`);
 for (const [role, email] of Object.entries(demoEmails)) console.log(`Demo ${role}: ${email} / ${DEMO_PASSWORD}`);

@@ -21,6 +21,7 @@ const messagesByCode: Record<string, MessageDescriptor> = {
   deletion_requested: msg`This person has asked for their data to be deleted, and can't be changed.`,
   invitation_not_pending: msg`This person has already signed in, or is deactivated.`,
   too_many_tokens: msg`The company has too many tracker keys. Revoke one first.`,
+  too_many_status_changes: msg`This deviation has had too many updates. It can only be closed now.`,
   tracker_in_use: msg`Another machine or vehicle already has this tracker ID.`,
   report_too_large: msg`This period has too many photos for one report. Choose a shorter one.`,
   project_closed: msg`The project is closed and takes no new jobs.`,

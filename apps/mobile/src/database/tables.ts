@@ -38,7 +38,7 @@ const SyncStateSchema = v.object({ id: v.string(), cursor: v.string(), last_sync
 const DraftSchema = v.object({ id: v.string(), value: v.unknown() });
 
 /** The last answer to a request outside sync. `id` is the request's path. */
-const CachedResponseSchema = v.object({ id: v.string(), body: v.unknown() });
+const CachedResponseSchema = v.object({ id: v.string(), body: v.unknown(), fetched_at: v.string() });
 
 export interface LocalRecords extends SyncRecords {
   cached_responses: v.InferOutput<typeof CachedResponseSchema>;

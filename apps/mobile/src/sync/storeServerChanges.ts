@@ -15,8 +15,6 @@ function mergeWithOutbox(change: RecordChange, entry: OutboxEntry | undefined): 
   if (entry?.table_name !== change.table) return [change];
   // A message is never edited, so the server's copy proves that it was delivered although the response was lost.
   if (change.table === 'messages' && change.record) return [change, createDeletion('outbox_entries', entry.id)];
-  // A queued mute or read cursor ends with the membership. A user who rejoins gets a new one.
-  if (change.table === 'members' && !change.record) return [change, createDeletion('outbox_entries', entry.id)];
   return [createUpsert('outbox_entries', { ...entry, server_copy: change.record })];
 }
 

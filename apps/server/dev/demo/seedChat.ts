@@ -3,7 +3,7 @@ import { createConversation } from '../../src/features/chat/conversations';
 import { updateMembership } from '../../src/features/chat/membership';
 import { selectConversations, selectMessages } from '../../src/features/chat/queries';
 import { sendMessage } from '../../src/features/chat/sendMessage';
-import { updateMembersOfProjects } from '../../src/features/chat/updateProjectMembers';
+import { updateProjectMembers } from '../../src/features/chat/updateProjectMembers';
 import { type DemoContext, writeAsUser } from './DemoContext';
 import { demoProjects, type DemoUser, demoUsers, getDemoId } from './demoRecords';
 import { storeDemoPdf, storeDemoPhoto } from './storeDemoAttachment';
@@ -97,7 +97,7 @@ async function seedOtherMessages(context: DemoContext): Promise<void> {
 export async function seedChat(context: DemoContext): Promise<void> {
   const projectIds = Object.values(demoProjects).map((project) => project.id);
   const storedMessage = await writeAsUser(context, karin, async (scope) => {
-    await updateMembersOfProjects(scope, projectIds);
+    await updateProjectMembers(scope, projectIds);
     return selectMessages(scope).limit(1).executeTakeFirst();
   });
   if (storedMessage) return;

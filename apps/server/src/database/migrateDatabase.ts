@@ -7,6 +7,7 @@ import { createAttachmentsSql } from './migrations/createAttachments';
 import { createChatSql } from './migrations/createChat';
 import { createDeviationsSql } from './migrations/createDeviations';
 import { createDevicesSql } from './migrations/createDevices';
+import { createIngestFunctionsSql } from './migrations/createIngestFunctions';
 import { createPlanningSql } from './migrations/createPlanning';
 import { createPositionsSql } from './migrations/createPositions';
 import { createReportsSql } from './migrations/createReports';
@@ -35,6 +36,7 @@ const migrations: Record<string, Migration> = {
   '009_trips': createMigration(createTripsSql),
   '010_site_records': createMigration(createSiteRecordsSql),
   '011_reports': createMigration(createReportsSql),
+  '012_ingest_functions': createMigration(createIngestFunctionsSql),
 };
 
 async function applyMigrations({ database, pool }: DatabaseConnection): Promise<void> {

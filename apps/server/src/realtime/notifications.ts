@@ -27,12 +27,15 @@ export const RealtimeNotificationSchema = v.variant('type', [
 export type RealtimeNotification = v.InferOutput<typeof RealtimeNotificationSchema>;
 
 /** Reaches every server process. Inside a transaction it is delivered on commit. */
-async function sendNotification(database: Database, notification: RealtimeNotification): Promise<void> {
-  await sql`SELECT pg_notify(${REALTIME_CHANNEL}, ${JSON.stringify(notification)})`.execute(database);
+export async function sendNotifications(database: Database, notifications: RealtimeNotification[]): Promise<void> {
+  await sql`
+    SELECT pg_notify(${REALTIME_CHANNEL}, payload::text)
+    FROM json_array_elements(${JSON.stringify(notifications)}) AS payload
+  `.execute(database);
 }
 
-export function publishCompanyEvent(database: Database, companyId: string, event: RealtimeEvent): Promise<void> {
-  return sendNotification(database, { type: 'event', company_id: companyId, event });
+function sendNotification(database: Database, notification: RealtimeNotification): Promise<void> {
+  return sendNotifications(database, [notification]);
 }
 
 /** `excludedTokenFamilyId` spares the device whose request already returns the change. */

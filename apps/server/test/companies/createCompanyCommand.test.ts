@@ -10,8 +10,8 @@ async function runCreateCompany(options) {
   const { smtpUrl, mails } = await startSmtpServer();
   const env = { ...process.env, DATABASE_URL: testServer.databaseUrl, SMTP_URL: smtpUrl, MAIL_FROM: 'app@example.com' };
   await promisify(execFile)(
-    'npm',
-    ['run', 'create-company', '--', '--name', 'Berg AB', '--admin-name', 'Anna', ...options],
+    process.execPath,
+    ['--import=tsx', 'apps/server/src/createCompanyCommand.ts', '--name=Berg AB', '--admin-name=Anna', ...options],
     { env },
   );
   return mails;

@@ -112,7 +112,7 @@ export async function createWorkDay() {
   const project = await createProject(crew.admin);
   const asset = await createAsset(crew.admin);
   const job = await createJob(crew.foreman, { project_id: project.id, user_id: crew.operator.id, asset_id: asset.id });
-  await publishPlan(crew.foreman);
+  await publishPlan(crew.foreman, job.date);
   return { ...crew, project, asset, job };
 }
 

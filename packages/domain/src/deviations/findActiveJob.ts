@@ -2,8 +2,8 @@ import { getCurrentJobs } from '../my-day/getCurrentJobs';
 import type { Job } from '../planning/schemas';
 
 /** Returns the job that a report made at `time` is prefilled from: the one that started last, else the next one. */
-export function findActiveJob(yesterdaysAndTodaysJobs: Job[], today: string, time: string): Job | null {
-  const jobs = getCurrentJobs(yesterdaysAndTodaysJobs, today, time);
+export function findActiveJob(recentJobs: Job[], today: string, time: string): Job | null {
+  const jobs = getCurrentJobs(recentJobs, today, time);
   const startedJobs = jobs.filter((job) => job.date < today || job.start_time <= time);
   return startedJobs.at(-1) ?? jobs[0] ?? null;
 }

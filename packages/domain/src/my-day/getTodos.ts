@@ -46,14 +46,14 @@ function getReportingTodos(
     .map((job) => ({ id: `${kind}:${job.project_id}:${job.date}`, kind, projectId: job.project_id, date: job.date }));
 }
 
-/** Returns each to-do once, however many jobs lead to it. */
-export function getTodos(records: DayRecords, assets: Asset[]): Todo[] {
+/** Returns each to-do once, however many jobs lead to it. `earlierJobs` lead only to missing hours. */
+export function getTodos(records: DayRecords, assets: Asset[], earlierJobs: Job[] = []): Todo[] {
   const hourLines = records.workLines.filter((line) => line.hours > 0);
   const todos = [
     ...getCheckTodos(records, assets),
     ...getTripTodos(records.unconfirmedTrips),
     ...getReportingTodos('diary_missing', records.jobs, records.diaryEntries),
-    ...getReportingTodos('hours_missing', records.jobs, hourLines),
+    ...getReportingTodos('hours_missing', [...records.jobs, ...earlierJobs], hourLines),
   ];
   return [...new Map(todos.map((todo) => [todo.id, todo])).values()];
 }

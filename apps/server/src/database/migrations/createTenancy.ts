@@ -34,6 +34,8 @@ CALL enable_tenancy('companies');
 CREATE TABLE sync_versions (
   company_id uuid PRIMARY KEY REFERENCES companies DEFERRABLE INITIALLY DEFERRED,
   version bigint NOT NULL,
+  -- The version of each table's latest change, by table name. A pull skips the tables that it has already seen.
+  table_versions jsonb NOT NULL DEFAULT '{}',
   sync_epoch uuid NOT NULL DEFAULT gen_random_uuid()
 );
 CALL enable_tenancy('sync_versions');
@@ -53,6 +55,8 @@ CALL enable_tenancy('sync_tombstones');
 -- Fails outside a write transaction, where app.sync_version is not set.
 CREATE FUNCTION stamp_sync_version() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
   NEW.sync_version := current_setting('app.sync_version')::bigint;
+  UPDATE sync_versions SET table_versions[TG_TABLE_NAME::text] = to_jsonb(NEW.sync_version)
+  WHERE company_id = NEW.company_id AND table_versions[TG_TABLE_NAME::text] IS DISTINCT FROM to_jsonb(NEW.sync_version);
   RETURN NEW;
 END $$;
 

@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { ActorScope } from '../../database/transactions';
 import { syncSources } from '../sync/syncSources';
-import type { StoredAttachment } from './queries';
+import type { AttachmentRow } from './queries';
 
 const SyncTableSchema = v.picklist(SYNC_TABLES);
 
 /** The readers are the uploader, and whoever may read a record that holds the attachment. */
-export async function canReadAttachment(scope: ActorScope, attachment: StoredAttachment): Promise<boolean> {
+export async function canReadAttachment(scope: ActorScope, attachment: AttachmentRow): Promise<boolean> {
   if (attachment.is_expired) return false;
   if (attachment.uploader_id === scope.userId) return true;
 

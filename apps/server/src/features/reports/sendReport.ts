@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { FailureReason } from '@groundworks/domain/reports/schemas';
 import * as v from 'valibot';
+import { isDatabaseUnavailable } from '../../database/connectionErrors';
 import { runReadTransaction, runWriteTransaction } from '../../database/transactions';
 import { type Mail, MailRejectedError } from '../../ports/Mailer';
 import type { ServerContext } from '../../ServerContext';
@@ -36,6 +37,8 @@ async function deliverReport(
   try {
     mail = composeReportMail(send, report, await loadOrRenderPdf(context, send, report));
   } catch (error) {
+    // The task runs again after an outage, so the send stays queued.
+    if (isDatabaseUnavailable(error)) throw error;
     context.errorReporter.reportError(error, { companyId: send.company_id });
     return 'render_failed';
   }

@@ -46,7 +46,6 @@ export class IngestPipeline {
     } catch (error) {
       if (error instanceof HttpError || isDatabaseUnavailable(error)) throw error;
       // Reported once for the group, and not once for each of its requests.
-      this.context.logger.error({ err: error }, 'committing positions failed');
       this.context.errorReporter.reportError(error, { companyId: null });
       throw new HttpError(503, 'unavailable', 'the records were not committed', RETRY_HEADERS);
     }
