@@ -1,6 +1,10 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { WebSocket } = require('ws');
 
+// Jest gives a worker 0.5 s to exit, and Node can take longer than that to dispose of a large heap. This skips the
+// disposal. It hides no leak, because the event fires only when nothing keeps the process alive.
+process.once('beforeExit', () => process.exit());
+
 module.exports = class TestEnvironment extends ReactNativeEnvironment {
   #timers = [];
 
@@ -16,8 +20,7 @@ module.exports = class TestEnvironment extends ReactNativeEnvironment {
   }
 
   async teardown() {
-    // WatermelonDB starts a 1.5 s timer for each write that has to wait, and never clears it. Jest gives a worker 0.5 s
-    // to exit.
+    // WatermelonDB starts a 1.5 s timer for each write that has to wait, and never clears it.
     for (const timer of this.#timers) clearTimeout(timer);
     await super.teardown();
   }
