@@ -1,11 +1,8 @@
 import type { Page } from 'playwright-core';
 import { demoAssets } from '../../../apps/server/dev/demo/demoRecords';
 import { drawDemoPhoto } from '../../../apps/server/dev/demo/drawDemoPhoto';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../Scenario';
-
-async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name }).last().click();
-}
 
 async function choosePhotos(page: Page, ...keys: string[]): Promise<void> {
   const files = await Promise.all(

@@ -1,12 +1,8 @@
-import type { Page } from 'playwright-core';
 import { demoAssets, demoProjects } from '../../../apps/server/dev/demo/demoRecords';
+import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../Scenario';
 
 const projectFormPath = `/administration/projects/${demoProjects.sewer.id}`;
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 export const scenarios: Scenario[] = [
   { name: 'map', role: 'operator', path: '/map' },
@@ -14,15 +10,15 @@ export const scenarios: Scenario[] = [
     name: 'map-asset',
     role: 'operator',
     path: `/map?assetId=${demoAssets.truck.id}`,
-    prepareScreen: (page) => pressButton(page, 'Show the whole fleet'),
+    prepareScreen: (page) => pressButtons(page, 'Show the whole fleet'),
   },
-  { name: 'map-search', role: 'operator', path: '/map', prepareScreen: (page) => pressButton(page, 'Find machine') },
+  { name: 'map-search', role: 'operator', path: '/map', prepareScreen: (page) => pressButtons(page, 'Find machine') },
   { name: 'map-history', role: 'operator', path: `/position-history?assetId=${demoAssets.van.id}` },
   {
     name: 'map-history-empty',
     role: 'operator',
     path: `/position-history?assetId=${demoAssets.miniExcavator.id}`,
-    prepareScreen: (page) => pressButton(page, 'Previous day'),
+    prepareScreen: (page) => pressButtons(page, 'Previous day'),
   },
   {
     name: 'map-pin-field',
@@ -34,7 +30,7 @@ export const scenarios: Scenario[] = [
     name: 'map-pin-picker',
     role: 'admin',
     path: projectFormPath,
-    prepareScreen: (page) => pressButton(page, /^Move pin/),
+    prepareScreen: (page) => pressButtons(page, /^Move pin/),
   },
   { name: 'trackers', role: 'admin', path: '/administration/trackers' },
   { name: 'trackers-keys', role: 'admin', path: '/administration/trackers/keys' },
@@ -44,7 +40,7 @@ export const scenarios: Scenario[] = [
     path: '/administration/trackers/new-key',
     async prepareScreen(page) {
       await page.getByLabel('Name').fill('Telefon i Bil 4');
-      await pressButton(page, 'Create key');
+      await pressButtons(page, 'Create key');
     },
   },
 ];

@@ -2,8 +2,8 @@ import type { Page } from 'playwright-core';
 import { demoAssets } from '../../../apps/server/dev/demo/demoRecords';
 import type { Scenario } from '../Scenario';
 
-function clickButton(name: string | RegExp): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('button', { name }).first().click();
+function pressFirstButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
 }
 
 export const scenarios: Scenario[] = [
@@ -14,14 +14,24 @@ export const scenarios: Scenario[] = [
     path: '/trips',
     async prepareScreen(page) {
       await page.context().setOffline(true);
-      await clickButton(/^Business$/)(page);
+      await pressFirstButton(page, /^Business$/);
       await page.getByText('Pending').waitFor();
-      await clickButton(/^Private$/)(page);
+      await pressFirstButton(page, /^Private$/);
     },
   },
   { name: 'trips-log-empty', role: 'foreman', path: '/trips' },
-  { name: 'trips-edit', role: 'operator', path: '/trips', prepareScreen: clickButton(/km, .*Unconfirmed/) },
-  { name: 'trips-add', role: 'operator', path: '/trips/new', prepareScreen: clickButton('Save trip') },
+  {
+    name: 'trips-edit',
+    role: 'operator',
+    path: '/trips',
+    prepareScreen: (page) => pressFirstButton(page, /km, .*Unconfirmed/),
+  },
+  {
+    name: 'trips-add',
+    role: 'operator',
+    path: '/trips/new',
+    prepareScreen: (page) => pressFirstButton(page, 'Save trip'),
+  },
   { name: 'trips-odometer', role: 'operator', path: '/trips/odometer' },
   { name: 'trips-export', role: 'operator', path: '/trips/export' },
   { name: 'trips-review', role: 'foreman', path: '/trips/review' },
@@ -31,8 +41,13 @@ export const scenarios: Scenario[] = [
     name: 'trips-review-trip',
     role: 'foreman',
     path: '/trips/review/unassigned',
-    prepareScreen: clickButton(/No driver/),
+    prepareScreen: (page) => pressFirstButton(page, /No driver/),
   },
   { name: 'trips-known-places', role: 'foreman', path: '/known-places' },
-  { name: 'trips-known-place-form', role: 'foreman', path: '/known-places', prepareScreen: clickButton(/^Gården/) },
+  {
+    name: 'trips-known-place-form',
+    role: 'foreman',
+    path: '/known-places',
+    prepareScreen: (page) => pressFirstButton(page, /^Gården/),
+  },
 ];

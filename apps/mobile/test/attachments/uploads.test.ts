@@ -9,7 +9,7 @@ import { STALL_TIMEOUT_MS } from '../../src/sync/files/TransferClient';
 import { queueCheck } from '../support/queueCheck';
 import { pickFile, queueDeviation, restartSession, startOperatorApp } from './queueAttachments';
 
-const neverAnswer = () => new Promise<Response>(() => undefined);
+const createPendingResponse = () => new Promise<Response>(() => undefined);
 
 /** Advances the phone's clock through the backoff delays, and returns the photos of each stored deviation. */
 async function waitForDeliveredPhotos({ phone, session, foreman }) {
@@ -32,7 +32,7 @@ async function waitForRejection({ session }, expectedCode: string) {
 describe('with the connection cut in the middle of the second photo and the app restarted', () => {
   const photos = [createJpeg(1.5 * CHUNK_BYTES), createJpeg(3.5 * CHUNK_BYTES)];
 
-  async function cutAndRestart() {
+  async function interruptUploadAndRestart() {
     const app = await startOperatorApp();
     const { network } = app.phone;
     network.setOnline(false);
@@ -40,7 +40,7 @@ describe('with the connection cut in the middle of the second photo and the app 
     await queueDeviation(app, photoIds);
     const secondPhotoChunk = new RegExp(`^PATCH .*${photoIds[1]}`);
     network.interceptRequests(secondPhotoChunk, (forwardRequest) => forwardRequest(), 2);
-    network.interceptRequests(secondPhotoChunk, neverAnswer);
+    network.interceptRequests(secondPhotoChunk, createPendingResponse);
     network.setOnline(true);
     await waitFor(() => expect(network.countRequests(secondPhotoChunk)).toBe(3));
 
@@ -49,13 +49,13 @@ describe('with the connection cut in the middle of the second photo and the app 
   }
 
   test('there is one deviation, and both photos are byte-identical', async () => {
-    const app = await cutAndRestart();
+    const app = await interruptUploadAndRestart();
 
     expect(await waitForDeliveredPhotos(app)).toEqual([photos.map((photo) => photo.toString('base64'))]);
   });
 
   test('only the interrupted chunk is sent again', async () => {
-    const app = await cutAndRestart();
+    const app = await interruptUploadAndRestart();
 
     await waitForDeliveredPhotos(app);
 
@@ -66,7 +66,7 @@ describe('with the connection cut in the middle of the second photo and the app 
 describe('while a 25 MB upload is in progress', () => {
   async function startLargeUpload() {
     const app = await startOperatorApp();
-    app.phone.network.interceptRequests(/^PATCH \/uploads/, neverAnswer, 1);
+    app.phone.network.interceptRequests(/^PATCH \/uploads/, createPendingResponse, 1);
     await pickFile(app, createPdf(25 * 1024 * 1024), 'drawing.pdf');
     await waitFor(() => expect(app.phone.network.countRequests(/^PATCH/)).toBe(1));
     return app;
@@ -132,7 +132,7 @@ test.each([
 
 test('gives up a stalled chunk and sends it again', async () => {
   const app = await startOperatorApp();
-  app.phone.network.interceptRequests(/^PATCH/, neverAnswer, 1);
+  app.phone.network.interceptRequests(/^PATCH/, createPendingResponse, 1);
   await queueDeviation(app, [await pickFile(app)]);
   await waitFor(() => expect(app.phone.network.countRequests(/^PATCH/)).toBe(1));
 

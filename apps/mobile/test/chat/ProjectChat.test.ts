@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createProjectConversation, fetchMessageBodies, sendMessage } from '../../../server/test/support/chatFixtures';
 import { fetchBody } from '../../../server/test/support/requests';
 import { submitMessage } from '../support/chatInteractions';
+import { pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
 import { layOutLists } from '../support/layOutLists';
 
@@ -28,4 +29,16 @@ test('replaces the messages with an explanation when the last job is removed', a
 
   expect(await screen.findByText('You are not in this chat')).toBeOnTheScreen();
   expect(screen.queryByText('Gravel')).toBeNull();
+});
+
+test("opens the project's conversation from the job on My Day, offline", async () => {
+  const { operator, conversation } = await createProjectConversation();
+  const phone = await launchSignedIn(operator);
+  phone.network.setOnline(false);
+  await screen.findByText('Hours missing');
+  await screen.findByText(/^Offline/);
+
+  await pressButton(/^Chat$/);
+
+  await waitFor(() => expect(screen).toHavePathname(`/conversations/${conversation.id}`));
 });

@@ -30,12 +30,19 @@ test('revoking a key stops its trackers', async () => {
   await expect(ingestPositions(token, createRecord())).rejects.toThrow('answered 401');
 });
 
-test('shows a silent tracker, and one that sends without being linked', async () => {
+test('shows a tracker that has never sent a position', async () => {
+  const { admin } = await createTrackedVehicle();
+
+  await launchSignedIn(admin, '/administration/trackers');
+
+  expect(await screen.findByRole('button', { name: 'Van 4, TRK-1, Never heard from' })).toBeOnTheScreen();
+});
+
+test('shows a tracker that sends without being linked', async () => {
   const { admin, token } = await createTrackedVehicle();
   await ingestPositions(token, createRecord({ tracker_id: 'TRK-9' }));
 
   await launchSignedIn(admin, '/administration/trackers');
 
-  expect(await screen.findByRole('button', { name: 'Van 4, TRK-1, Never heard from' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^TRK-9, Not linked.*Last heard/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^TRK-9, Not linked.*Last heard/ })).toBeOnTheScreen();
 });

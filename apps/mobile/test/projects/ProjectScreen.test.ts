@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createProject, createWorkDay, getDate } from '../../../server/test/support/fixtures';
 import { createWorkLine } from '../../../server/test/support/siteFixtures';
 import { pressButton } from '../support/interactions';
-import { launchSignedIn } from '../support/launchApp';
+import { launchSignedIn, navigateTo, restartApp } from '../support/launchApp';
 
 async function openProjectWithOldHours() {
   const { operator, project } = await createWorkDay();
@@ -50,11 +50,34 @@ test('updates the hours so far when a line arrives', async () => {
   expect(await screen.findByText('11.5 h')).toBeOnTheScreen();
 });
 
-test('shows no partial sum as the total offline', async () => {
-  const { phone } = await openProjectWithOldHours();
+test('shows the last fetched hours, with their time, after a restart offline', async () => {
+  const { project, phone } = await openProjectWithOldHours();
   await screen.findByText('10.5 h');
+  act(() => phone.network.setOnline(false));
+
+  restartApp(phone);
+  await screen.findAllByRole('tab');
+  navigateTo(`/projects/${project.id}`);
+
+  expect(await screen.findByLabelText(/Up to .*\d\d:\d\d 10.5 h$/)).toBeOnTheScreen();
+});
+
+test('gives the time of the totals offline', async () => {
+  const { phone } = await openProjectWithOldHours();
+  await pressButton(/Hours so far 10.5 h$/);
 
   act(() => phone.network.setOnline(false));
+
+  expect(await screen.findByText(/^Totals up to .*\d\d:\d\d\./)).toBeOnTheScreen();
+});
+
+test('shows no partial sum offline when the totals were never fetched', async () => {
+  const { operator, project } = await createWorkDay();
+  await createWorkLine(operator, project);
+  const phone = await launchSignedIn(operator);
+  act(() => phone.network.setOnline(false));
+  navigateTo(`/projects/${project.id}`);
+
   await pressButton(/Hours so far –$/);
 
   expect(await screen.findByText("The project's totals need coverage")).toBeOnTheScreen();

@@ -74,13 +74,22 @@ test('creates one send when Send is pressed again after a lost response', async 
   expect((await fetchBody(foreman, 'GET', '/report-sends')).items).toHaveLength(1);
 });
 
-test('shows why a send failed, and sends it on Retry', async () => {
+async function openFailedSend() {
   const { foreman, project } = await createWorkDay();
   await callControlRoute('/fail-next-mail', { recipient: project.customer_email });
   await createReportSend(foreman, project);
   await launchSignedIn(foreman, `/report-sends?projectId=${project.id}`);
   await screen.findByText('Failed');
+}
+
+test('shows why a send failed', async () => {
+  await openFailedSend();
+
   expect(screen.getByText('The mail server is not available.')).toBeOnTheScreen();
+});
+
+test('sends a failed report on Retry', async () => {
+  await openFailedSend();
 
   await pressButton('Retry');
 

@@ -16,22 +16,37 @@ import {
 import { enterText, pickDateTime, pressButton, selectOption } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
 import { layOutLists } from '../support/layOutLists';
-import { createDetectedTrip, waitForTrips } from './waitForTrips';
+import { createDetectedTrip, waitForTrips } from './tripFixtures';
 
 beforeEach(layOutLists);
+
+async function publishJobOnTrackDate(admin, operator) {
+  await createJob(admin, { project_id: (await createProject(admin)).id, user_id: operator.id, date: TRACK_DATE });
+  await publishPlan(admin, TRACK_DATE);
+}
 
 test.each([
   ['Business', { type: 'business', purpose: 'Storängen sewer' }],
   ['Private', { type: 'private', purpose: '' }],
 ])('confirms a trip with one tap on %s, on a day with a job', async (buttonName, expected) => {
   const { admin, operator } = await createDetectedTrip();
-  await createJob(admin, { project_id: (await createProject(admin)).id, user_id: operator.id, date: TRACK_DATE });
-  await publishPlan(admin, TRACK_DATE);
+  await publishJobOnTrackDate(admin, operator);
   await launchSignedIn(operator, '/trips');
 
   await pressButton(buttonName);
 
   await waitForTrips(operator, [{ ...expected, state: 'confirmed' }]);
+});
+
+test('suggests the purpose again when a trip is changed back to business', async () => {
+  const { admin, operator, trip } = await createDetectedTrip();
+  await publishJobOnTrackDate(admin, operator);
+  await launchSignedIn(operator, `/trips/${trip.id}`);
+  await pressButton('Private', 'radio');
+
+  await pressButton('Business', 'radio');
+
+  expect(screen.getByLabelText('Purpose')).toHaveDisplayValue('Storängen sewer');
 });
 
 test('tells the driver of a private trip that the live map still shows the vehicle', async () => {
@@ -136,7 +151,7 @@ test('deletes a manual trip', async () => {
   const trip = await createManualTrip(operator, vehicle.id);
   await launchSignedIn(operator, `/trips/${trip.id}`);
 
-  await pressButton('Delete trip');
+  await pressButton('Delete');
 
   await waitForTrips(operator, []);
 });

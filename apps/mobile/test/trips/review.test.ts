@@ -9,7 +9,7 @@ import {
 import { enterText, pressButton, selectOption } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
 import { layOutLists } from '../support/layOutLists';
-import { createDetectedTrip, waitForTrips } from './waitForTrips';
+import { createDetectedTrip, waitForTrips } from './tripFixtures';
 
 beforeEach(layOutLists);
 
@@ -20,6 +20,15 @@ test("opens a person's log from their count of unconfirmed trips", async () => {
   await pressButton('Erik Operator, 1 unconfirmed');
 
   expect(await screen.findByLabelText(/Van 4, 10 km, Erik Operator/)).toBeOnTheScreen();
+});
+
+test('lists people with unconfirmed trips first', async () => {
+  const { foreman } = await createDetectedTrip();
+
+  await launchSignedIn(foreman, '/trips/review');
+
+  await screen.findByText('1 unconfirmed');
+  expect(screen.getAllByText(/^(Anna Admin|Erik Operator)$/)[0]).toHaveTextContent('Erik Operator');
 });
 
 test("shows only the times, km and driver of a private trip in a vehicle's log", async () => {

@@ -82,7 +82,7 @@ export function DataDeletionScreen(): ReactNode {
     />
   );
   return (
-    <Screen title={t`Request data deletion`} footer={footer}>
+    <Screen title={t`Request deletion`} footer={footer}>
       {isLastAdmin && (
         <Notice
           message={t(getErrorCodeMessage('last_admin'))}

@@ -49,7 +49,7 @@ export function PhotoStrip({ photoIds, onRemove }: PhotoStripProps): ReactNode {
             <Thumbnail
               attachmentId={id}
               label={t`Photo ${photoNumber} of ${photoCount}`}
-              style={styles.thumbnail}
+              style={onRemove ? styles.removableThumbnail : styles.thumbnail}
               onPress={() => setViewerIndex(index)}
             />
             {onRemove && <RemoveButton photoNumber={photoNumber} onRemove={() => onRemove(id)} />}
@@ -69,7 +69,9 @@ export function PhotoStrip({ photoIds, onRemove }: PhotoStripProps): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  thumbnail: { width: 102, height: 102 },
+  // Three fit in a card on a 360 dp screen.
+  thumbnail: { width: 92, height: 92 },
+  removableThumbnail: { width: 102, height: 102 },
   // Smaller than other targets, so that the middle of the thumbnail still opens the photo.
   removeButton: { position: 'absolute', right: 0, width: 48, height: 48, alignItems: 'flex-end', padding: spacing.xs },
   removeIcon: { padding: 6, borderRadius: radius.pill },

@@ -48,8 +48,9 @@ function DownloadStatus({ photo }: { photo: AttachmentFile }): ReactNode {
   const colors = useColors();
   const { uri, error, retryDownload } = useOriginal(photo);
   if (uri !== null) return null;
-  if (!error)
+  if (!error) {
     return <ActivityIndicator aria-label={t`Loading…`} size="large" color={colors.primary} style={styles.spinner} />;
+  }
   return (
     <View style={styles.error}>
       <ErrorNotice error={error} onRetry={retryDownload} />

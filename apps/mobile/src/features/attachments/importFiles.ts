@@ -51,7 +51,7 @@ async function importFile(context: ImportContext, file: PickedFile): Promise<Att
   return attachment;
 }
 
-/** Checks, converts, stores and queues picked files. One that fails doesn't cost the user the others. */
+/** Checks, converts, stores and queues picked files. One failure doesn't affect the other files. */
 export async function importFiles(
   context: ImportContext,
   files: PickedFile[],

@@ -48,9 +48,9 @@ export function useAttachmentPicker({ accepts, maxCount, onPick }: AttachmentPic
       if (attachments.length > 0) onPick(attachments);
       if (refusals.length === 0) return;
       const message = refusals.map((refusal) => t(getRefusalMessage(refusal, accepts))).join('\n\n');
-      const hasRoom = attachments.length < maxCount;
-      const confirmLabel = hasRoom ? t`Choose another` : t`OK`;
-      confirmAction({ title: t`Not attached`, message, confirmLabel }, () => setIsSheetVisible(hasRoom));
+      const isBelowMaxCount = attachments.length < maxCount;
+      const confirmLabel = isBelowMaxCount ? t`Choose another` : t`OK`;
+      confirmAction({ title: t`Not attached`, message, confirmLabel }, () => setIsSheetVisible(isBelowMaxCount));
     },
     onError: () => dialogs.showToast(t`The file couldn't be read`, 'error'),
   });

@@ -13,7 +13,7 @@ export function usePrefetchAttachments(attachments: Attachment[]): void {
     async queryFn(): Promise<null> {
       for (const attachment of attachments) {
         await files.fetchOriginal(attachment).catch((error: unknown) => {
-          // A file that the server refuses says so when it is opened, and must not hold up the others.
+          // A file that the server refuses shows its error when it is opened, and must not block the others.
           if (!isRejection(error)) throw error;
         });
       }

@@ -4,12 +4,12 @@ import type { ComponentType, ReactNode } from 'react';
 import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { type ConversationDetails, useConversationDetails } from './queries';
 
-/** Renders `content` for the conversation that the route's `id` names. */
-export function ConversationLoader({
-  content: Content,
-}: {
+interface ConversationLoaderProps {
   content: ComponentType<{ details: ConversationDetails }>;
-}): ReactNode {
+}
+
+/** Renders `content` for the conversation that the route's `id` names. */
+export function ConversationLoader({ content: Content }: ConversationLoaderProps): ReactNode {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   const details = useConversationDetails(id);

@@ -2,12 +2,12 @@ import { GroupNameInputSchema } from '@groundworks/domain/chat/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { router, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useDependencies } from '../../ports/Dependencies';
 import { useReferenceData } from '../../session/ReferenceData';
 import { Button } from '../../ui/Button';
 import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
 import { TextField } from '../../ui/forms/TextField';
 import { useDraftForm } from '../../ui/forms/useDraftForm';
+import { useNewRecordId } from '../../ui/forms/useNewRecordId';
 import { Screen } from '../../ui/Screen';
 import { ColleaguePicker } from './ColleaguePicker';
 import { useDirectConversationId } from './queries';
@@ -15,10 +15,9 @@ import { useCreateConversation } from './useCreateConversation';
 
 export function NewChatScreen(): ReactNode {
   const { t } = useLingui();
-  const { idGenerator } = useDependencies();
   const { currentUser } = useReferenceData();
   const navigation = useNavigation();
-  const [groupId] = useState(() => idGenerator.generateId());
+  const groupId = useNewRecordId();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const nameForm = useDraftForm('group-name:new', GroupNameInputSchema, { name: '' });
   const selectedCount = selectedIds.length;

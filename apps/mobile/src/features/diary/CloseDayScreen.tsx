@@ -14,7 +14,7 @@ import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { useDateParameter } from '../planning/useDateParameter';
+import { useDateParameter } from '../../ui/useDateParameter';
 import { filterByUserDay, type RecentWork, useProjectRecords, useRecentWork } from '../projects/queries';
 import { useProjectParameter } from '../projects/useProjectParameter';
 import { HoursField } from '../work-book/HoursField';

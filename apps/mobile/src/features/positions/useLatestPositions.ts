@@ -8,8 +8,8 @@ import type { Clock } from '../../ports/Clock';
 import { useDependencies } from '../../ports/Dependencies';
 import { useSession } from '../../session/SessionContext';
 import { POLL_INTERVAL_MS } from '../../sync/SyncEngine';
+import { useCachedResponse } from '../../sync/useCachedResponse';
 import { useSyncStatus } from '../../sync/useSyncStatus';
-import { useCachedResponse } from './useCachedResponse';
 
 const UPDATE_INTERVAL_MS = 1000;
 // Without any event, statuses and ages still change.

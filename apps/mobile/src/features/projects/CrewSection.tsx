@@ -9,7 +9,7 @@ import { Avatar } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { usePublishedJobs } from './queries';
+import { usePublishedJobs } from '../planning/queries';
 
 const COLLAPSED_JOB_COUNT = 8;
 

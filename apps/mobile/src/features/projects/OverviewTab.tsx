@@ -7,8 +7,6 @@ import Cable from 'lucide-react-native/icons/cable';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Send from 'lucide-react-native/icons/send';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReferenceData } from '../../session/ReferenceData';
@@ -66,15 +64,6 @@ export function OverviewTab({ project }: { project: Project }): ReactNode {
       )}
     </>
   );
-}
-
-export function OverviewAction({ projectId }: { projectId: string }): ReactNode {
-  const { t } = useLingui();
-  const { currentUser } = useReferenceData();
-  const { path, ...button } = hasRole(currentUser, 'foreman')
-    ? { path: '/send-report', icon: Send, label: t`Send report` }
-    : { path: '/close-day', icon: Timer, label: t`Close the day` };
-  return <Button {...button} variant="primary" onPress={() => router.navigate(`${path}?projectId=${projectId}`)} />;
 }
 
 const styles = StyleSheet.create({ details: { padding: spacing.lg, gap: spacing.sm } });

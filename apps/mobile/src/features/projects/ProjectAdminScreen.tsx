@@ -12,6 +12,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ImportEmptyState } from '../imports/ImportEmptyState';
+import { getProjectSearchText } from './getProjectSearchText';
 
 function ProjectAdminRow({ project }: { project: Project }): ReactNode {
   const { t } = useLingui();
@@ -49,7 +50,7 @@ export function ProjectAdminScreen(): ReactNode {
       <CardList
         items={[...activeProjects, ...closedProjects]}
         renderItem={(project) => <ProjectAdminRow project={project} />}
-        getSearchText={(project) => `${project.name} ${project.customer_name} ${project.site_address}`}
+        getSearchText={getProjectSearchText}
         emptyState={<ImportEmptyState kind="projects" icon={HardHat} title={t`No projects yet`} />}
       />
     </Screen>

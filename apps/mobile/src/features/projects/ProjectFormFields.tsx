@@ -10,6 +10,7 @@ import { OptionalSelectField } from '../../ui/forms/SelectField';
 import { EmailField, TextField } from '../../ui/forms/TextField';
 import type { ValidatedForm } from '../../ui/forms/useValidatedForm';
 import { Section } from '../../ui/Section';
+import { getProjectPin } from '../positions/pin/Pin';
 import { PinField } from '../positions/PinField';
 
 interface ProjectFieldsProps {
@@ -25,7 +26,7 @@ function SitePinField({ form }: ProjectFieldsProps): ReactNode {
   return (
     <PinField
       label={t`Site on the map`}
-      value={lat === null || lon === null ? null : { lat, lon, radius_m }}
+      value={getProjectPin({ lat, lon, radius_m })}
       error={latitudeField.error ?? longitudeField.error ?? radiusField.error}
       onChange={(pin) => {
         latitudeField.onChange(pin?.lat ?? null);

@@ -10,8 +10,8 @@ import { useDraftForm } from '../../ui/forms/useDraftForm';
 import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Screen } from '../../ui/Screen';
 import { useFinishScreen } from '../../ui/useFinishScreen';
-import { ProjectFormActions } from './ProjectFormActions';
 import { ProjectFormFields } from './ProjectFormFields';
+import { ProjectStatusButton } from './ProjectStatusButton';
 
 function ProjectForm({ project }: { project?: Project }): ReactNode {
   const { t } = useLingui();
@@ -31,7 +31,7 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
     >
       <DraftNotice form={form} />
       <ProjectFormFields form={form} />
-      {project && <ProjectFormActions project={project} />}
+      {project && <ProjectStatusButton project={project} />}
     </Screen>
   );
 }

@@ -9,17 +9,18 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useToday } from '../../session/useCurrentTime';
-import { Badge, BadgeRow } from '../../ui/Badge';
+import type { BadgeProps } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
-import { usePublishedJobs } from './queries';
+import { ImportEmptyState } from '../imports/ImportEmptyState';
+import { usePublishedJobs } from '../planning/queries';
+import { getProjectSearchText } from './getProjectSearchText';
 
 function ProjectRow({ project, jobs }: { project: Project; jobs: Job[] }): ReactNode {
   const { t } = useLingui();
@@ -27,27 +28,20 @@ function ProjectRow({ project, jobs }: { project: Project; jobs: Job[] }): React
   const crewIds = new Set(jobs.filter((job) => job.project_id === project.id).map((job) => job.user_id));
   const crewCount = crewIds.size;
 
-  const badges: ComponentProps<typeof Badge>[] = [];
+  const badges: BadgeProps[] = [];
   if (crewIds.has(currentUser.id)) badges.push({ label: t`Your job today`, icon: Sun, tone: 'warning' });
-  if (crewCount > 0)
+  if (crewCount > 0) {
     badges.push({ label: t`${plural(crewCount, { one: '# person today', other: '# people today' })}`, icon: Users });
+  }
   if (project.status === 'closed') badges.push({ label: t`Closed project` });
 
   return (
     <ListRow
       title={project.name}
       subtitle={[project.customer_name, project.site_address].filter(Boolean).join('\n')}
-      statusLabel={badges.map((badge) => badge.label).join(', ')}
+      badges={badges}
       onPress={() => router.navigate(`/projects/${project.id}`)}
-    >
-      {badges.length > 0 && (
-        <BadgeRow>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </BadgeRow>
-      )}
-    </ListRow>
+    />
   );
 }
 
@@ -91,14 +85,8 @@ export function ProjectListScreen(): ReactNode {
             ...otherProjects.filter((project) => project.status === 'closed'),
           ]}
           renderItem={(project) => <ProjectRow project={project} jobs={jobs} />}
-          getSearchText={(project) => `${project.name} ${project.customer_name} ${project.site_address}`}
-          emptyState={
-            <EmptyState
-              icon={HardHat}
-              title={t`No projects yet`}
-              message={t`An admin adds these under Administration.`}
-            />
-          }
+          getSearchText={getProjectSearchText}
+          emptyState={<ImportEmptyState kind="projects" icon={HardHat} title={t`No projects yet`} />}
         />
       )}
     </Screen>

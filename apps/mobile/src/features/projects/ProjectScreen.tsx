@@ -3,6 +3,8 @@ import { hasRole } from '@groundworks/domain/users/hasRole';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Send from 'lucide-react-native/icons/send';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useReferenceData } from '../../session/ReferenceData';
 import { Button } from '../../ui/Button';
@@ -12,8 +14,17 @@ import { ProjectChat } from '../chat/ProjectChat';
 import { DiaryTab } from '../diary/DiaryTab';
 import { LoadCounter } from '../work-book/LoadCounter';
 import { WorkBookTab } from '../work-book/WorkBookTab';
-import { OverviewAction, OverviewTab } from './OverviewTab';
+import { OverviewTab } from './OverviewTab';
 import { PROJECT_TABS, type ProjectTab, ProjectTabBar } from './ProjectTabBar';
+
+function OverviewButton({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useLingui();
+  const { currentUser } = useReferenceData();
+  const { path, ...button } = hasRole(currentUser, 'foreman')
+    ? { path: '/send-report', icon: Send, label: t`Send report` }
+    : { path: '/close-day', icon: Timer, label: t`Close the day` };
+  return <Button {...button} variant="primary" onPress={() => router.navigate(`${path}?projectId=${projectId}`)} />;
+}
 
 function ProjectTabs({ project, tab }: { project: Project; tab: ProjectTab }): ReactNode {
   const { t } = useLingui();
@@ -33,7 +44,7 @@ function ProjectTabs({ project, tab }: { project: Project; tab: ProjectTab }): R
   const tabProps: Record<ProjectTab, { children: ReactNode; footer?: ReactNode }> = {
     overview: {
       children: <OverviewTab project={project} />,
-      footer: canAddRecords && <OverviewAction projectId={project.id} />,
+      footer: canAddRecords && <OverviewButton projectId={project.id} />,
     },
     'work-book': {
       children: <WorkBookTab projectId={project.id} canAddLines={canAddRecords} />,

@@ -41,7 +41,3 @@ export function filterByUserDay({ jobs, lines }: RecentWork, userId: string, dat
     lines: lines.filter((line) => line.user_id === userId && line.date === date),
   };
 }
-
-export function usePublishedJobs(date: string): Job[] | undefined {
-  return useRecords('jobs', [Q.where('date', date), Q.where('published', true)]);
-}

@@ -1,5 +1,5 @@
 import type { Period } from '@groundworks/domain/reports/periods';
-import { type ReportSummary, ReportSummarySchema } from '@groundworks/domain/reports/schemas';
+import type { ReportSummary } from '@groundworks/domain/reports/schemas';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/useFormatters';
 import { IconText } from '../../ui/IconText';
 import { ErrorNotice, Notice } from '../../ui/Notice';
-import { useServerData } from '../projects/useServerData';
+import { useReportSummary } from './useReportSummary';
 
 function RecordCounts({ summary }: { summary: ReportSummary }): ReactNode {
   const { t } = useLingui();
@@ -26,9 +26,8 @@ function RecordCounts({ summary }: { summary: ReportSummary }): ReactNode {
 export function ReportContents({ projectId, period }: { projectId: string; period: Period }): ReactNode {
   const { t } = useLingui();
   const { formatDatePattern } = useFormatters();
-  const path = `/projects/${projectId}/report-summary?from=${period.from}&to=${period.to}`;
-  const { data: summary, error, refreshData } = useServerData(path, ReportSummarySchema);
-  if (!summary) return <ErrorNotice error={error} onRetry={refreshData} />;
+  const { data: summary, error, refetch } = useReportSummary(projectId, period);
+  if (!summary) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
 
   const [firstDate] = summary.dates_without_diary;
   const dates = summary.dates_without_diary.map((date) => formatDatePattern(date, 'EEE\u00a0d\u00a0MMM')).join(', ');

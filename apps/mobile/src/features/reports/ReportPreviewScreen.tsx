@@ -5,6 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useDependencies } from '../../ports/Dependencies';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useSession } from '../../session/SessionContext';
@@ -15,8 +16,8 @@ import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Screen } from '../../ui/Screen';
 import { useConfirmation } from '../../ui/useConfirmation';
 import { ServerPdfView } from '../attachments/ServerPdfView';
+import { getReportDraftKey } from './getReportDraftKey';
 import { useUnsentCount } from './queries';
-import { getReportDraftKey } from './SendReportScreen';
 import { UnsentRecordsNotice } from './UnsentRecordsNotice';
 
 function SendButton({ input, hasUnsentRecords }: { input: ReportSendInput; hasUnsentRecords: boolean }): ReactNode {
@@ -56,8 +57,9 @@ function SendButton({ input, hasUnsentRecords }: { input: ReportSendInput; hasUn
 }
 
 function ReportPreview({ input }: { input: ReportSendInput }): ReactNode {
-  const { t, i18n } = useLingui();
-  const { project_id: projectId, from, to, language = i18n.locale } = input;
+  const { t } = useLingui();
+  const userLanguage = useLanguage();
+  const { project_id: projectId, from, to, language = userLanguage } = input;
   const project = useReferenceData().projectsById.get(projectId);
   const unsentCount = useUnsentCount(projectId, input);
   if (unsentCount === undefined) return null;

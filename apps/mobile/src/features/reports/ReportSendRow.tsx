@@ -14,7 +14,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useServerMutation } from '../../sync/useServerMutation';
-import { Badge, BadgeRow } from '../../ui/Badge';
 import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
@@ -28,7 +27,7 @@ const statusBadges: Record<ReportSend['status'], { label: MessageDescriptor; ton
 
 const failureMessages: Record<FailureReason, MessageDescriptor> = {
   mail_unavailable: msg`The mail server is not available.`,
-  recipient_rejected: msg`The mail server refused the address. Check it, and send a new report.`,
+  recipient_rejected: msg`The mail server refused the address. If it is wrong, send a new report.`,
   message_rejected: msg`The mail server refused the message. If it is too large, send a shorter period.`,
   render_failed: msg`The PDF could not be made.`,
 };
@@ -65,13 +64,9 @@ export function ReportSendRow({ send, now }: { send: ReportSend; now: Date }): R
       <ListRow
         title={send.from === send.to ? formatDate(send.to) : `${formatDate(send.from)} – ${formatDate(send.to)}`}
         subtitle={`${send.recipient}\n${formatTimestamp(send.sent_at ?? send.queued_at)} · ${senderName}`}
-        statusLabel={t(label)}
+        badges={[{ ...badge, label: t(label) }]}
         onPress={send.status === 'sent' ? () => router.navigate(`/report-sends/${send.id}`) : undefined}
-      >
-        <BadgeRow>
-          <Badge {...badge} label={t(label)} />
-        </BadgeRow>
-      </ListRow>
+      />
       {canRetryReportSend(send, now) && <RetrySection send={send} />}
     </>
   );

@@ -7,6 +7,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useToday } from '../../session/useCurrentTime';
+import { useIsOnline } from '../../sync/useSyncStatus';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
 import { DraftNotice } from '../../ui/forms/DraftNotice';
 import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
@@ -16,13 +17,10 @@ import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Screen } from '../../ui/Screen';
 import { useProjectParameter } from '../projects/useProjectParameter';
 import { languageChoices } from '../users/languageChoices';
+import { getReportDraftKey } from './getReportDraftKey';
 import { PeriodFields } from './PeriodFields';
 import { ReportContents } from './ReportContents';
 import { UnsentRecordsNotice } from './UnsentRecordsNotice';
-
-export function getReportDraftKey(projectId: string): string {
-  return `report:${projectId}`;
-}
 
 function openPreview(input: ReportSendInput): void {
   router.navigate({ pathname: '/report-preview', params: input });
@@ -31,6 +29,7 @@ function openPreview(input: ReportSendInput): void {
 function SendReportForm({ project }: { project: Project }): ReactNode {
   const { t } = useLingui();
   const { currentUser } = useReferenceData();
+  const isOnline = useIsOnline();
   const form = useDraftForm(getReportDraftKey(project.id), ReportSendInputSchema, {
     ...getShortcutPeriods(useToday()).last_7_days,
     project_id: project.id,
@@ -60,7 +59,7 @@ function SendReportForm({ project }: { project: Project }): ReactNode {
       <DraftNotice form={form} />
       <PeriodFields period={period} onChange={changePeriod} />
       <UnsentRecordsNotice projectId={project.id} period={period} />
-      {isValidPeriod(period) && <ReportContents projectId={project.id} period={period} />}
+      {isOnline && isValidPeriod(period) && <ReportContents projectId={project.id} period={period} />}
       <EmailField {...form.bindField('recipient')} label={t`Recipient`} hint={t`Replies go to your e-mail address.`} />
       <ChoiceField {...form.bindField('language')} label={t`Language of the report`} choices={languageChoices} />
     </Screen>
@@ -70,9 +69,6 @@ function SendReportForm({ project }: { project: Project }): ReactNode {
 export function SendReportScreen(): ReactNode {
   const { t } = useLingui();
   const project = useProjectParameter();
-  return project ? (
-    <SendReportForm key={project.id} project={project} />
-  ) : (
-    <MissingRecordScreen title={t`Send report`} />
-  );
+  if (!project) return <MissingRecordScreen title={t`Send report`} />;
+  return <SendReportForm key={project.id} project={project} />;
 }

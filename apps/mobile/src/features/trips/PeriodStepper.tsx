@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../session/useCurrentTime';
+import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
-import { Stepper } from '../positions/Stepper';
 
 /** Steps through months (`YYYY-MM`) or years (`YYYY`), up to the current one. */
 export function PeriodStepper({ value, onChange }: { value: string; onChange: (period: string) => void }): ReactNode {

@@ -49,11 +49,14 @@ export function TripSummary({ trip, onPress }: { trip: Trip; onPress?: () => voi
   const { t } = useLingui();
   const texts = useTripTexts(trip);
   const status = trip.state === 'confirmed' ? trip.type : trip.state;
+  const maxLineCount = onPress ? 2 : undefined;
 
   const content = (
     <>
       <View style={styles.header}>
-        <Text variant="label">{texts.title}</Text>
+        <Text variant="label" numberOfLines={maxLineCount}>
+          {texts.title}
+        </Text>
         <Text variant="heading" style={styles.distance}>
           {texts.distance}
         </Text>
@@ -65,7 +68,7 @@ export function TripSummary({ trip, onPress }: { trip: Trip; onPress?: () => voi
         <Badge {...badgeStyles[status]} label={texts.status} />
         {status === 'business' && texts.purpose === '' && <Badge tone="warning" label={t`Purpose missing`} />}
         {texts.purpose !== '' && (
-          <Text variant="detail" color="textMuted" numberOfLines={onPress && 2}>
+          <Text variant="detail" color="textMuted" numberOfLines={maxLineCount}>
             {texts.purpose}
           </Text>
         )}

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../session/useCurrentTime';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
@@ -19,15 +20,17 @@ export function HoursSummary({ projectId }: { projectId: string }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const { formatHours } = useWorkFormatters();
+  const { formatTimestamp } = useFormatters();
   const today = useToday();
   const week = getShortcutPeriods(today).this_week;
   const lines = useProjectRecords('work_lines', projectId, week.from);
-  const { data: totals } = useProjectTotals(projectId);
+  const { body: totals, staleSince } = useProjectTotals(projectId);
+  const time = staleSince && formatTimestamp(staleSince);
 
   const figures = [
     { label: t`Today`, hours: lines && sumHours(lines.filter((line) => line.date === today)) },
     { label: t`This week`, hours: lines && sumHours(filterByPeriod(lines, week)) },
-    { label: t`Hours so far`, hours: totals?.hours },
+    { label: time ? t`Up to ${time}` : t`Hours so far`, hours: totals?.hours },
   ].map(({ label, hours }) => ({ label, text: hours === undefined ? '–' : formatHours(hours) }));
 
   return (

@@ -3,6 +3,7 @@ import { getShortcutPeriods, isValidPeriod } from '@groundworks/domain/reports/p
 import { useLingui } from '@lingui/react/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useState } from 'react';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useToday } from '../../session/useCurrentTime';
 import { OptionalSelectField } from '../../ui/forms/SelectField';
@@ -15,7 +16,8 @@ import { PeriodFields } from '../reports/PeriodFields';
 import { UnsentRecordsNotice } from '../reports/UnsentRecordsNotice';
 
 export function WorkBookExportScreen(): ReactNode {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
+  const language = useLanguage();
   const { company, projects, projectsById } = useReferenceData();
   const today = useToday();
   const initialProject = useProjectParameter();
@@ -23,12 +25,8 @@ export function WorkBookExportScreen(): ReactNode {
   const [period, setPeriod] = useState(getShortcutPeriods(today).this_month);
   const mutation = useShareServerFile();
 
-  function shareWorkbook(): void {
-    const parameters = new URLSearchParams({
-      ...period,
-      language: i18n.locale,
-      ...(projectId && { project_id: projectId }),
-    });
+  function shareWorkBook(): void {
+    const parameters = new URLSearchParams({ ...period, language, ...(projectId && { project_id: projectId }) });
     const { name } = projectsById.get(projectId) ?? company;
     mutation.mutate({
       path: `/work-lines.xlsx?${parameters.toString()}`,
@@ -46,7 +44,7 @@ export function WorkBookExportScreen(): ReactNode {
           label={t`Export to Excel`}
           mutation={mutation}
           isDisabled={!isValidPeriod(period)}
-          onPress={shareWorkbook}
+          onPress={shareWorkBook}
         />
       }
     >

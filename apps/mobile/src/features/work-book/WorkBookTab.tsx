@@ -2,7 +2,7 @@ import { sumHours, sumLoads } from '@groundworks/domain/work-book/getWorkTotals'
 import type { WorkLine } from '@groundworks/domain/work-book/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { sortByName } from '../../i18n/sortByName';
@@ -64,10 +64,14 @@ export function WorkBookTab({ projectId, canAddLines }: { projectId: string; can
           <HoursSummary projectId={projectId} />
           {canAddLines && (
             <ButtonRow>
-              <Button icon={Timer} label={t`Add hours`} onPress={() => router.navigate(newLinePath)} />
               <Button
-                icon={Package}
-                label={t`Add material`}
+                icon={Plus}
+                label={t({ message: 'Add hours', context: 'after a plus icon' })}
+                onPress={() => router.navigate(newLinePath)}
+              />
+              <Button
+                icon={Plus}
+                label={t({ message: 'Add material', context: 'after a plus icon' })}
                 onPress={() => router.navigate(`${newLinePath}&kind=material`)}
               />
             </ButtonRow>

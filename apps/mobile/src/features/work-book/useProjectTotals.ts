@@ -1,6 +1,7 @@
 import { type WorkTotals, WorkTotalsSchema } from '@groundworks/domain/work-book/schemas';
-import { type ServerData, useServerData } from '../projects/useServerData';
+import { type CachedResponse, useCachedResponse } from '../../sync/useCachedResponse';
 
-export function useProjectTotals(projectId: string): ServerData<WorkTotals> {
-  return useServerData(`/projects/${projectId}/work-totals`, WorkTotalsSchema);
+/** The server computes these, because the phone holds only the recent lines. */
+export function useProjectTotals(projectId: string): CachedResponse<WorkTotals> {
+  return useCachedResponse(`/projects/${projectId}/work-totals`, WorkTotalsSchema, { refetchesAfterSync: true });
 }

@@ -1,1 +1,1 @@
-export { ExportScreen as default } from '../../../features/trips/log/ExportScreen';
+export { DriversLogExportScreen as default } from '../../../features/trips/log/DriversLogExportScreen';

@@ -3,6 +3,7 @@ import type { Member, Message } from '@groundworks/domain/chat/schemas';
 import type { User } from '@groundworks/domain/users/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
@@ -66,6 +67,11 @@ export function MessageSheet({ message, members, onClose }: MessageSheetProps): 
     },
   });
 
+  function openOutbox(): void {
+    onClose();
+    router.navigate('/outbox');
+  }
+
   return (
     <Sheet title={t`Message`} isVisible onClose={onClose}>
       <Text variant="detail" color="textMuted">
@@ -73,7 +79,12 @@ export function MessageSheet({ message, members, onClose }: MessageSheetProps): 
       </Text>
       {message.body !== '' && <Text numberOfLines={3}>{message.body}</Text>}
       {entry?.rejection_code && (
-        <Notice tone="danger" icon={CircleAlert} message={t(getErrorCodeMessage(entry.rejection_code))} />
+        <Notice
+          tone="danger"
+          icon={CircleAlert}
+          message={t(getErrorCodeMessage(entry.rejection_code))}
+          action={{ label: t`Unsent items`, onPress: openOutbox }}
+        />
       )}
       {message.body !== '' && (
         <SubmitButton

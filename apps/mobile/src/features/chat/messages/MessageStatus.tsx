@@ -15,7 +15,7 @@ import { Text } from '../../../ui/Text';
 import { type ColorName, spacing, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
-/** A context rather than a prop, so that a moved read cursor renders the ticks again and not the rows. */
+/** A context rather than a prop, so that a moved read cursor renders the statuses again and not the rows. */
 export const MembersContext = createContext<Member[]>([]);
 
 interface StatusButtonProps {
@@ -67,7 +67,7 @@ function ReadStatus({ message, isDirect, onPress, time }: MessageStatusProps & {
   );
 }
 
-/** The last line of a message: its time and, on an own message, how far it has come. */
+/** The last line of a message: its time and, on an own message, its delivery status. */
 export function MessageStatus(props: MessageStatusProps): ReactNode {
   const { message, isOwn, onPress } = props;
   const { company } = useReferenceData();

@@ -24,8 +24,9 @@ export function MissingMessagesLoader({ conversationId, missingNumber }: Missing
     isEnabled: isOnline,
   });
 
-  if (!isOnline)
+  if (!isOnline) {
     return <Notice tone="neutral" icon={CloudOff} message={t`Earlier messages load when you have coverage.`} />;
+  }
   if (error && !isLoading) return <ErrorNotice error={error} onRetry={loadNextPage} />;
   return <ActivityIndicator aria-label={t`Loading…`} color={colors.textMuted} />;
 }

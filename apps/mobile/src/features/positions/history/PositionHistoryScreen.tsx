@@ -1,33 +1,27 @@
 import { addDaysToDate } from '@groundworks/domain/common/dates';
-import { DateSchema } from '@groundworks/domain/common/fields';
 import { createListSchema } from '@groundworks/domain/common/lists';
 import { POSITION_RETENTION_DAYS, PositionSchema } from '@groundworks/domain/positions/schemas';
 import { useLingui } from '@lingui/react/macro';
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as v from 'valibot';
 import { useReferenceData } from '../../../session/ReferenceData';
-import { useSession } from '../../../session/SessionContext';
 import { useToday } from '../../../session/useCurrentTime';
+import { useServerQuery } from '../../../sync/useServerQuery';
+import { DayStepper } from '../../../ui/DayStepper';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { contentWidth, spacing } from '../../../ui/theme';
-import { DayStepper } from '../../checks/DayStepper';
+import { useDateParameter } from '../../../ui/useDateParameter';
 import { TrackMap } from './TrackMap';
 
 function DayTrack({ assetId, date }: { assetId: string; date: string }): ReactNode {
   const { t } = useLingui();
-  const { api } = useSession();
   const path = `/assets/${assetId}/positions?date=${date}`;
-  const { data, error, refetch } = useQuery({
-    queryKey: [path],
-    queryFn: () => api.fetchJson({ method: 'GET', path }, createListSchema(PositionSchema)),
-  });
+  const { data, error, refetch } = useServerQuery(path, createListSchema(PositionSchema));
 
   if (error) {
     return (
@@ -49,10 +43,10 @@ function DayTrack({ assetId, date }: { assetId: string; date: string }): ReactNo
 
 export function PositionHistoryScreen(): ReactNode {
   const { t } = useLingui();
-  const parameters = useLocalSearchParams<{ assetId: string; date?: string }>();
-  const asset = useReferenceData().assetsById.get(parameters.assetId);
+  const { assetId } = useLocalSearchParams<{ assetId: string }>();
+  const asset = useReferenceData().assetsById.get(assetId);
   const today = useToday();
-  const [date, setDate] = useState(v.is(DateSchema, parameters.date) ? parameters.date : today);
+  const [date, setDate] = useState(useDateParameter() ?? today);
   if (!asset) return <MissingRecordScreen title={t`History`} />;
 
   const earliestDate = addDaysToDate(today, -POSITION_RETENTION_DAYS);

@@ -9,7 +9,8 @@ import { mapColors } from '../map/mapColors';
 import { MarkerContent } from '../map/MarkerContent';
 import { fitCamera } from '../map/projection';
 import { useMapSize } from '../map/useMapSize';
-import { formatPointTime, TrackPanel } from './TrackPanel';
+import { formatPointTime } from './formatPointTime';
+import { TrackPanel } from './TrackPanel';
 
 /** One day's track. `positions` is not empty. */
 export function TrackMap({ positions }: { positions: Position[] }): ReactNode {

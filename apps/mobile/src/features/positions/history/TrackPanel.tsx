@@ -5,21 +5,17 @@ import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Formatters, useFormatters } from '../../../i18n/useFormatters';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { Stepper } from '../../../ui/Stepper';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { MapPanel } from '../map/MapPanel';
-import { Stepper } from '../Stepper';
+import { formatPointTime } from './formatPointTime';
 
 interface TrackPanelProps {
   summary: TrackSummary;
   selectedPoint: TimedPoint;
   onSelect: (point: TimedPoint) => void;
-}
-
-/** "07:42", or "07:10–11:32" for a stop. */
-export function formatPointTime({ position, stopEndedAt }: TimedPoint, { formatTime }: Formatters): string {
-  return stopEndedAt === null ? formatTime(position.at) : `${formatTime(position.at)}–${formatTime(stopEndedAt)}`;
 }
 
 export function TrackPanel({ summary, selectedPoint, onSelect }: TrackPanelProps): ReactNode {

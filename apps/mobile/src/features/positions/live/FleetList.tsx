@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { CardList } from '../../../ui/CardList';
-import { EmptyState } from '../../../ui/EmptyState';
+import { EmptyState, NoMatchesState } from '../../../ui/EmptyState';
 import { IconTile } from '../../../ui/IconTile';
 import { ListRow } from '../../../ui/ListRow';
 import { matchesSearch } from '../../../ui/matchesSearch';
@@ -42,6 +41,13 @@ export function FleetList({ items, onSelect }: FleetListProps): ReactNode {
     );
   }
 
+  const emptyFleetState = (
+    <EmptyState
+      icon={assetIcons.machine}
+      title={t`No machines or vehicles yet`}
+      message={t`An admin adds these under Administration.`}
+    />
+  );
   return (
     <>
       <View style={styles.search}>
@@ -50,9 +56,7 @@ export function FleetList({ items, onSelect }: FleetListProps): ReactNode {
       <CardList
         items={searchText === '' ? items : items.filter((item) => matchesSearch(getSearchText(item), searchText))}
         renderItem={renderItem}
-        emptyState={
-          <EmptyState icon={SearchX} title={t`No matches`} message={t`Search by name or registration number.`} />
-        }
+        emptyState={items.length > 0 ? <NoMatchesState /> : emptyFleetState}
         isRefreshable={false}
       />
     </>

@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useReferenceData } from '../../../session/ReferenceData';
 import { useIsOnline } from '../../../sync/useSyncStatus';
-import { ErrorNotice, Notice } from '../../../ui/Notice';
+import { ErrorNotice } from '../../../ui/Notice';
 import { PageSheet } from '../../../ui/Sheet';
 import { BaseMap } from '../map/BaseMap';
 import { type Cluster, clusterItems, getExpansionCamera } from '../map/clusterItems';
@@ -16,6 +15,7 @@ import { createFleetMarker } from './createFleetMarker';
 import { createFleetItems, hasPosition, type LocatedFleetItem } from './FleetItem';
 import { FleetList } from './FleetList';
 import { FleetMapControls } from './FleetMapControls';
+import { NoPositionsNotice } from './NoPositionsNotice';
 import { useFleetCamera } from './useFleetCamera';
 
 /** Calls `onLink` for a link to `/map?assetId=`. It then clears the parameter, so that the same link works again. */
@@ -79,14 +79,12 @@ export function FleetMap(): ReactNode {
         camera={camera}
         onCameraChange={moveCamera}
         markers={markers}
-        hasPanel={!!selectedItem}
+        hasPanel={selectedItem !== undefined}
         onLayout={onLayout}
       >
         <FleetMapControls onSearch={() => showList(items)} onShowAll={fitFleet}>
           {isOnline && <ErrorNotice error={error} onRetry={refreshPositions} />}
-          {isLoaded && locatedItems.length === 0 && (
-            <Notice icon={RadioTower} message={t`No positions yet. An admin connects trackers under Administration.`} />
-          )}
+          {isLoaded && locatedItems.length === 0 && <NoPositionsNotice />}
         </FleetMapControls>
       </BaseMap>
       {selectedItem && <AssetPanel item={selectedItem} now={now} onClose={clearSelection} />}

@@ -5,10 +5,10 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../../ports/Dependencies';
 import type { MapViewProps } from '../../../ports/MapView';
 import { useSession } from '../../../session/SessionContext';
+import { useCachedResponse } from '../../../sync/useCachedResponse';
 import { useSyncStatus } from '../../../sync/useSyncStatus';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { useCachedResponse } from '../useCachedResponse';
 import { mapColors } from './mapColors';
 import { PANEL_OVERLAP } from './MapPanel';
 
@@ -25,7 +25,7 @@ interface BaseMapProps extends Omit<MapViewProps, 'styleUrl' | 'onStyleError'> {
 /** A style that failed to load is tried again after the next sync, which shows that there is coverage. */
 function useMapStyle(): Pick<MapViewProps, 'styleUrl' | 'onStyleError'> | null {
   const { sync } = useSession();
-  const { body, isCacheLoaded } = useCachedResponse('/map-settings', MapSettingsSchema, HOUR_MS);
+  const { body, isCacheLoaded } = useCachedResponse('/map-settings', MapSettingsSchema, { staleTimeMs: HOUR_MS });
   const [failure, setFailure] = useState<{ lastSyncedAt: string | null }>();
   const hasFailed = useSyncStatus((status) => status.lastSyncedAt === failure?.lastSyncedAt);
   if (!isCacheLoaded) return null;

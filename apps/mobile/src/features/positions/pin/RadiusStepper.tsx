@@ -3,8 +3,8 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { Stepper } from '../../../ui/Stepper';
 import { Text } from '../../../ui/Text';
-import { Stepper } from '../Stepper';
 
 const RADIUS_STEPS_METERS = [25, 50, 100, 150, 200, 300, 500, 1000, 2000, 5000, 10_000];
 

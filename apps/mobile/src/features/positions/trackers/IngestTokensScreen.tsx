@@ -1,7 +1,7 @@
 import { createListSchema } from '@groundworks/domain/common/lists';
 import { type IngestToken, IngestTokenSchema } from '@groundworks/domain/positions/schemas';
 import { useLingui } from '@lingui/react/macro';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { NoContentSchema } from '../../../api/HttpClient';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useDependencies } from '../../../ports/Dependencies';
 import { useSession } from '../../../session/SessionContext';
+import { useServerQuery } from '../../../sync/useServerQuery';
 import { RowGroup } from '../../../ui/Card';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
@@ -19,26 +20,24 @@ import { Screen } from '../../../ui/Screen';
 import { useConfirmation } from '../../../ui/useConfirmation';
 import { NewIngestTokenButton } from './NewIngestTokenButton';
 
-export const INGEST_TOKENS_QUERY_KEY = ['ingest-tokens'];
-
 function IngestTokenRow({ token: { id, name, created_at } }: { token: IngestToken }): ReactNode {
   const { t } = useLingui();
   const { api } = useSession();
   const { dialogs } = useDependencies();
   const queryClient = useQueryClient();
-  const requestConfirmation = useConfirmation();
+  const confirmAction = useConfirmation();
   const time = useFormatters().formatTimestamp(created_at);
   const revokeMutation = useMutation({
     mutationFn: () => api.fetchJson({ method: 'DELETE', path: `/ingest-tokens/${id}` }, NoContentSchema),
     async onSuccess(): Promise<void> {
       dialogs.showToast(t`Key revoked`);
-      await queryClient.invalidateQueries({ queryKey: INGEST_TOKENS_QUERY_KEY });
+      await queryClient.invalidateQueries({ queryKey: ['/ingest-tokens'] });
     },
   });
 
   function confirmRevocation(): void {
     const message = t`Trackers that use this key stop updating the map and the driver's log.`;
-    requestConfirmation(
+    confirmAction(
       { title: t`Revoke ${name}?`, message, confirmLabel: t`Revoke`, isDestructive: true },
       revokeMutation.mutate,
     );
@@ -66,11 +65,7 @@ function IngestTokenRow({ token: { id, name, created_at } }: { token: IngestToke
 
 export function IngestTokensScreen(): ReactNode {
   const { t } = useLingui();
-  const { api } = useSession();
-  const { data, error, isPending, refetch } = useQuery({
-    queryKey: INGEST_TOKENS_QUERY_KEY,
-    queryFn: () => api.fetchJson({ method: 'GET', path: '/ingest-tokens' }, createListSchema(IngestTokenSchema)),
-  });
+  const { data, error, isPending, refetch } = useServerQuery('/ingest-tokens', createListSchema(IngestTokenSchema));
 
   return (
     <Screen title={t`Tracker keys`} footer={<NewIngestTokenButton />}>

@@ -11,9 +11,8 @@ import { useValidatedForm } from '../../../ui/forms/useValidatedForm';
 import { navigateBack } from '../../../ui/navigateBack';
 import { Screen } from '../../../ui/Screen';
 import { IngestTokenInstructions } from './IngestTokenInstructions';
-import { INGEST_TOKENS_QUERY_KEY } from './IngestTokensScreen';
 
-const mutationKey = ['create-ingest-token'];
+const CREATE_TOKEN_MUTATION_KEY = ['create-ingest-token'];
 
 export function NewIngestTokenScreen(): ReactNode {
   const { t } = useLingui();
@@ -21,16 +20,16 @@ export function NewIngestTokenScreen(): ReactNode {
   const queryClient = useQueryClient();
   const form = useValidatedForm(IngestTokenInputSchema, { name: '' });
   const createMutation = useMutation({
-    mutationKey,
+    mutationKey: CREATE_TOKEN_MUTATION_KEY,
     mutationFn: (body: { name: string }) =>
       api.fetchJson({ method: 'POST', path: '/ingest-tokens', body }, CreatedIngestTokenSchema),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: INGEST_TOKENS_QUERY_KEY }),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['/ingest-tokens'] }),
   });
 
   function createToken(): void {
     form.submitForm((input) => {
       // The server generates the id, so a double tap would create two tokens.
-      if (queryClient.isMutating({ mutationKey }) === 0) createMutation.mutate(input);
+      if (queryClient.isMutating({ mutationKey: CREATE_TOKEN_MUTATION_KEY }) === 0) createMutation.mutate(input);
     });
   }
 

@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useReferenceData } from '../../../session/ReferenceData';
-import { Badge, BadgeRow } from '../../../ui/Badge';
 import { IconTile } from '../../../ui/IconTile';
 import { ListRow } from '../../../ui/ListRow';
 import { assetIcons } from '../../assets/assetIcons';
@@ -25,12 +24,8 @@ export function TrackerRow({ tracker, now }: { tracker: Tracker; now: Date }): R
       title={asset?.name ?? tracker_id}
       subtitle={asset ? tracker_id : t`Not linked. Enter this tracker ID on a machine or vehicle.`}
       leading={asset ? <IconTile icon={assetIcons[asset.kind]} /> : <IconTile icon={Unlink} tone="warning" />}
-      statusLabel={contactLabel}
+      badges={[{ label: contactLabel, tone: isRecent ? 'success' : 'neutral' }]}
       onPress={() => router.navigate(asset ? `/administration/assets/${asset.id}` : '/administration/assets')}
-    >
-      <BadgeRow>
-        <Badge label={contactLabel} tone={isRecent ? 'success' : 'neutral'} />
-      </BadgeRow>
-    </ListRow>
+    />
   );
 }

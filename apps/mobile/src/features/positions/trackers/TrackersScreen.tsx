@@ -1,15 +1,14 @@
 import { createListSchema } from '@groundworks/domain/common/lists';
 import { TrackerSchema } from '@groundworks/domain/positions/schemas';
 import { useLingui } from '@lingui/react/macro';
-import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { type ReactNode, useEffect } from 'react';
 import { sortByName } from '../../../i18n/sortByName';
 import { useReferenceData } from '../../../session/ReferenceData';
-import { useSession } from '../../../session/SessionContext';
 import { useCurrentTime } from '../../../session/useCurrentTime';
+import { useServerQuery } from '../../../sync/useServerQuery';
 import { RowGroup } from '../../../ui/Card';
 import { CardList } from '../../../ui/CardList';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
@@ -24,14 +23,10 @@ const REFRESH_INTERVAL_MS = 10_000;
 
 function TrackerList(): ReactNode {
   const { t } = useLingui();
-  const { api } = useSession();
   const { assetsById } = useReferenceData();
   const isFocused = useIsFocused();
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
-  const { data, error, refetch } = useQuery({
-    queryKey: ['trackers'],
-    queryFn: () => api.fetchJson({ method: 'GET', path: '/trackers' }, createListSchema(TrackerSchema)),
-  });
+  const { data, error, refetch } = useServerQuery('/trackers', createListSchema(TrackerSchema));
   useEffect(() => {
     if (isFocused) void refetch({ cancelRefetch: false });
   }, [isFocused, now, refetch]);

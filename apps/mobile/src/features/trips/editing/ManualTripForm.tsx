@@ -1,16 +1,16 @@
 import type { Trip } from '@groundworks/domain/trips/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useDependencies } from '../../../ports/Dependencies';
 import { type ReferenceData, useReferenceData } from '../../../session/ReferenceData';
 import { useSession } from '../../../session/SessionContext';
+import { DeleteRecordButton } from '../../../ui/forms/DeleteRecordButton';
 import { DraftNotice } from '../../../ui/forms/DraftNotice';
 import { SubmitButton } from '../../../ui/forms/SubmitButton';
 import { useDraftForm } from '../../../ui/forms/useDraftForm';
+import { useNewRecordId } from '../../../ui/forms/useNewRecordId';
 import { Screen } from '../../../ui/Screen';
-import { useConfirmation } from '../../../ui/useConfirmation';
 import { useFinishScreen } from '../../../ui/useFinishScreen';
 import { ManualTripFields } from './ManualTripFields';
 import {
@@ -36,22 +36,6 @@ function createManualTrip(id: string, values: ManualTripFormOutput, { company, c
   };
 }
 
-function DeleteTripButton({ tripId, onDeleted }: { tripId: string; onDeleted: () => void }): ReactNode {
-  const { t } = useLingui();
-  const { outbox } = useSession();
-  const confirmAction = useConfirmation();
-  const mutation = useMutation({ mutationFn: () => outbox.deleteRecord('trips', tripId), onSuccess: onDeleted });
-  const confirmation = { title: t`Delete this trip?`, confirmLabel: t`Delete`, isDestructive: true };
-  return (
-    <SubmitButton
-      variant="destructive"
-      label={t`Delete trip`}
-      mutation={mutation}
-      onPress={() => confirmAction(confirmation, mutation.mutate)}
-    />
-  );
-}
-
 interface ManualTripFormProps {
   trip?: Trip;
   /** The initial values of a new trip. */
@@ -61,11 +45,11 @@ interface ManualTripFormProps {
 export function ManualTripForm({ trip, suggestions }: ManualTripFormProps): ReactNode {
   const { t } = useLingui();
   const { formatNumber } = useFormatters();
-  const { idGenerator } = useDependencies();
   const { outbox } = useSession();
   const referenceData = useReferenceData();
   const finishScreen = useFinishScreen();
-  const [id] = useState(() => trip?.id ?? idGenerator.generateId());
+  const newId = useNewRecordId();
+  const id = trip?.id ?? newId;
 
   const form = useDraftForm(
     `trip:${trip?.id ?? 'new'}`,
@@ -77,13 +61,11 @@ export function ManualTripForm({ trip, suggestions }: ManualTripFormProps): Reac
   const mutation = useMutation({
     mutationFn: (values: ManualTripFormOutput) =>
       outbox.saveRecord('trips', createManualTrip(id, values, referenceData)),
-    onSuccess: () => closeForm(t`Saved`),
+    onSuccess() {
+      form.deleteDraft();
+      finishScreen(t`Saved`);
+    },
   });
-
-  function closeForm(toastTitle: string): void {
-    form.deleteDraft();
-    finishScreen(toastTitle);
-  }
 
   return (
     <Screen
@@ -94,7 +76,9 @@ export function ManualTripForm({ trip, suggestions }: ManualTripFormProps): Reac
     >
       <DraftNotice form={form} />
       <ManualTripFields suggestedPurpose={suggestions?.purpose} tripId={id} form={form} />
-      {trip && <DeleteTripButton tripId={id} onDeleted={() => closeForm(t`Trip deleted`)} />}
+      {trip && (
+        <DeleteRecordButton table="trips" recordId={id} question={t`Delete this trip?`} onDeleted={form.deleteDraft} />
+      )}
     </Screen>
   );
 }

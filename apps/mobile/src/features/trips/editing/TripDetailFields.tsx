@@ -22,6 +22,7 @@ export function TripDetailFields({ suggestedPurpose, typeField, bindTextField }:
   function changeType(type: TripType): void {
     typeField.onChange(type);
     if (type === 'private' && purposeField.value === suggestedPurpose) purposeField.onChange('');
+    if (type === 'business' && !purposeField.value) purposeField.onChange(suggestedPurpose ?? '');
   }
 
   return (

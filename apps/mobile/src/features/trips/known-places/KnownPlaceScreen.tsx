@@ -1,11 +1,10 @@
 import { parseCoordinates } from '@groundworks/domain/trips/placeNames';
 import { TripEndSchema } from '@groundworks/domain/trips/schemas';
 import { useLingui } from '@lingui/react/macro';
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../../database/useRecords';
-import { useSession } from '../../../session/SessionContext';
+import { useServerQuery } from '../../../sync/useServerQuery';
 import { LoadingState } from '../../../ui/EmptyState';
 import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
 import { ErrorNotice } from '../../../ui/Notice';
@@ -16,18 +15,11 @@ import { KnownPlaceForm } from './KnownPlaceForm';
 /** Starts from where the trip ended, with the name that its driver typed. */
 function PlaceFromTrip({ tripId }: { tripId: string }): ReactNode {
   const { t } = useLingui();
-  const { api } = useSession();
   const trip = useRecord('trips', tripId);
-  const {
-    data: position,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['trip-end', tripId],
-    queryFn: () =>
-      api.fetchJson({ method: 'GET', path: `/trips/${encodeURIComponent(tripId)}/end-position` }, TripEndSchema),
-  });
+  const path = `/trips/${encodeURIComponent(tripId)}/end-position`;
+  const { data: position, error, refetch } = useServerQuery(path, TripEndSchema);
 
+  if (trip === null) return <MissingRecordScreen title={t`Add place`} />;
   if (!trip || !position) {
     return (
       <Screen title={t`Add place`}>

@@ -1,5 +1,3 @@
-import { addDaysToDate } from '@groundworks/domain/common/dates';
-import { SYNC_WINDOW_DAYS } from '@groundworks/domain/sync/schemas';
 import { sumKm } from '@groundworks/domain/trips/createLogRows';
 import { getMonth, getPeriodDates } from '@groundworks/domain/trips/periods';
 import { useLingui } from '@lingui/react/macro';
@@ -17,6 +15,7 @@ import { ButtonRow } from '../../../ui/ButtonRow';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { useWindowStartDate } from '../../projects/queries';
 import { PeriodStepper } from '../PeriodStepper';
 import { type TripFilter, useMonthTrips } from '../queries';
 import { useKmFormatter } from '../useKmFormatter';
@@ -25,7 +24,7 @@ import { TripList } from './TripList';
 /** Loads the part of `month` that is older than a first pull's window. */
 function useMonthHistory(filter: TripFilter, month: string): History {
   const { from, to } = getPeriodDates(month);
-  const windowStartDate = addDaysToDate(useToday(), -SYNC_WINDOW_DAYS);
+  const windowStartDate = useWindowStartDate();
   return useHistory({
     table: 'trips',
     path: '/trips',

@@ -61,7 +61,7 @@ export function TripList({ trips, emptyState, header, footer }: TripListProps): 
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
       ListFooterComponent={<View style={[styles.row, styles.footer]}>{footer}</View>}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.row}>{emptyState}</View>}
       refreshControl={<SyncRefreshControl />}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
@@ -71,7 +71,14 @@ export function TripList({ trips, emptyState, header, footer }: TripListProps): 
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  row: { ...contentWidth, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  // In a browser, the list's header and footer are not in a flex container, so they need the automatic margins.
+  row: {
+    ...contentWidth,
+    marginHorizontal: 'auto',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
   date: { marginTop: spacing.xs },
   footer: { paddingBottom: spacing.lg },
 });

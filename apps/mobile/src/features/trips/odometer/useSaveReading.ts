@@ -2,10 +2,9 @@ import { isPlausibleReading } from '@groundworks/domain/trips/isPlausibleReading
 import type { OdometerReading, OdometerReadingInput } from '@groundworks/domain/trips/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useDependencies } from '../../../ports/Dependencies';
 import { useReferenceData } from '../../../session/ReferenceData';
 import { useSession } from '../../../session/SessionContext';
+import { useNewRecordId } from '../../../ui/forms/useNewRecordId';
 import { useConfirmation } from '../../../ui/useConfirmation';
 import { useKmFormatter } from '../useKmFormatter';
 
@@ -19,11 +18,10 @@ interface ReadingSaver {
 export function useSaveReading(readings: OdometerReading[], onSuccess: () => void): ReadingSaver {
   const { t } = useLingui();
   const formatKm = useKmFormatter();
-  const { idGenerator } = useDependencies();
   const { company } = useReferenceData();
   const { outbox, userId } = useSession();
   const confirmAction = useConfirmation();
-  const [id] = useState(() => idGenerator.generateId());
+  const id = useNewRecordId();
   const mutation = useMutation({
     mutationFn: (input: OdometerReadingInput) =>
       outbox.saveRecord('odometer_readings', { ...input, id, company_id: company.id, user_id: userId, updated_at: '' }),

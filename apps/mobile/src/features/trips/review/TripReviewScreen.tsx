@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useState } from 'react';
 import { useReferenceData } from '../../../session/ReferenceData';
-import { Badge } from '../../../ui/Badge';
 import { RowGroup } from '../../../ui/Card';
 import { CardList } from '../../../ui/CardList';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -26,25 +25,21 @@ interface LogOwner {
   reg_no?: string | null;
 }
 
-function LogOwnerRow({
-  owner,
-  leading,
-  tripCount,
-}: {
+interface LogOwnerRowProps {
   owner: LogOwner;
   leading: ReactNode;
   tripCount: number;
-}): ReactNode {
+}
+
+function LogOwnerRow({ owner, leading, tripCount }: LogOwnerRowProps): ReactNode {
   const { t } = useLingui();
-  const statusLabel =
-    tripCount > 0 ? t`${plural(tripCount, { one: '# unconfirmed', other: '# unconfirmed' })}` : undefined;
+  const label = t`${plural(tripCount, { one: '# unconfirmed', other: '# unconfirmed' })}`;
   return (
     <ListRow
       title={owner.name}
       subtitle={owner.is_active ? (owner.reg_no ?? undefined) : t`Deactivated`}
       leading={leading}
-      trailing={statusLabel && <Badge tone="warning" label={statusLabel} />}
-      statusLabel={statusLabel}
+      badges={tripCount > 0 ? [{ label, tone: 'warning' }] : []}
       onPress={() => router.navigate(`/trips/review/${owner.id}`)}
     />
   );
@@ -71,6 +66,9 @@ export function TripReviewScreen(): ReactNode {
   const unconfirmedTrips = useUnconfirmedTrips() ?? [];
   const [groupField, setGroupField] = useState<GroupField>('user_id');
   const owners: LogOwner[] = groupField === 'user_id' ? users : assets.filter((asset) => asset.kind === 'vehicle');
+  const items = owners
+    .map((owner) => ({ ...owner, tripCount: unconfirmedTrips.filter((trip) => trip[groupField] === owner.id).length }))
+    .sort((first, second) => second.tripCount - first.tripCount || Number(second.is_active) - Number(first.is_active));
 
   const header = (
     <>
@@ -92,12 +90,12 @@ export function TripReviewScreen(): ReactNode {
     <Screen title={t`Driver's log review`} isScrollable={false}>
       <CardList
         header={header}
-        items={[...owners.filter((owner) => owner.is_active), ...owners.filter((owner) => !owner.is_active)]}
+        items={items}
         renderItem={(owner) => (
           <LogOwnerRow
             owner={owner}
             leading={groupField === 'user_id' ? <Avatar name={owner.name} /> : <IconTile icon={assetIcons.vehicle} />}
-            tripCount={unconfirmedTrips.filter((trip) => trip[groupField] === owner.id).length}
+            tripCount={owner.tripCount}
           />
         )}
         getSearchText={(owner) => `${owner.name} ${owner.reg_no ?? ''}`}

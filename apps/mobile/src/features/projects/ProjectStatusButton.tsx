@@ -6,7 +6,7 @@ import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
 import { useConfirmation } from '../../ui/useConfirmation';
 import { useFinishScreen } from '../../ui/useFinishScreen';
 
-export function ProjectFormActions({ project }: { project: Project }): ReactNode {
+export function ProjectStatusButton({ project }: { project: Project }): ReactNode {
   const { t } = useLingui();
   const confirmAction = useConfirmation();
   const finishScreen = useFinishScreen();

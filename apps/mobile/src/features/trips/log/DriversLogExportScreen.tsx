@@ -116,13 +116,10 @@ function ExportForm({ assetId, month }: { assetId: string; month: string }): Rea
   );
 }
 
-export function ExportScreen(): ReactNode {
+export function DriversLogExportScreen(): ReactNode {
   const { t } = useLingui();
   const assetId = useDefaultVehicleId();
   const month = v.parse(v.fallback(LogPeriodSchema, getMonth(useToday())), useLocalSearchParams().month);
-  return assetId === undefined ? (
-    <Screen title={t`Export driver's log`} />
-  ) : (
-    <ExportForm assetId={assetId} month={month} />
-  );
+  if (assetId === undefined) return <Screen title={t`Export driver's log`} />;
+  return <ExportForm assetId={assetId} month={month} />;
 }

@@ -1,0 +1,3 @@
+export function getReportDraftKey(projectId: string): string {
+  return `report:${projectId}`;
+}
