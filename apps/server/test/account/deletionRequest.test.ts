@@ -12,7 +12,7 @@ test('signs the user out on every device', async () => {
 
   await fetchBody(operator, 'POST', '/me/deletion-request');
 
-  expect(await sendRequest(otherDevice, 'GET', '/sync')).toMatchObject(createRefusal(401, 'unauthorized'));
+  expect(await sendRequest(otherDevice, 'GET', '/sync')).toMatchObject(createRefusal(401, 'deletion_requested'));
 });
 
 test('refuses a new sign-in', async () => {
