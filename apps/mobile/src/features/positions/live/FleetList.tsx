@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../ui/Badge';
 import { CardList } from '../../../ui/CardList';
 import { EmptyState, NoMatchesState } from '../../../ui/EmptyState';
 import { IconTile } from '../../../ui/IconTile';
@@ -28,14 +27,13 @@ export function FleetList({ items, onSelect }: FleetListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
 
   function renderItem({ id, asset, position, status }: FleetItem): ReactNode {
-    const statusLabel = position ? t(statusLabels[status]) : t`No position`;
+    const label = position ? t(statusLabels[status]) : t`No position`;
     return (
       <ListRow
         title={asset.name}
         subtitle={asset.reg_no ?? undefined}
         leading={<IconTile icon={assetIcons[asset.kind]} />}
-        trailing={<Badge label={statusLabel} tone={statusTones[status]} />}
-        statusLabel={statusLabel}
+        badges={[{ label, tone: statusTones[status] }]}
         onPress={() => onSelect(id)}
       />
     );

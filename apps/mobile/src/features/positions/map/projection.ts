@@ -5,8 +5,8 @@ import type { MapCamera } from '../../../ports/MapView';
 const TILE_SIZE = 512;
 // Web Mercator places the poles at infinity.
 const MAX_LATITUDE = 85;
-// Leaves room for a marker's label, and for the controls above the map.
-const FIT_PADDING = { x: 72, y: 104 };
+// Leaves room for the widest marker label, and for the controls above the map.
+const FIT_PADDING = { x: 100, y: 104 };
 const MIN_FIT_SIZE = 80;
 const SOUTHERN_SWEDEN_CAMERA: MapCamera = { center: { lat: 59, lon: 15.5 }, zoom: 4.5 };
 
