@@ -18,6 +18,22 @@ pdfmake.setFonts({ Roboto: fontPaths });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => Object.values(fontPaths).includes(path));
 
+// Symbols that carry meaning and that the font lacks, each with the nearest text that it has.
+const SYMBOL_REPLACEMENTS = [
+  { pattern: /[→⇒⟶➔➜➡]/gu, text: '->' },
+  { pattern: /[←⇐⟵⬅]/gu, text: '<-' },
+  { pattern: /[↔⇔]/gu, text: '<->' },
+  { pattern: /[↑⬆]/gu, text: '^' },
+  { pattern: /[↓⬇]/gu, text: 'v' },
+  { pattern: /[✓✔✅☑]/gu, text: '√' },
+  { pattern: /[✕✖✗✘❌☒]/gu, text: '×' },
+  { pattern: /☐/gu, text: '[ ]' },
+  { pattern: /[⌀∅]/gu, text: 'Ø' },
+  { pattern: /℃/gu, text: '°C' },
+  // A narrow no-break space becomes a no-break space of normal width.
+  { pattern: /\u202f/gu, text: '\u00a0' },
+];
+
 // The font has no emoji, and would draw an empty box for each code point. It does have ©, ® and ™.
 const EMOJI_PATTERN = /(?![©®™#*\d])[\p{Extended_Pictographic}\p{Emoji_Component}]/gu;
 const CONTROL_CHARACTER_PATTERN = /(?![\n\t])\p{Control}/gu;
@@ -27,9 +43,13 @@ const CONTROL_CHARACTER_PATTERN = /(?![\n\t])\p{Control}/gu;
  * @param {unknown} value
  * @returns {unknown}
  */
-function removeUnprintableCharacters(_key, value) {
+function replaceUnprintableCharacters(_key, value) {
   if (typeof value !== 'string') return value;
-  return value.normalize('NFC').replace(EMOJI_PATTERN, '').replace(CONTROL_CHARACTER_PATTERN, '');
+  const replacedText = SYMBOL_REPLACEMENTS.reduce(
+    (result, { pattern, text }) => result.replace(pattern, text),
+    value.normalize('NFC'),
+  );
+  return replacedText.replace(EMOJI_PATTERN, '').replace(CONTROL_CHARACTER_PATTERN, '');
 }
 
 /**
@@ -40,7 +60,7 @@ function removeUnprintableCharacters(_key, value) {
  */
 export default function renderPdf(task) {
   /** @type {PdfTask} */
-  const printableTask = JSON.parse(JSON.stringify(task, removeUnprintableCharacters));
+  const printableTask = JSON.parse(JSON.stringify(task, replaceUnprintableCharacters));
   const { definition, footerText, pageLabels, ruleColor, sideMargin } = printableTask;
 
   pdfmake.setTableLayouts({

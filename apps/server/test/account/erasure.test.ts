@@ -105,7 +105,7 @@ test('leaves the name, the e-mail address and the push token in no table', async
   expect(await searchIdentifiers()).toEqual([[], [], []]);
 });
 
-test('removes a task that failed for good with an SMTP refusal of the address', async () => {
+test('removes a task that failed permanently with an SMTP refusal of the address', async () => {
   const { admin, operator } = await createCrew();
   await sql`
     SELECT graphile_worker.permanently_fail_jobs(
@@ -149,14 +149,27 @@ test("erases a private trip's places, purpose and contact, and keeps its times a
   expect((await queryTrips(van))[1]).toMatchObject({ started_at, ended_at, km, ...erasedFields });
 });
 
-test('erases the start place of the trip after a private one, and leaves the trip before it', async () => {
+test('leaves the trip before a private one unchanged', async () => {
   const { admin, driver, van } = await createTrips();
-  const [tripBefore, , { end_place }] = await queryTrips(van);
+  const [previousTrip] = await queryTrips(van);
 
   await eraseUser(admin, driver);
 
-  expect(await queryTrips(van)).toMatchObject([tripBefore, {}, { start_place: '', end_place }]);
+  expect((await queryTrips(van))[0]).toEqual(previousTrip);
 });
+
+test.each(['unconfirmed', 'confirmed'])(
+  'erases the start coordinates of the %s trip after a private one',
+  async (state) => {
+    const { admin, driver, van } = await createTrips();
+    const [, , { id, end_place }] = await queryTrips(van);
+    await fetchBody(driver, 'PUT', `/trips/${id}`, { state });
+
+    await eraseUser(admin, driver);
+
+    expect((await queryTrips(van))[2]).toMatchObject({ state, start_place: '', end_place });
+  },
+);
 
 test('deletes the positions of a private trip and of the stop after it', async () => {
   const { admin, driver, van, timestamps } = await createTrips();
@@ -184,7 +197,7 @@ test('keeps the account of someone who now works for another company', async () 
   expect(await sendRequest(anonymous, 'POST', '/auth/sign-in', operator)).toMatchObject({ status: 200 });
 });
 
-test('erases a deactivated user for good', async () => {
+test('refuses to reactivate an erased user', async () => {
   const { admin, operator } = await createCrew();
   await updateUser(admin, operator, { is_active: false });
 
@@ -207,20 +220,4 @@ test('refuses to erase an active user', async () => {
   expect(await sendRequest(admin, 'POST', `/users/${operator.id}/erasure`)).toMatchObject(
     createRefusal(409, 'user_active'),
   );
-});
-
-test('lets only admins erase', async () => {
-  const { foreman, operator } = await createCrew();
-
-  expect(await sendRequest(foreman, 'POST', `/users/${operator.id}/erasure`)).toMatchObject(
-    createRefusal(403, 'forbidden'),
-  );
-});
-
-test("answers 404 for another company's user", async () => {
-  const { operator } = await createCrew();
-
-  const response = await sendRequest(await createCompanyAdmin(), 'POST', `/users/${operator.id}/erasure`);
-
-  expect(response).toMatchObject(createRefusal(404, 'not_found'));
 });

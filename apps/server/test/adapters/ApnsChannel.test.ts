@@ -33,7 +33,7 @@ test.each([
   [403, 'InvalidProviderToken', 'refused'],
 ])('reads %i %s as %s', async (status, reason, expected) => {
   const apns = await startApnsServer();
-  apns.answer = { status, body: { reason } };
+  apns.response = { status, body: { reason } };
 
   expect(await apns.channel.deliverMessage('a1b2', message)).toMatchObject({ status: expected });
 });
@@ -44,7 +44,7 @@ test.each([
   [503, 'ServiceUnavailable'],
 ])('rejects on %i, so that the task retries', async (status, reason) => {
   const apns = await startApnsServer();
-  apns.answer = { status, body: { reason } };
+  apns.response = { status, body: { reason } };
 
   await expect(apns.channel.deliverMessage('a1b2', message)).rejects.toThrow(`status ${status}`);
 });

@@ -46,7 +46,7 @@ test.each([
 
 test('requests a new OAuth token after a 401', async () => {
   const fcm = await startFcmServer();
-  fcm.answer = { status: 401 };
+  fcm.response = { status: 401 };
   await fcm.channel.deliverMessage('a1', message);
 
   await fcm.channel.deliverMessage('a1', message);
@@ -60,21 +60,21 @@ test.each([
   [403, 'SENDER_ID_MISMATCH', 'refused'],
 ])('reads %i %s as %s', async (status, errorCode, expected) => {
   const fcm = await startFcmServer();
-  fcm.answer = createFcmError(status, errorCode);
+  fcm.response = createFcmError(status, errorCode);
 
   expect(await fcm.channel.deliverMessage('a1', message)).toMatchObject({ status: expected });
 });
 
 test('passes on the Retry-After delay of a 429', async () => {
   const fcm = await startFcmServer();
-  fcm.answer = createFcmError(429, 'QUOTA_EXCEEDED', { 'retry-after': '120' });
+  fcm.response = createFcmError(429, 'QUOTA_EXCEEDED', { 'retry-after': '120' });
 
   await expect(fcm.channel.deliverMessage('a1', message)).rejects.toMatchObject({ retryAfterMs: 120_000 });
 });
 
 test('rejects on a 503 without a JSON body, so that the task retries', async () => {
   const fcm = await startFcmServer();
-  fcm.answer = { status: 503 };
+  fcm.response = { status: 503 };
 
   await expect(fcm.channel.deliverMessage('a1', message)).rejects.toThrow('status 503');
 });

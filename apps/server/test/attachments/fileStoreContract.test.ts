@@ -56,13 +56,16 @@ function defineContractTests(createStore) {
     expect(String(await readContent('company/kept'))).toBe('whole');
   });
 
-  test('deletes a file, and accepts a repeat', async () => {
+  test('deletes a file', async () => {
     await fileStore.writeFile('company/deleted', Buffer.from('content'));
 
     await fileStore.deleteFile('company/deleted');
-    await fileStore.deleteFile('company/deleted');
 
     await expect(fileStore.readFile('company/deleted')).rejects.toThrow(MissingFileError);
+  });
+
+  test('accepts the deletion of a missing file', async () => {
+    await expect(fileStore.deleteFile('company/missing')).resolves.toBeUndefined();
   });
 
   test('deletes a directory, and not one whose name starts the same', async () => {

@@ -144,7 +144,7 @@ test.each([
   ['application/pdf', createPdf()],
   ['image/vnd.dwg', Buffer.from('AC1032\0\0\0\0\0')],
   ['image/vnd.dxf', Buffer.from('  0\nSECTION\n  2\nHEADER\n')],
-])('judges %s by content, whatever the name says', async (expectedMime, content) => {
+])('detects %s by content, whatever the name says', async (expectedMime, content) => {
   const user = await createCompanyAdmin();
 
   const id = await uploadAttachment(user, { content, fileName: 'notes.txt' });
@@ -153,14 +153,21 @@ test.each([
 });
 
 test.each(['<svg xmlns="http://www.w3.org/2000/svg"/>', '<!doctype html><p>Hello', 'PK\x03\x04', 'II*\0\xff'])(
-  'refuses and deletes %j named photo.jpg',
+  'refuses %j named photo.jpg',
   async (text) => {
     const { user, id, content } = await startUpload(Buffer.from(text, 'latin1'));
 
     expect(await sendChunk(user, id, 0, content)).toMatchObject(createRefusal(415, 'unsupported_file_type'));
-    expect(await listStoredFiles(user.company_id)).toEqual([]);
   },
 );
+
+test('deletes the chunks of a file whose type is refused', async () => {
+  const { user, id, content } = await startUpload(Buffer.from('<!doctype html>'));
+
+  await sendChunk(user, id, 0, content);
+
+  expect(await listStoredFiles(user.company_id)).toEqual([]);
+});
 
 test.each(['Ritning åäö.pdf', 'Схема 🚧.pdf', 'a "b"; c=50%25.pdf', 'line\r\nbreak.pdf', ' spaces .pdf'])(
   'returns the file name %j unchanged',
@@ -182,7 +189,7 @@ test('keeps the bytes that arrived before the connection was cut', async () => {
   await expect.poll(() => fetchOffset(upload.user, upload.id)).toBe('300');
 });
 
-test('lets a retry overtake a stalled request, and discards what that one sent', async () => {
+test('discards the bytes of a stalled request that ends after its retry', async () => {
   const { user, id, content } = await startUpload();
   const stalledRequest = await startStalledRequest({ user, id, content });
 
@@ -205,7 +212,7 @@ test('finishes at the next request when it failed after storing the last chunk',
   expect((await downloadAttachment(user, id)).content).toEqual(content);
 });
 
-test('forgets an upload whose chunks are missing, as after a restore', async () => {
+test('discards an upload whose chunks are missing, as after a restore', async () => {
   const { user, id, content } = await startUpload();
   await sendChunk(user, id, 0, content.subarray(0, 300));
   await testServer.fileStore.deleteDirectory(user.company_id);

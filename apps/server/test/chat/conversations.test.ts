@@ -59,9 +59,11 @@ test('refuses a conversation with oneself', async () => {
 });
 
 test("refuses a conversation with another company's user", async () => {
-  const stranger = await createCompanyAdmin();
+  const otherAdmin = await createCompanyAdmin();
 
-  const response = await sendRequest(await createCompanyAdmin(), 'POST', '/conversations', { user_ids: [stranger.id] });
+  const response = await sendRequest(await createCompanyAdmin(), 'POST', '/conversations', {
+    user_ids: [otherAdmin.id],
+  });
 
   expect(response).toMatchObject(createRefusal(404, 'not_found'));
 });
@@ -86,12 +88,14 @@ test('lets any member rename a group', async () => {
 
 test('lets any member add someone to a group', async () => {
   const { admin, operator, conversation } = await createGroupConversation();
-  const newcomer = await createUser(admin);
+  const newMember = await createUser(admin);
   await sendMessage(operator, conversation.id, 'Welcome');
 
-  await fetchBody(operator, 'POST', `/conversations/${conversation.id}/members`, { user_ids: [newcomer.id, admin.id] });
+  await fetchBody(operator, 'POST', `/conversations/${conversation.id}/members`, {
+    user_ids: [newMember.id, admin.id],
+  });
 
-  expect(await fetchMessageBodies(newcomer, conversation.id)).toEqual(['Welcome']);
+  expect(await fetchMessageBodies(newMember, conversation.id)).toEqual(['Welcome']);
 });
 
 test('refuses a third member in a direct conversation', async () => {

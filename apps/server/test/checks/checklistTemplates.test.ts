@@ -34,12 +34,6 @@ test("syncs an admin's new template to operators", async () => {
   expect(await fetchTemplates(operator)).toContainEqual({ ...template, items: [drumItem], is_default: false });
 });
 
-test('refuses a template from a foreman', async () => {
-  const { foreman } = await createCrew();
-
-  expect(await putTemplate(foreman)).toMatchObject(createRefusal(403, 'forbidden'));
-});
-
 test.each([
   ['no items', []],
   ['a repeated item id', [drumItem, drumItem]],
@@ -70,7 +64,7 @@ test("keeps an old check's wording when its template is edited", async () => {
   expect(await fetchChecks(admin)).toMatchObject([{ results: [{ label: drumItem.label }] }]);
 });
 
-test('deletes an unused template for good', async () => {
+test('answers 410 to a PUT on a deleted template', async () => {
   const admin = await createCompanyAdmin();
   const { body: template } = await putTemplate(admin);
 

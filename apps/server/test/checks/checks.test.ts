@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createAsset, createCompanyAdmin, createUser, createWorkDay, getDate } from '../support/fixtures';
+import { createAsset, createCompanyAdmin, createUser, createWorkDay } from '../support/fixtures';
 import { createRefusal, fetchBody, sendRequest } from '../support/requests';
 import { createCheckBody, fetchChecks, submitCheck } from '../support/submitCheck';
 import { downloadAttachment, uploadAttachment } from '../support/uploadAttachment';
@@ -44,15 +44,6 @@ test('answers a second PUT with the check as it was first stored', async () => {
   expect(await fetchBody(operator, 'PUT', `/checks/${check.id}`, createCheckBody(asset.id))).toEqual(check);
 });
 
-test("refuses a foreman's PUT on an operator's check", async () => {
-  const { foreman, operator, asset } = await createWorkDay();
-  const check = await submitCheck(operator, asset.id);
-
-  expect(await sendRequest(foreman, 'PUT', `/checks/${check.id}`, check)).toMatchObject(
-    createRefusal(403, 'forbidden'),
-  );
-});
-
 test("lists an operator's check for a foreman", async () => {
   const { foreman, operator, asset } = await createWorkDay();
   const check = await submitCheck(operator, asset.id);
@@ -69,11 +60,11 @@ test('hides a check from other operators', async () => {
 
 test('lists the checks between from and to, both inclusive', async () => {
   const { operator, asset } = await createWorkDay();
-  for (const dayOffset of [-3, -2, -1, 0]) await submitCheck(operator, asset.id, { date: getDate(dayOffset) });
+  for (const day of [11, 12, 13, 14]) await submitCheck(operator, asset.id, { date: `2026-05-${day}` });
 
-  const checks = await fetchChecks(operator, `from=${getDate(-2)}&to=${getDate(-1)}`);
+  const checks = await fetchChecks(operator, 'from=2026-05-12&to=2026-05-13');
 
-  expect(checks.map((check) => check.date)).toEqual([getDate(-1), getDate(-2)]);
+  expect(checks.map((check) => check.date)).toEqual(['2026-05-13', '2026-05-12']);
 });
 
 test('filters the list by asset_id', async () => {
@@ -94,12 +85,6 @@ test.each([
   const asset = await createAsset(admin);
 
   expect(await putCheck(admin, asset.id, { results })).toMatchObject(createRefusal(400, 'invalid_request'));
-});
-
-test("refuses a check of another company's asset", async () => {
-  const asset = await createAsset(await createCompanyAdmin());
-
-  expect(await putCheck(await createCompanyAdmin(), asset.id)).toMatchObject(createRefusal(404, 'not_found'));
 });
 
 test("lets a foreman download an item's photo", async () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createCompanyAdmin, createCrew, createProject, createUser, createWorkDay, getDate } from '../support/fixtures';
+import { createCompanyAdmin, createCrew, createProject, createUser, createWorkDay } from '../support/fixtures';
 import { changeDeviationStatus, deviationBody, fetchDeviations, reportDeviation } from '../support/reportDeviation';
 import { createRefusal, pullChanges, sendRequest } from '../support/requests';
+import { clock } from '../support/testServer';
 import { createPdf, downloadAttachment, uploadAttachment } from '../support/uploadAttachment';
 
 function putDeviation(user, overrides, id = randomUUID()) {
@@ -32,10 +33,12 @@ test("dates a queued deviation by created_at in the company's time zone", async 
   expect(deviation).toMatchObject({ created_at: '2024-05-12T22:30:00.000Z', date: '2024-05-13' });
 });
 
-test('dates a deviation from a fast clock today', async () => {
+test("dates a deviation by the server's clock when created_at is in the future", async () => {
+  clock.setTime('2026-05-12T10:00:00Z');
+
   const deviation = await reportDeviation(await createCompanyAdmin(), { created_at: '2099-01-01T00:00:00Z' });
 
-  expect(deviation.date).toBe(getDate());
+  expect(deviation.date).toBe('2026-05-12');
 });
 
 test('accepts a deviation that was queued before its project closed', async () => {

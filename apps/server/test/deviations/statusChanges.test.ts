@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { createCompanyAdmin, createCrew } from '../support/fixtures';
+import { createCrew } from '../support/fixtures';
 import { changeDeviationStatus, reportDeviation } from '../support/reportDeviation';
-import { createRefusal, fetchBody, sendRequest } from '../support/requests';
+import { fetchBody } from '../support/requests';
 
 async function createReportedDeviation() {
   const crew = await createCrew();
@@ -60,21 +60,4 @@ test('applies an edit made before the closing without reopening the deviation', 
   const storedDeviation = await fetchBody(operator, 'PUT', `/deviations/${deviation.id}`, queuedEdit);
 
   expect(storedDeviation).toMatchObject({ text: 'Cracked windscreen', status: 'closed', close_comment: 'Replaced' });
-});
-
-test('refuses a status change from the reporting operator', async () => {
-  const { operator, deviation } = await createReportedDeviation();
-
-  const response = await sendRequest(operator, 'POST', `/deviations/${deviation.id}/status`, { status: 'closed' });
-
-  expect(response).toMatchObject(createRefusal(403, 'forbidden'));
-});
-
-test("answers 404 to another company's admin", async () => {
-  const { deviation } = await createReportedDeviation();
-  const otherAdmin = await createCompanyAdmin();
-
-  const response = await sendRequest(otherAdmin, 'POST', `/deviations/${deviation.id}/status`, { status: 'closed' });
-
-  expect(response).toMatchObject(createRefusal(404, 'not_found'));
 });

@@ -1,18 +1,18 @@
 import { expect, test } from 'vitest';
 import { createAsset, createCompanyAdmin, createCrew } from '../support/fixtures';
 import { pullChanges } from '../support/requests';
-import { getImportErrors, importFile, listRecords } from './importRequests';
+import { fetchImportErrors, fetchRecords, importFile } from './importRequests';
 
 test('creates an asset from every column', async () => {
   const { admin, operator } = await createCrew();
-  const template = (await listRecords(admin, 'checklist_templates')).find(({ name }) => name === 'Truck');
+  const template = (await fetchRecords(admin, 'checklist_templates')).find(({ name }) => name === 'Truck');
 
   await importFile(admin, 'assets', [
     'Namn;Typ;Reg.nr;Tracker ID;Besiktning (ÅÅÅÅ-MM-DD);Förare;Checklista',
     'Lastbil 2;FORDON;MLB 482;004471;2027-05-12;erik operator;Truck',
   ]);
 
-  expect(await listRecords(admin, 'assets')).toMatchObject([
+  expect(await fetchRecords(admin, 'assets')).toMatchObject([
     {
       name: 'Lastbil 2',
       kind: 'vehicle',
@@ -31,7 +31,7 @@ test('renames the asset that has the registration, however it is spaced', async 
 
   await importFile(admin, 'assets', ['Namn;Regnr', 'Servicebil 4;mlb735']);
 
-  expect(await listRecords(admin, 'assets')).toMatchObject([{ id, name: 'Servicebil 4' }]);
+  expect(await fetchRecords(admin, 'assets')).toMatchObject([{ id, name: 'Servicebil 4' }]);
 });
 
 test('adds a registration to the asset that has the name', async () => {
@@ -40,7 +40,7 @@ test('adds a registration to the asset that has the name', async () => {
 
   await importFile(admin, 'assets', ['Namn;Regnr', 'Bil 4;MLB 735']);
 
-  expect(await listRecords(admin, 'assets')).toMatchObject([{ id, reg_no: 'MLB 735' }]);
+  expect(await fetchRecords(admin, 'assets')).toMatchObject([{ id, reg_no: 'MLB 735' }]);
 });
 
 test('writes nothing the second time, also when assets share a name', async () => {
@@ -66,7 +66,7 @@ test('keeps the values of empty cells and missing columns', async () => {
 
   await importFile(admin, 'assets', ['Namn;Regnr;Tracker;Besiktning', 'Bil 4;-;;2027-05-12']);
 
-  expect(await listRecords(admin, 'assets')).toMatchObject([{ ...fields, inspection_due_date: '2027-05-12' }]);
+  expect(await fetchRecords(admin, 'assets')).toMatchObject([{ ...fields, inspection_due_date: '2027-05-12' }]);
 });
 
 test('swaps the trackers of two assets', async () => {
@@ -75,14 +75,14 @@ test('swaps the trackers of two assets', async () => {
 
   await importFile(admin, 'assets', ['Namn;Tracker', 'Bil 4;TRK-2', 'Bil 5;TRK-1']);
 
-  expect(await listRecords(admin, 'assets')).toMatchObject([{ tracker_id: 'TRK-2' }, { tracker_id: 'TRK-1' }]);
+  expect(await fetchRecords(admin, 'assets')).toMatchObject([{ tracker_id: 'TRK-2' }, { tracker_id: 'TRK-1' }]);
 });
 
 test("refuses a stored asset's tracker", async () => {
   const admin = await createCompanyAdmin();
   await createAsset(admin, { tracker_id: 'TRK-1' });
 
-  expect(await getImportErrors(admin, 'assets', ['Namn;Typ;Tracker', 'Bil 4;Fordon;TRK-1'])).toEqual([
+  expect(await fetchImportErrors(admin, 'assets', ['Namn;Typ;Tracker', 'Bil 4;Fordon;TRK-1'])).toEqual([
     [2, 'Tracker', 'tracker_in_use'],
   ]);
 });
@@ -92,7 +92,7 @@ test('refuses a name that two stored assets have', async () => {
   await createAsset(admin, { name: 'Volvo' });
   await createAsset(admin, { name: 'Volvo' });
 
-  expect(await getImportErrors(admin, 'assets', ['Namn;Typ', 'Volvo;Fordon'])).toEqual([
+  expect(await fetchImportErrors(admin, 'assets', ['Namn;Typ', 'Volvo;Fordon'])).toEqual([
     [2, 'Namn', 'ambiguous_match'],
   ]);
 });
@@ -107,5 +107,5 @@ test.each([
 ])('refuses the row %s in column %s as %s', async (line, column, reason) => {
   const lines = ['Namn;Typ;IMEI;Besiktning;Förare', line];
 
-  expect(await getImportErrors(await createCompanyAdmin(), 'assets', lines)).toEqual([[2, column, reason]]);
+  expect(await fetchImportErrors(await createCompanyAdmin(), 'assets', lines)).toEqual([[2, column, reason]]);
 });

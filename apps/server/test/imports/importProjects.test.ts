@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { createCompanyAdmin, createCrew, createProject, inviteUser } from '../support/fixtures';
 import { pullChanges } from '../support/requests';
-import { getImportErrors, importFile, listRecords } from './importRequests';
+import { fetchImportErrors, fetchRecords, importFile } from './importRequests';
 
 test("puts an imported project's foreman in its chat", async () => {
   const { admin, foreman } = await createCrew();
 
   await importFile(admin, 'projects', ['Projekt;Arbetsledare', `Norrby;${foreman.email}`]);
 
-  const [project] = await listRecords(admin, 'projects');
+  const [project] = await fetchRecords(admin, 'projects');
   expect((await pullChanges(foreman)).getRecords('conversations')).toMatchObject([{ project_id: project.id }]);
 });
 
@@ -19,7 +19,7 @@ test('keeps the pin, the status and the foreman of a project that it updates', a
 
   await importFile(admin, 'projects', ['Namn;Beställare;Adress', 'Norrby;Haninge kommun;']);
 
-  expect(await listRecords(admin, 'projects')).toMatchObject([
+  expect(await fetchRecords(admin, 'projects')).toMatchObject([
     { ...fields, id, site_address, customer_name: 'Haninge kommun' },
   ]);
 });
@@ -28,7 +28,7 @@ test('refuses a foreman whose name two people have', async () => {
   const admin = await createCompanyAdmin();
   await inviteUser(admin, { name: admin.name });
 
-  expect(await getImportErrors(admin, 'projects', ['Namn;Arbetsledare', `Norrby;${admin.name}`])).toEqual([
+  expect(await fetchImportErrors(admin, 'projects', ['Namn;Arbetsledare', `Norrby;${admin.name}`])).toEqual([
     [2, 'Arbetsledare', 'ambiguous_match'],
   ]);
 });
@@ -42,11 +42,11 @@ test.each([
 ])('refuses the row %s in column %s as %s', async (line, column, reason) => {
   const lines = ['Namn;Latitud;Longitud;Radie', line];
 
-  expect(await getImportErrors(await createCompanyAdmin(), 'projects', lines)).toEqual([[2, column, reason]]);
+  expect(await fetchImportErrors(await createCompanyAdmin(), 'projects', lines)).toEqual([[2, column, reason]]);
 });
 
 test('refuses a name of over 200 characters', async () => {
-  expect(await getImportErrors(await createCompanyAdmin(), 'projects', ['Namn', 'N'.repeat(201)])).toEqual([
+  expect(await fetchImportErrors(await createCompanyAdmin(), 'projects', ['Namn', 'N'.repeat(201)])).toEqual([
     [2, 'Namn', 'too_long'],
   ]);
 });

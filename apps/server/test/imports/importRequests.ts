@@ -17,13 +17,13 @@ export async function importFile(admin, path: string, content: Uint8Array | stri
 }
 
 /** Returns each error as `[row, column, reason]`. */
-export async function getImportErrors(admin, kind: string, content: Uint8Array | string[]) {
+export async function fetchImportErrors(admin, kind: string, content: Uint8Array | string[]) {
   const { errors } = await importFile(admin, kind, content);
   return errors.map(({ row, column, reason }) => [row, column, reason]);
 }
 
 /** Returns the company's records of `table` by name, without the admin's own. */
-export async function listRecords(admin, table: string) {
+export async function fetchRecords(admin, table: string) {
   const records = (await pullChanges(admin)).getRecords(table).filter((record) => record.id !== admin.id);
   return records.sort((first, second) => first.name.localeCompare(second.name, 'sv'));
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createCompanyAdmin, createCrew, generateEmail, startUserSession, updateUser } from '../support/fixtures';
 import { anonymous, createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
 import { mailer, runPendingTasks } from '../support/testServer';
-import { getImportErrors, importFile, listRecords } from './importRequests';
+import { fetchImportErrors, fetchRecords, importFile } from './importRequests';
 
 test('creates a person who can sign in with the Swedish role of the file', async () => {
   const email = generateEmail();
@@ -20,7 +20,7 @@ test("creates an operator with the admin's language by default", async () => {
 
   await importFile(admin, 'users', ['name,email', `Åsa Öberg,${generateEmail()}`]);
 
-  expect(await listRecords(admin, 'users')).toMatchObject([{ role: 'operator', language: 'sv', is_active: true }]);
+  expect(await fetchRecords(admin, 'users')).toMatchObject([{ role: 'operator', language: 'sv', is_active: true }]);
 });
 
 test('joins first and last names', async () => {
@@ -28,7 +28,7 @@ test('joins first and last names', async () => {
 
   await importFile(admin, 'users', ['Efternamn;Förnamn;E-post', `Öberg;Åsa;${generateEmail()}`]);
 
-  expect(await listRecords(admin, 'users')).toMatchObject([{ name: 'Åsa Öberg' }]);
+  expect(await fetchRecords(admin, 'users')).toMatchObject([{ name: 'Åsa Öberg' }]);
 });
 
 test('keeps the stored name when one of its parts is empty', async () => {
@@ -52,14 +52,11 @@ test('sends one invitation when a file is imported twice', async () => {
   expect(mailer.getMails(email)).toHaveLength(1);
 });
 
-test('previews the changes and stores nothing', async () => {
+test('lists the changes in a dry run', async () => {
   const { admin, operator } = await createCrew();
-  const { cursor } = await pullChanges(admin);
   const lines = ['Namn;E-post;Roll', `Åsa Öberg;${generateEmail()};`, `;${operator.email};Admin`];
 
-  const result = await importFile(admin, 'users?dry_run=true', lines);
-
-  expect(result).toMatchObject({
+  expect(await importFile(admin, 'users?dry_run=true', lines)).toMatchObject({
     created_count: 1,
     updated_count: 1,
     changes: [
@@ -67,6 +64,15 @@ test('previews the changes and stores nothing', async () => {
       { row: 2, name: 'Åsa Öberg', action: 'create' },
     ],
   });
+});
+
+test('stores nothing in a dry run', async () => {
+  const { admin, operator } = await createCrew();
+  const { cursor } = await pullChanges(admin);
+  const lines = ['Namn;E-post;Roll', `Åsa Öberg;${generateEmail()};`, `;${operator.email};Admin`];
+
+  await importFile(admin, 'users?dry_run=true', lines);
+
   expect((await pullChanges(admin, cursor)).getRecords('users')).toEqual([]);
 });
 
@@ -79,7 +85,7 @@ test('stores no row when one is refused', async () => {
     created_count: 0,
     errors: [{ row: 3, column: 'E-post', value: 'omar.example.com', reason: 'invalid_email' }],
   });
-  expect(await listRecords(admin, 'users')).toEqual([]);
+  expect(await fetchRecords(admin, 'users')).toEqual([]);
 });
 
 test("keeps a person's role, deactivation and own language", async () => {
@@ -106,19 +112,19 @@ test('refuses an address that is on two rows', async () => {
   const email = generateEmail();
   const lines = ['Namn;E-post', `Åsa;${email}`, `Omar;${email.toUpperCase()}`];
 
-  expect(await getImportErrors(await createCompanyAdmin(), 'users', lines)).toEqual([[3, 'E-post', 'duplicate_row']]);
+  expect(await fetchImportErrors(await createCompanyAdmin(), 'users', lines)).toEqual([[3, 'E-post', 'duplicate_row']]);
 });
 
 test("refuses the address of another company's user", async () => {
   const lines = ['Namn;E-post', `Åsa;${(await createCompanyAdmin()).email}`];
 
-  expect(await getImportErrors(await createCompanyAdmin(), 'users', lines)).toEqual([[2, 'E-post', 'email_in_use']]);
+  expect(await fetchImportErrors(await createCompanyAdmin(), 'users', lines)).toEqual([[2, 'E-post', 'email_in_use']]);
 });
 
 test('refuses to demote the last admin', async () => {
   const admin = await createCompanyAdmin();
 
-  expect(await getImportErrors(admin, 'users', ['E-post;Roll', `${admin.email};Förare`])).toEqual([
+  expect(await fetchImportErrors(admin, 'users', ['E-post;Roll', `${admin.email};Förare`])).toEqual([
     [2, 'Roll', 'last_admin'],
   ]);
 });
@@ -127,7 +133,7 @@ test('refuses a person who has requested deletion', async () => {
   const { admin, operator } = await createCrew();
   await fetchBody(operator, 'POST', '/me/deletion-request');
 
-  expect(await getImportErrors(admin, 'users', ['E-post;Aktiv', `${operator.email};Ja`])).toEqual([
+  expect(await fetchImportErrors(admin, 'users', ['E-post;Aktiv', `${operator.email};Ja`])).toEqual([
     [2, 'E-post', 'deletion_requested'],
   ]);
 });

@@ -43,34 +43,43 @@ test.each(['🚜', '\u0001'])('truncates the longest text of %j to fit both payl
 
 test('removes an unregistered token', async () => {
   const { user, fcm, sender } = await createSender();
-  fcm.answer = createFcmError(404, 'UNREGISTERED');
+  fcm.response = createFcmError(404, 'UNREGISTERED');
 
   await sender.send(user.id, 'Karin', 'Coffee', data);
 
   expect(await queryDevices(server.context.database, user.id)).toMatchObject([{ platform: 'ios' }]);
 });
 
-test('reports a refused token and keeps it, since the fault may be in the settings', async () => {
+test('reports a refused token', async () => {
   const { user, apns, sender } = await createSender();
-  apns.answer = { status: 400, body: { reason: 'BadDeviceToken' } };
+  apns.response = { status: 400, body: { reason: 'BadDeviceToken' } };
 
   await sender.send(user.id, 'Karin', 'Coffee', data);
 
   expect(errorReporter.reports.splice(0)).toMatchObject([{ companyId: user.company_id }]);
+});
+
+test('keeps a refused token, since the fault may be in the settings', async () => {
+  const { user, apns, sender } = await createSender();
+  apns.response = { status: 400, body: { reason: 'BadDeviceToken' } };
+
+  await sender.send(user.id, 'Karin', 'Coffee', data);
+  errorReporter.reports.splice(0);
+
   expect(await queryDevices(server.context.database, user.id)).toHaveLength(2);
 });
 
 test('rejects when an outage kept the push from every device', async () => {
   const { user, apns, fcm, sender } = await createSender();
-  apns.answer = { status: 503, body: { reason: 'ServiceUnavailable' } };
-  fcm.answer = createFcmError(503, 'UNAVAILABLE');
+  apns.response = { status: 503, body: { reason: 'ServiceUnavailable' } };
+  fcm.response = createFcmError(503, 'UNAVAILABLE');
 
   await expect(sender.send(user.id, 'Karin', 'Coffee', data)).rejects.toThrow('status 503');
 });
 
 test('resolves when one device got the push, so that no retry repeats it', async () => {
   const { user, fcm, sender } = await createSender();
-  fcm.answer = createFcmError(503, 'UNAVAILABLE');
+  fcm.response = createFcmError(503, 'UNAVAILABLE');
 
   await expect(sender.send(user.id, 'Karin', 'Coffee', data)).resolves.toBeUndefined();
 });

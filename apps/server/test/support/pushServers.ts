@@ -26,10 +26,10 @@ function createCertificate() {
   return forge.pki.certificateToPem(certificate);
 }
 
-/** Listens on loopback for the current test. A request whose `getAnswer` throws has invalid credentials. */
-async function startListening(server, getAnswer) {
+/** Listens on loopback for the current test. A request whose `handleRequest` throws has invalid credentials. */
+async function startListening(server, handleRequest) {
   server.on('request', async (request, response) => {
-    const { status, headers, body } = await getAnswer(request, await buffer(request)).catch((error) => ({
+    const { status, headers, body } = await handleRequest(request, await buffer(request)).catch((error) => ({
       status: 403,
       body: { reason: error.message },
     }));
@@ -40,10 +40,10 @@ async function startListening(server, getAnswer) {
   return server.address().port;
 }
 
-/** Starts a server that checks the provider token and the payload size as APNs does. Set `answer` to make it fail. */
+/** Starts a server that checks the provider token and the payload size as APNs does. Set `response` to make it fail. */
 export async function startApnsServer() {
   const certificate = createCertificate();
-  const apns = { requests: [], answer: { status: 200 } };
+  const apns = { requests: [], response: { status: 200 } };
 
   const port = await startListening(
     createSecureServer({ key: rsaKeyPem, cert: certificate }),
@@ -56,7 +56,7 @@ export async function startApnsServer() {
       if (protectedHeader.kid !== 'KEY') throw new Error('InvalidProviderToken');
       if (body.length > MAX_PAYLOAD_BYTES) return { status: 413, body: { reason: 'PayloadTooLarge' } };
       apns.requests.push({ headers: request.headers, body: JSON.parse(body) });
-      return apns.answer;
+      return apns.response;
     },
   );
 
@@ -66,9 +66,9 @@ export async function startApnsServer() {
   return Object.assign(apns, { channel });
 }
 
-/** Starts a server with Google's OAuth route and FCM's send route. Set `answer` to make the send route fail. */
+/** Starts a server with Google's OAuth route and FCM's send route. Set `response` to make the send route fail. */
 export async function startFcmServer() {
-  const fcm = { messages: [], tokenCount: 0, answer: { status: 200, body: { name: 'projects/example/messages/1' } } };
+  const fcm = { messages: [], tokenCount: 0, response: { status: 200, body: { name: 'projects/example/messages/1' } } };
 
   async function issueToken(parameters: URLSearchParams) {
     const options = { issuer: 'push@example.com', audience: `${url}/token`, algorithms: ['RS256'] };
@@ -85,7 +85,7 @@ export async function startFcmServer() {
     if (request.headers.authorization !== `Bearer token-${fcm.tokenCount}`) return { status: 401 };
     if (body.length > MAX_PAYLOAD_BYTES) return createFcmError(400, 'INVALID_ARGUMENT');
     fcm.messages.push(JSON.parse(body).message);
-    return fcm.answer;
+    return fcm.response;
   });
 
   const url = `http://127.0.0.1:${port}`;

@@ -1,6 +1,7 @@
 import type { Asset } from '../assets/schemas';
 import { addDaysToDate, getLocalTime } from '../common/dates';
 import type { Job } from '../planning/schemas';
+import { isNightShift } from '../planning/shifts';
 import { getFailedResults } from './getFailedResults';
 import { isCheckRequired } from './isCheckRequired';
 import type { Check } from './schemas';
@@ -21,9 +22,8 @@ export interface DayChecks {
 function isCheckOfJob(check: Check, job: Job, timeZone: string): boolean {
   if (check.user_id !== job.user_id || check.asset_id !== job.asset_id) return false;
   if (check.date === job.date) return true;
-  const isNightShift = job.end_time < job.start_time;
   return (
-    isNightShift &&
+    isNightShift(job) &&
     check.date === addDaysToDate(job.date, 1) &&
     getLocalTime(check.submitted_at, timeZone) <= job.end_time
   );

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../common/dates';
 import { STOP_TIMEOUT_MS } from '../trips/detectTrips';
+import { getElapsedMs } from '../trips/timeRanges';
 import { MOVING_SPEED_KMH } from './getAssetStatus';
 import { getDistanceMeters } from './getDistanceMeters';
 import type { Position } from './schemas';
@@ -25,20 +26,16 @@ export interface TrackSummary {
 }
 
 /** Consecutive positions near the first of them. */
-interface Visit {
+interface PositionCluster {
   first: Position;
   last: Position;
-}
-
-function getDurationMs(from: Position, to: Position): number {
-  return Date.parse(to.at) - Date.parse(from.at);
 }
 
 function splitAtGaps(positions: Position[]): Position[][] {
   const lines: Position[][] = [];
   positions.forEach((position, index) => {
     const previous = positions[index - 1];
-    if (previous && getDurationMs(previous, position) <= MAX_LINE_GAP_MS) lines.at(-1)?.push(position);
+    if (previous && getElapsedMs(previous.at, position.at) <= MAX_LINE_GAP_MS) lines.at(-1)?.push(position);
     else lines.push([position]);
   });
   return lines.filter((line) => line.length > 1);
@@ -51,25 +48,25 @@ function getDrivenMeters(line: Position[]): number {
   }, 0);
 }
 
-function groupVisits(positions: Position[]): Visit[] {
-  const visits: Visit[] = [];
+function clusterPositions(positions: Position[]): PositionCluster[] {
+  const clusters: PositionCluster[] = [];
   for (const position of positions) {
-    const visit = visits.at(-1);
-    if (visit && getDistanceMeters(visit.first, position) <= STOP_RADIUS_METERS) visit.last = position;
-    else visits.push({ first: position, last: position });
+    const cluster = clusters.at(-1);
+    if (cluster && getDistanceMeters(cluster.first, position) <= STOP_RADIUS_METERS) cluster.last = position;
+    else clusters.push({ first: position, last: position });
   }
-  return visits;
+  return clusters;
 }
 
-function selectTimedPoints(visits: Visit[]): TimedPoint[] {
+function createTimedPoints(clusters: PositionCluster[]): TimedPoint[] {
   const timedPoints: TimedPoint[] = [];
   let previousPosition: Position | undefined;
-  for (const visit of visits) {
-    const isStop = getDurationMs(visit.first, visit.last) > STOP_TIMEOUT_MS;
-    const isDue = !previousPosition || getDurationMs(previousPosition, visit.first) >= POINT_INTERVAL_MS;
-    if (!isStop && !isDue && visit !== visits.at(-1)) continue;
-    timedPoints.push({ position: visit.first, stopEndedAt: isStop ? visit.last.at : null });
-    previousPosition = visit.last;
+  for (const cluster of clusters) {
+    const isStop = getElapsedMs(cluster.first.at, cluster.last.at) > STOP_TIMEOUT_MS;
+    const isDue = !previousPosition || getElapsedMs(previousPosition.at, cluster.first.at) >= POINT_INTERVAL_MS;
+    if (!isStop && !isDue && cluster !== clusters.at(-1)) continue;
+    timedPoints.push({ position: cluster.first, stopEndedAt: isStop ? cluster.last.at : null });
+    previousPosition = cluster.last;
   }
   return timedPoints;
 }
@@ -78,5 +75,5 @@ function selectTimedPoints(visits: Visit[]): TimedPoint[] {
 export function summarizeTrack(positions: Position[]): TrackSummary {
   const lines = splitAtGaps(positions);
   const meters = lines.reduce((totalMeters, line) => totalMeters + getDrivenMeters(line), 0);
-  return { lines, timedPoints: selectTimedPoints(groupVisits(positions)), km: meters / 1000 };
+  return { lines, timedPoints: createTimedPoints(clusterPositions(positions)), km: meters / 1000 };
 }

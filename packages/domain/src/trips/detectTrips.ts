@@ -1,3 +1,4 @@
+import { compareCodeUnits } from '../common/compareCodeUnits';
 import { MINUTE_MS } from '../common/dates';
 import { MOVING_SPEED_KMH } from '../positions/getAssetStatus';
 import { getDistanceMeters } from '../positions/getDistanceMeters';
@@ -96,7 +97,7 @@ function splitAroundTrips(positions: TrackPosition[], excludedTrips: TripTimes[]
  */
 export function detectTrips(positions: TrackPosition[], excludedTrips: TripTimes[] = []): DetectedTrip[] {
   const uniquePositions = [...new Map(positions.map((position) => [position.at, position])).values()];
-  uniquePositions.sort((first, second) => (first.at < second.at ? -1 : 1));
+  uniquePositions.sort((first, second) => compareCodeUnits(first.at, second.at));
 
   return splitAroundTrips(uniquePositions, excludedTrips).flatMap((track) =>
     splitAtStops(track).flatMap((run) => measureTrip(track.slice(run.firstIndex, run.lastDrivenIndex + 1)) ?? []),

@@ -4,7 +4,8 @@ import type { GazetteerEntry } from './schemas';
 
 export type Place = Pick<GazetteerEntry, 'name' | 'lat' | 'lon' | 'radius_m'>;
 
-const COORDINATES_PATTERN = /^(-?\d+\.\d{5}), (-?\d+\.\d{5})$/;
+/** PostgreSQL matches with its source too. */
+export const COORDINATES_PATTERN = /^(-?\d+\.\d{5}), (-?\d+\.\d{5})$/;
 
 function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

@@ -1,3 +1,6 @@
+import { addDaysToDate } from '../common/dates';
+import { getTimestamp } from './getTimestamp';
+
 /** Both timestamps are inclusive. */
 export interface TimeRange {
   from: string;
@@ -35,4 +38,10 @@ export function extendRange(range: TimeRange, trips: TripTimes[]): TimeRange {
 
 export function getTripRange(trip: TripTimes): TimeRange {
   return { from: trip.started_at, to: trip.ended_at };
+}
+
+/** Returns the first millisecond of `fromDate` and the last of `toDate`. A day in `timeZone` has 23 to 25 hours. */
+export function getTimeRange(fromDate: string, toDate: string, timeZone: string): TimeRange {
+  const nextDayStart = getTimestamp(addDaysToDate(toDate, 1), '00:00', timeZone);
+  return { from: getTimestamp(fromDate, '00:00', timeZone), to: shiftTimestamp(nextDayStart, -1) };
 }

@@ -1,17 +1,8 @@
 import type { Job } from '../planning/schemas';
+import { getDurationMinutes } from '../planning/shifts';
 import { MAX_HOURS, type WorkLine } from './schemas';
 
-const DAY_MINUTES = 24 * 60;
-
 export type PlannedHours = Pick<WorkLine, 'asset_id' | 'hours'>;
-
-function getMinuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
-}
-
-function getDurationMinutes({ start_time, end_time }: Job): number {
-  return (getMinuteOfDay(end_time) - getMinuteOfDay(start_time) + DAY_MINUTES) % DAY_MINUTES;
-}
 
 /**
  * Takes one user's jobs and lines of one project and day, and returns the planned hours per machine.

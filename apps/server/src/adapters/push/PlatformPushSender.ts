@@ -1,5 +1,5 @@
 import type { Device, PushData } from '@groundworks/domain/notifications/schemas';
-import { deleteDevice, queryDevices, type StoredDevice } from '../../features/notifications/devices';
+import { deleteDevice, queryDevices, type DeviceRow } from '../../features/notifications/devices';
 import type { PushSender } from '../../ports/PushSender';
 import type { ServerContext } from '../../ServerContext';
 import type { PushChannel, PushMessage } from './PushChannel';
@@ -41,10 +41,7 @@ export class PlatformPushSender implements PushSender {
   }
 
   /** Returns true when the push service accepted the message. */
-  private async deliverMessage(
-    { push_id, platform, company_id }: StoredDevice,
-    message: PushMessage,
-  ): Promise<boolean> {
+  private async deliverMessage({ push_id, platform, company_id }: DeviceRow, message: PushMessage): Promise<boolean> {
     const { database, logger, errorReporter } = this.context;
     const channel = this.channels[platform];
     if (!channel) {

@@ -1,8 +1,7 @@
+import { COORDINATES_PATTERN } from '@groundworks/domain/trips/placeNames';
 import type { TimeRange } from '@groundworks/domain/trips/timeRanges';
 import type { TenantScope } from '../../database/transactions';
 import { queryPrivateRanges } from '../trips/queryHiddenRanges';
-
-const COORDINATES_PATTERN = '^-?[0-9.]+, -?[0-9.]+$';
 
 async function deletePositions(scope: TenantScope, assetId: string, range: TimeRange): Promise<void> {
   for (const table of ['positions', 'latest_positions'] as const) {
@@ -43,7 +42,7 @@ async function clearFollowingStartPlaces(scope: TenantScope, userId: string): Pr
     .where('company_id', '=', scope.companyId)
     .where('private_start_user_id', '=', userId)
     .where((builder) =>
-      builder.or([builder('state', '=', 'unconfirmed'), builder('start_place', '~', COORDINATES_PATTERN)]),
+      builder.or([builder('state', '=', 'unconfirmed'), builder('start_place', '~', COORDINATES_PATTERN.source)]),
     )
     .execute();
 }

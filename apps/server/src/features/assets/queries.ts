@@ -1,6 +1,6 @@
 import type { Asset, AssetDocument, AssetInput } from '@groundworks/domain/assets/schemas';
 import type { SelectQueryBuilder } from 'kysely';
-import { getUpdatedAt, isConstraintViolation, isStaleWrite } from '../../database/conflicts';
+import { isConstraintViolation } from '../../database/conflicts';
 import type { DB } from '../../database/generatedTableTypes';
 import type { TenantScope } from '../../database/transactions';
 import { HttpError, NotFoundError } from '../../http/HttpError';
@@ -10,7 +10,7 @@ export function selectAssets(scope: TenantScope): SelectQueryBuilder<DB, 'assets
   return scope.transaction.selectFrom('assets').selectAll().where('company_id', '=', scope.companyId);
 }
 
-function findAsset(scope: TenantScope, id: string): Promise<Asset | undefined> {
+export function findAsset(scope: TenantScope, id: string): Promise<Asset | undefined> {
   return selectAssets(scope).where('id', '=', id).executeTakeFirst();
 }
 
@@ -20,11 +20,11 @@ export async function getAsset(scope: TenantScope, id: string): Promise<Asset> {
   return asset;
 }
 
-export async function saveAsset(scope: TenantScope, id: string, input: AssetInput): Promise<Asset> {
-  const storedAsset = await findAsset(scope, id);
-  if (storedAsset && isStaleWrite(input, storedAsset)) return storedAsset;
-
-  const values = { ...input, updated_at: getUpdatedAt(input, storedAsset, scope.now) };
+export async function upsertAsset(
+  scope: TenantScope,
+  id: string,
+  values: AssetInput & { updated_at: string },
+): Promise<Asset> {
   try {
     return await scope.transaction
       .insertInto('assets')
@@ -34,7 +34,7 @@ export async function saveAsset(scope: TenantScope, id: string, input: AssetInpu
       .executeTakeFirstOrThrow();
   } catch (error) {
     if (isConstraintViolation(error, 'assets_tracker_key')) {
-      throw new HttpError(409, 'tracker_in_use', `tracker_id ${String(input.tracker_id)} belongs to another asset`);
+      throw new HttpError(409, 'tracker_in_use', `tracker_id ${String(values.tracker_id)} belongs to another asset`);
     }
     throw error;
   }

@@ -10,7 +10,8 @@ import { runWriteTransaction } from '../../database/transactions';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
 import { addAssetDocument, deleteAssetDocument } from './assetDocuments';
-import { saveAsset, setOutOfService } from './queries';
+import { setOutOfService } from './queries';
+import { saveAsset } from './saveAsset';
 
 export function registerAssetRoutes(app: App, context: ServerContext): void {
   app.put(

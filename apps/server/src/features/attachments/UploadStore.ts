@@ -14,7 +14,7 @@ import { createValidationError } from '../../http/validation';
 import type { ServerContext } from '../../ServerContext';
 import { finishUpload } from './finishUpload';
 import { findAttachment } from './queries';
-import { appendChunk, createUpload, findUpload, getChunkKey, type StoredUpload } from './uploadQueries';
+import { appendChunk, createUpload, findUpload, getChunkKey, type UploadRow } from './uploadQueries';
 
 const MAX_CHUNK_COUNT = 2000;
 
@@ -79,7 +79,7 @@ export class UploadStore extends DataStore {
     return (await this.getUpload(id)).offset;
   }
 
-  private async findOwnUpload(id: string): Promise<StoredUpload | undefined> {
+  private async findOwnUpload(id: string): Promise<UploadRow | undefined> {
     const upload = await runReadTransaction(this.context, this.actor, (scope) => findUpload(scope, id));
     return upload?.uploader_id === this.actor.userId ? upload : undefined;
   }
@@ -98,7 +98,7 @@ export class UploadStore extends DataStore {
   }
 }
 
-function describeUpload(file: Pick<StoredUpload, 'id' | 'file_name' | 'size_bytes'>, offset: number): Upload {
+function describeUpload(file: Pick<UploadRow, 'id' | 'file_name' | 'size_bytes'>, offset: number): Upload {
   const metadata = { attachment_id: file.id, file_name: file.file_name };
   return new Upload({ id: file.id, size: file.size_bytes, offset, metadata });
 }

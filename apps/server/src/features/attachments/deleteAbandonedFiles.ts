@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { runUnsyncedTransaction, runWriteTransaction, type TenantScope } from '../../database/transactions';
 import type { ServerContext } from '../../ServerContext';
 import type { Task } from '../../tasks/Task';
-import { getThumbnailKey, type StoredAttachment } from './queries';
+import { getThumbnailKey, type AttachmentRow } from './queries';
 import { deleteUpload } from './uploadQueries';
 
 async function deleteIdleUploads(scope: TenantScope): Promise<void> {
@@ -16,7 +16,7 @@ async function deleteIdleUploads(scope: TenantScope): Promise<void> {
 }
 
 /** Runs under the company lock, so a record claims an attachment either before this or not at all. */
-async function markExpiredAttachments(scope: TenantScope): Promise<StoredAttachment[]> {
+async function markExpiredAttachments(scope: TenantScope): Promise<AttachmentRow[]> {
   const attachments = await scope.transaction
     .updateTable('attachments')
     .set({ is_expired: true })
@@ -34,7 +34,7 @@ async function markExpiredAttachments(scope: TenantScope): Promise<StoredAttachm
 }
 
 /** The row goes last. It keeps a new upload of the id from being deleted, and lets a failed run continue. */
-async function deleteAttachment(context: ServerContext, attachment: StoredAttachment): Promise<void> {
+async function deleteAttachment(context: ServerContext, attachment: AttachmentRow): Promise<void> {
   const { company_id: companyId, id } = attachment;
   await context.fileStore.deleteFile(attachment.object_key);
   await context.fileStore.deleteFile(getThumbnailKey(attachment));

@@ -6,13 +6,13 @@ import { HttpError } from '../../http/HttpError';
 import { type FileStore, MissingFileError } from '../../ports/FileStore';
 import type { ServerContext } from '../../ServerContext';
 import { getObjectKey, insertAttachment } from './queries';
-import { deleteUpload, getChunkKey, type StoredUpload } from './uploadQueries';
+import { deleteUpload, getChunkKey, type UploadRow } from './uploadQueries';
 
-async function* readContent(fileStore: FileStore, upload: StoredUpload): AsyncGenerator<Uint8Array> {
+async function* readContent(fileStore: FileStore, upload: UploadRow): AsyncGenerator<Uint8Array> {
   for (const chunkId of upload.chunk_ids) yield* await fileStore.readFile(getChunkKey(upload, chunkId));
 }
 
-async function readHeader(fileStore: FileStore, upload: StoredUpload): Promise<Buffer> {
+async function readHeader(fileStore: FileStore, upload: UploadRow): Promise<Buffer> {
   let header = Buffer.alloc(0);
   for await (const bytes of readContent(fileStore, upload)) {
     header = Buffer.concat([header, bytes]);
@@ -28,7 +28,7 @@ async function detectMime(header: Buffer): Promise<string | null> {
 }
 
 /** Turns a fully received upload into an attachment. It may run again after a crash, or twice at once. */
-export async function finishUpload(context: ServerContext, actor: Actor, upload: StoredUpload): Promise<void> {
+export async function finishUpload(context: ServerContext, actor: Actor, upload: UploadRow): Promise<void> {
   const { fileStore } = context;
   const { id, file_name, size_bytes } = upload;
   const discardUpload = (): Promise<void> =>

@@ -6,13 +6,13 @@ import type { ActorScope, Tenant, TenantScope } from '../../database/transaction
 
 const UNCLAIMED_RETENTION_MS = 7 * DAY_MS;
 
-export type StoredAttachment = Selectable<DB['attachments']>;
+export type AttachmentRow = Selectable<DB['attachments']>;
 
 export function getObjectKey({ companyId }: Tenant, attachmentId: string): string {
   return `${companyId}/${attachmentId}`;
 }
 
-export function getThumbnailKey({ company_id, id }: StoredAttachment): string {
+export function getThumbnailKey({ company_id, id }: AttachmentRow): string {
   return `${company_id}/thumbnails/${id}`;
 }
 
@@ -21,7 +21,7 @@ export function getExpiryTimestamp(now: Date): string {
   return new Date(now.getTime() + UNCLAIMED_RETENTION_MS).toISOString();
 }
 
-export function findAttachment(scope: TenantScope, id: string): Promise<StoredAttachment | undefined> {
+export function findAttachment(scope: TenantScope, id: string): Promise<AttachmentRow | undefined> {
   return scope.transaction
     .selectFrom('attachments')
     .selectAll()

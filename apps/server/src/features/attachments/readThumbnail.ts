@@ -5,7 +5,7 @@ import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 import { HttpError } from '../../http/HttpError';
 import { type FileStore, MissingFileError } from '../../ports/FileStore';
-import { getThumbnailKey, type StoredAttachment } from './queries';
+import { getThumbnailKey, type AttachmentRow } from './queries';
 
 const THUMBNAIL_EDGE_PIXELS = 512;
 // A file of a few kilobytes can declare dimensions that take gigabytes to decode.
@@ -15,11 +15,11 @@ const TIMEOUT_SECONDS = 20;
 // Decoding needs the whole file in memory, so a process decodes two at a time.
 const decoderSemaphore = new Semaphore(2);
 
-function createUnavailableError({ id }: StoredAttachment, reason: string): HttpError {
+function createUnavailableError({ id }: AttachmentRow, reason: string): HttpError {
   return new HttpError(404, 'thumbnail_unavailable', `attachment ${id} has no thumbnail: ${reason}`);
 }
 
-async function createThumbnail(fileStore: FileStore, attachment: StoredAttachment): Promise<Buffer> {
+async function createThumbnail(fileStore: FileStore, attachment: AttachmentRow): Promise<Buffer> {
   const content = await buffer(await fileStore.readFile(attachment.object_key));
   try {
     return await sharp(content, { limitInputPixels: MAX_INPUT_PIXELS, failOn: 'none', autoOrient: true })
@@ -34,7 +34,7 @@ async function createThumbnail(fileStore: FileStore, attachment: StoredAttachmen
 }
 
 /** Returns a JPEG, which the first request creates and stores. */
-export async function readThumbnail(fileStore: FileStore, attachment: StoredAttachment): Promise<Readable | Buffer> {
+export async function readThumbnail(fileStore: FileStore, attachment: AttachmentRow): Promise<Readable | Buffer> {
   if (!isImageMime(attachment.mime)) throw createUnavailableError(attachment, `its type is ${attachment.mime}`);
   const key = getThumbnailKey(attachment);
   try {

@@ -7,11 +7,11 @@ import { NotFoundError } from '../../http/HttpError';
 import { MissingFileError } from '../../ports/FileStore';
 import type { ServerContext } from '../../ServerContext';
 import { canReadAttachment } from './canReadAttachment';
-import { findAttachment, type StoredAttachment } from './queries';
+import { findAttachment, type AttachmentRow } from './queries';
 import { readThumbnail } from './readThumbnail';
 import { registerUploadRoutes } from './uploadRoutes';
 
-function getReadableAttachment(context: ServerContext, actor: Actor, id: string): Promise<StoredAttachment> {
+function getReadableAttachment(context: ServerContext, actor: Actor, id: string): Promise<AttachmentRow> {
   return runReadTransaction(context, actor, async (scope) => {
     const attachment = await findAttachment(scope, id);
     if (!attachment || !(await canReadAttachment(scope, attachment))) throw new NotFoundError('attachment', id);
@@ -20,7 +20,7 @@ function getReadableAttachment(context: ServerContext, actor: Actor, id: string)
 }
 
 /** A restored database can name a file that was deleted after the backup. */
-function convertMissingFileError(error: unknown, { id }: StoredAttachment): never {
+function convertMissingFileError(error: unknown, { id }: AttachmentRow): never {
   throw error instanceof MissingFileError ? new NotFoundError('file of attachment', id) : error;
 }
 

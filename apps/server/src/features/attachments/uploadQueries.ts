@@ -8,13 +8,13 @@ import { enqueueTask } from '../../tasks/enqueueTask';
 import { deleteUploadChunksTask } from './deleteUploadChunks';
 import { findAttachment, getExpiryTimestamp } from './queries';
 
-export type StoredUpload = Selectable<DB['uploads']>;
+export type UploadRow = Selectable<DB['uploads']>;
 
-export function getChunkKey(upload: StoredUpload, chunkId: string): string {
+export function getChunkKey(upload: UploadRow, chunkId: string): string {
   return `${upload.chunk_directory}/${chunkId}`;
 }
 
-export function findUpload(scope: TenantScope, id: string): Promise<StoredUpload | undefined> {
+export function findUpload(scope: TenantScope, id: string): Promise<UploadRow | undefined> {
   return scope.transaction
     .selectFrom('uploads')
     .selectAll()
@@ -24,7 +24,7 @@ export function findUpload(scope: TenantScope, id: string): Promise<StoredUpload
 }
 
 /** `chunk_directory` tells this upload from a later one with the same id. */
-export async function deleteUpload(scope: TenantScope, { id, chunk_directory }: StoredUpload): Promise<void> {
+export async function deleteUpload(scope: TenantScope, { id, chunk_directory }: UploadRow): Promise<void> {
   const { companyId, transaction } = scope;
   await transaction
     .deleteFrom('uploads')
@@ -63,9 +63,9 @@ export async function createUpload(scope: ActorScope, metadata: UploadMetadata, 
 /** Returns undefined when another request has changed the upload since it was read. */
 export function appendChunk(
   scope: TenantScope,
-  { id, chunk_directory, chunk_ids, offset_bytes }: StoredUpload,
+  { id, chunk_directory, chunk_ids, offset_bytes }: UploadRow,
   chunk: { id: string; sizeBytes: number },
-): Promise<StoredUpload | undefined> {
+): Promise<UploadRow | undefined> {
   return scope.transaction
     .updateTable('uploads')
     .set({

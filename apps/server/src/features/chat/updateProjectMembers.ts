@@ -11,7 +11,7 @@ async function insertMissingConversations(scope: TenantScope, projectIds: string
 }
 
 /** Gives each project a conversation whose members are its foreman and everyone with a published job on it. */
-export async function updateMembersOfProjects(scope: TenantScope, projectIds: string[]): Promise<void> {
+export async function updateProjectMembers(scope: TenantScope, projectIds: string[]): Promise<void> {
   if (projectIds.length === 0) return;
   await insertMissingConversations(scope, projectIds);
 
@@ -34,8 +34,4 @@ export async function updateMembersOfProjects(scope: TenantScope, projectIds: st
   const added = await sql<MemberKey>`${expectedKeys} EXCEPT ${storedKeys}`.execute(scope.transaction);
   await deleteMembers(scope, removed.rows);
   await insertMembers(scope, added.rows);
-}
-
-export function updateProjectMembers(scope: TenantScope, projectId: string): Promise<void> {
-  return updateMembersOfProjects(scope, [projectId]);
 }

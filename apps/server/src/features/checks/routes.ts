@@ -10,8 +10,8 @@ import * as v from 'valibot';
 import { runReadTransaction, runWriteTransaction } from '../../database/transactions';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
-import { deleteChecklistTemplate } from './deleteChecklistTemplate';
-import { listChecks, saveChecklistTemplate } from './queries';
+import { deleteChecklistTemplate, saveChecklistTemplate } from './checklistTemplates';
+import { listChecks } from './queries';
 import { submitCheck } from './submitCheck';
 
 export function registerCheckRoutes(app: App, context: ServerContext): void {

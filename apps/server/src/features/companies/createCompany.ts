@@ -6,9 +6,25 @@ import { insertDefaultTemplates } from '../checks/insertDefaultTemplates';
 import { upsertUser } from '../users/queries';
 import { insertCompany } from './queries';
 
-const TimeZoneSchema = v.picklist(
-  [...Intl.supportedValuesOf('timeZone'), 'UTC'],
-  (issue) => `time zone must be an IANA name such as Europe/Stockholm, received ${issue.received}`,
+/** `Intl.supportedValuesOf` lacks current names such as Europe/Kyiv, so this constructs a formatter instead. */
+function isTimeZoneName(timeZone: string): boolean {
+  // Intl also accepts abbreviations and UTC offsets, which PostgreSQL interprets differently.
+  if (timeZone !== 'UTC' && !timeZone.includes('/')) return false;
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
+}
+
+const TimeZoneSchema = v.pipe(
+  v.string(),
+  v.check(
+    isTimeZoneName,
+    (issue) => `time zone must be an IANA name such as Europe/Stockholm, received ${issue.received}`,
+  ),
 );
 
 export const CompanyInputSchema = v.object({

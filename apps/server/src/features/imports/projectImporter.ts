@@ -13,7 +13,7 @@ import { projectStatusChoices } from '@groundworks/domain/imports/importColumns'
 import { type Project, ProjectInputSchema } from '@groundworks/domain/projects/schemas';
 import * as v from 'valibot';
 import type { ActorScope } from '../../database/transactions';
-import { updateMembersOfProjects } from '../chat/updateProjectMembers';
+import { updateProjectMembers } from '../chat/updateProjectMembers';
 import { selectProjects } from '../projects/queries';
 import { createLookup, getReferenceError, type Lookup, normalizeKey, queryUserLookup } from './createLookup';
 import type { Importer, ImportRow, ResolvedRow, RowResult } from './Importer';
@@ -69,7 +69,7 @@ async function resolveRows(scope: ActorScope, rows: ImportRow<RowValues>[]): Pro
 async function writeChanges(scope: ActorScope, changes: ResolvedRow<ProjectRecord>[]): Promise<void> {
   await upsertRecords(scope, 'projects', STORED_FIELDS, changes);
   const projectIds = changes.map(({ record }) => record.id);
-  await updateMembersOfProjects(scope, projectIds);
+  await updateProjectMembers(scope, projectIds);
 }
 
 /** A row is matched by its name. */

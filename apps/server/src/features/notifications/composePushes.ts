@@ -3,6 +3,7 @@ import { getLocalDate } from '@groundworks/domain/common/dates';
 import type { Deviation } from '@groundworks/domain/deviations/schemas';
 import type { PushData } from '@groundworks/domain/notifications/schemas';
 import type { TenantScope } from '../../database/transactions';
+import { formatDocumentDate } from '../../documents/documentFormats';
 import { getCompany } from '../companies/queries';
 import { getUser, type UserRow } from '../users/queries';
 import { pushTexts } from './pushTexts';
@@ -46,7 +47,7 @@ export async function composePlanPush(scope: TenantScope, recipient: UserRow, da
   const [date, ...laterDates] = dates.filter((changedDate) => changedDate >= today).sort();
   if (date === undefined) return null;
 
-  const formatDay = (day: string): string => texts.dayFormat.format(new Date(day));
+  const formatDay = (day: string): string => formatDocumentDate(day, 'EEEE d MMMM', recipient.language);
   const jobs = await queryPublishedJobs(scope, recipient.id, date);
   const lines = jobs.map((job) =>
     joinParts([`${job.start_time}–${job.end_time}`, job.project_name, job.asset_name], ' · '),

@@ -4,7 +4,7 @@ import type { Actor } from '../../database/transactions';
 
 // These queries run as the tables' owner: a push_id has one owner across all companies.
 
-export interface StoredDevice extends Device {
+export interface DeviceRow extends Device {
   company_id: string;
 }
 
@@ -33,7 +33,7 @@ export function saveDevice(database: Database, actor: Actor, device: Device): Pr
   });
 }
 
-export function queryDevices(database: Database, userId: string): Promise<StoredDevice[]> {
+export function queryDevices(database: Database, userId: string): Promise<DeviceRow[]> {
   return database
     .selectFrom('users')
     .innerJoin('token_families', (join) =>

@@ -2,7 +2,6 @@ import type { Language } from '@groundworks/domain/common/fields';
 import type { Deviation } from '@groundworks/domain/deviations/schemas';
 
 interface PushTexts {
-  dayFormat: Intl.DateTimeFormat;
   photo: string;
   todayPlanChanged: string;
   noJobs: string;
@@ -15,12 +14,8 @@ interface PushTexts {
   statusHeadings: Record<Deviation['status'], string>;
 }
 
-// `new Date('YYYY-MM-DD')` is midnight in UTC.
-const dayFormatOptions = { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' } as const;
-
 export const pushTexts: Record<Language, PushTexts> = {
   en: {
-    dayFormat: new Intl.DateTimeFormat('en-GB', dayFormatOptions),
     photo: 'Photo',
     todayPlanChanged: "Today's plan has changed",
     noJobs: 'You have no work planned.',
@@ -37,7 +32,6 @@ export const pushTexts: Record<Language, PushTexts> = {
     },
   },
   sv: {
-    dayFormat: new Intl.DateTimeFormat('sv-SE', dayFormatOptions),
     photo: 'Foto',
     todayPlanChanged: 'Dagens planering har ändrats',
     noJobs: 'Du har inget jobb inplanerat.',

@@ -1,6 +1,6 @@
 import type { Job } from '@groundworks/domain/planning/schemas';
 import type { TenantScope } from '../../database/transactions';
-import { updateMembersOfProjects } from '../chat/updateProjectMembers';
+import { updateProjectMembers } from '../chat/updateProjectMembers';
 import { enqueuePlanPushes } from '../notifications/enqueuePushes';
 
 /**
@@ -11,7 +11,7 @@ export async function propagateJobChanges(scope: TenantScope, jobVersions: Job[]
   const publishedJobs = jobVersions.filter((job) => job.published);
   if (publishedJobs.length === 0) return;
 
-  await updateMembersOfProjects(scope, [...new Set(publishedJobs.map((job) => job.project_id))]);
+  await updateProjectMembers(scope, [...new Set(publishedJobs.map((job) => job.project_id))]);
   const changes = publishedJobs.map((job) => ({ userId: job.user_id, date: job.date }));
   await enqueuePlanPushes(scope, changes);
 }

@@ -12,6 +12,6 @@ export async function saveProject(scope: TenantScope, id: string, input: Project
     ...input,
     updated_at: getUpdatedAt(input, storedProject, scope.now),
   });
-  await updateProjectMembers(scope, id);
+  await updateProjectMembers(scope, [id]);
   return project;
 }

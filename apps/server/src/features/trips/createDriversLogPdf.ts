@@ -6,7 +6,8 @@ import type { Content } from 'pdfmake/interfaces';
 import { formatDocumentNumber } from '../../documents/documentFormats';
 import { createPdfFields, createPdfLetterhead, createPdfTable } from '../../documents/pdfContent';
 import type { PdfDefinition } from '../../documents/PdfRenderer';
-import { getDriverName, getRowTexts, getTotals, logLabels } from './driversLogTexts';
+import { logLabels } from './driversLogLabels';
+import { getCategoryTotals, getDriverName, getRowTexts } from './driversLogTexts';
 import type { DriversLog } from './queryDriversLog';
 
 const zeroFractions: Record<Language, string> = { en: '.0', sv: ',0' };
@@ -103,7 +104,9 @@ export function createDriversLogPdf(log: DriversLog): PdfDefinition {
         { label: labels.odometerStart, value: formatOdometer(rows[0]?.odometerStart, language) },
         { label: labels.odometerEnd, value: formatOdometer(rows.at(-1)?.odometerEnd, language) },
       ]),
-      createPdfFields(getTotals(log).map(({ label, km }) => ({ label, value: `${formatKm(km, language)} km` }))),
+      createPdfFields(
+        getCategoryTotals(log).map(({ label, km }) => ({ label, value: `${formatKm(km, language)} km` })),
+      ),
       createTripSection(log),
       createReadingSection(log),
     ],

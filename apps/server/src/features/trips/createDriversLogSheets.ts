@@ -1,7 +1,8 @@
 import { getLocalDate, getLocalTime } from '@groundworks/domain/common/dates';
 import type { LogRow, OdometerValue } from '@groundworks/domain/trips/createLogRows';
 import type { XlsxSheet, XlsxValue } from '../../documents/writeXlsx';
-import { getDriverName, getRowTexts, getTotals, logLabels } from './driversLogTexts';
+import { logLabels } from './driversLogLabels';
+import { getCategoryTotals, getDriverName, getRowTexts } from './driversLogTexts';
 import type { DriversLog } from './queryDriversLog';
 
 function createOdometerCells({ language }: DriversLog, value: OdometerValue | null): XlsxValue[] {
@@ -63,7 +64,7 @@ export function createDriversLogSheets(log: DriversLog): XlsxSheet[] {
       { header: labels.type, width: 16 },
       { header: labels.km, width: 12 },
     ],
-    rows: getTotals(log).map(({ label, km }) => [label, km]),
+    rows: getCategoryTotals(log).map(({ label, km }) => [label, km]),
   };
   const readingSheet: XlsxSheet = {
     name: labels.readings,

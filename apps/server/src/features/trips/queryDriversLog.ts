@@ -1,13 +1,11 @@
 import type { Asset } from '@groundworks/domain/assets/schemas';
-import { addDaysToDate } from '@groundworks/domain/common/dates';
 import type { Language } from '@groundworks/domain/common/fields';
 import type { Company } from '@groundworks/domain/companies/schemas';
 import { createLogRows, type LogRow } from '@groundworks/domain/trips/createLogRows';
-import { getTimestamp } from '@groundworks/domain/trips/getTimestamp';
 import { getPeriodDates } from '@groundworks/domain/trips/periods';
 import { redactTrip } from '@groundworks/domain/trips/redactTrip';
 import type { OdometerReading } from '@groundworks/domain/trips/schemas';
-import { shiftTimestamp, type TimeRange } from '@groundworks/domain/trips/timeRanges';
+import { getTimeRange, type TimeRange } from '@groundworks/domain/trips/timeRanges';
 import { hasRole } from '@groundworks/domain/users/hasRole';
 import type { User } from '@groundworks/domain/users/schemas';
 import type { ActorScope } from '../../database/transactions';
@@ -53,10 +51,8 @@ export async function queryDriversLog(
   const company = await getCompany(scope);
   const vehicle = await getVehicle(scope, assetId);
   const dates = getPeriodDates(period);
-  const { rows, readings } = await queryVehicleRecords(scope, assetId, {
-    from: getTimestamp(dates.from, '00:00', company.time_zone),
-    to: shiftTimestamp(getTimestamp(addDaysToDate(dates.to, 1), '00:00', company.time_zone), -1),
-  });
+  const range = getTimeRange(dates.from, dates.to, company.time_zone);
+  const { rows, readings } = await queryVehicleRecords(scope, assetId, range);
 
   const users = await selectUsers(scope).execute();
   const hasOwnTripsOnly = !hasRole(scope, 'foreman') && rows.some(({ trip }) => trip && trip.user_id !== scope.userId);
