@@ -6,10 +6,10 @@ import type { RealtimeNotification } from './notifications';
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
-export function sendFrame(socket: WebSocket, frame: string): void {
+export function sendFrame(socket: WebSocket, frame: string | Buffer): void {
   // A phone that stopped reading must not grow the server's memory. It pulls what it missed when it reconnects.
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-  else socket.send(frame);
+  else socket.send(frame, { binary: false });
 }
 
 /** The authenticated sockets of this process. */
@@ -30,7 +30,8 @@ export class SocketRegistry {
     if (!sockets) return;
 
     if (notification.type === 'event') {
-      const frame = JSON.stringify(notification.event);
+      // Encoded once for all sockets.
+      const frame = Buffer.from(JSON.stringify(notification.event));
       for (const [socket, actor] of sockets) {
         if (actor.tokenFamilyId === notification.excluded_token_family_id) continue;
         if (!notification.user_ids || notification.user_ids.includes(actor.userId)) sendFrame(socket, frame);

@@ -1,13 +1,20 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { GroupCommitQueue } from '../../src/features/positions/ingest/GroupCommitQueue';
 
+const GROUP_DELAY_MS = 1;
 const fullBatch = Array.from({ length: 100 }, (_, index) => index);
 
 /** Each commit stays in progress until the test settles it. */
 function createQueue() {
   const commits = [];
-  const limits = { maxCommitCount: 2, maxCommitCountPerToken: 1, maxWeight: 200, maxWeightPerToken: 100 };
+  const limits = {
+    groupDelayMs: GROUP_DELAY_MS,
+    maxCommitCount: 2,
+    maxCommitCountPerToken: 1,
+    maxWeight: 200,
+    maxWeightPerToken: 100,
+  };
   const queue = new GroupCommitQueue(
     limits,
     (token, records) => new Promise((resolve, reject) => commits.push({ token, records, resolve, reject })),
@@ -18,13 +25,13 @@ function createQueue() {
 test('groups the requests that arrive during a commit into the next one', async () => {
   const { queue, commits } = createQueue();
   queue.submitRecords('a', [1]);
-  await setImmediate();
+  await setTimeout(GROUP_DELAY_MS);
   queue.submitRecords('a', [2]);
-  await setImmediate();
+  await setTimeout(GROUP_DELAY_MS);
   queue.submitRecords('a', [3]);
 
   commits[0].resolve();
-  await setImmediate();
+  await setTimeout(GROUP_DELAY_MS);
 
   expect(commits.map((commit) => commit.records)).toEqual([[1], [2, 3]]);
 });
@@ -33,11 +40,11 @@ test('gives a free slot to the token that has waited longest', async () => {
   const { queue, commits } = createQueue();
   for (const token of ['a', 'b', 'c', 'a']) {
     queue.submitRecords(token, [1]);
-    await setImmediate();
+    await setTimeout(GROUP_DELAY_MS);
   }
 
   commits[0].resolve();
-  await setImmediate();
+  await setTimeout(GROUP_DELAY_MS);
 
   expect(commits.map((commit) => commit.token)).toEqual(['a', 'b', 'c']);
 });
@@ -66,12 +73,12 @@ test('answers 503 with Retry-After when the queue is full', async () => {
 test('frees the capacity of a failed commit', async () => {
   const { queue, commits } = createQueue();
   const failedRequest = queue.submitRecords('a', fullBatch);
-  await setImmediate();
+  await setTimeout(GROUP_DELAY_MS);
   commits[0].reject(new Error('connection lost'));
   await expect(failedRequest).rejects.toThrow('connection lost');
 
   const nextRequest = queue.submitRecords('a', fullBatch);
-  await setImmediate();
+  await setTimeout(GROUP_DELAY_MS);
   commits[1].resolve('committed');
 
   expect(await nextRequest).toBe('committed');

@@ -207,3 +207,41 @@ test('does not publish a late position, which may belong to a private trip', asy
 
   await expect.poll(getLatitudes).toEqual([59.1, 59.3]);
 });
+
+test('keeps the contacts of at most 1000 unknown trackers, and of every known one', async () => {
+  const { admin, token } = await createTrackedVehicle();
+  await ingestPositions(token, createRecord());
+
+  await ingestPositions(
+    token,
+    Array.from({ length: 1200 }, (_, index) => createRecord({ tracker_id: `UNKNOWN-${index}` })),
+  );
+
+  const { rows } = await sql`SELECT tracker_id FROM tracker_contacts WHERE company_id = ${admin.company_id}`.execute(
+    database,
+  );
+  expect(rows).toHaveLength(1001);
+  expect(rows).toContainEqual({ tracker_id: 'TRK-1' });
+});
+
+test("requests no trip detection for a machine's positions", async () => {
+  const { admin, vehicle, token } = await createTrackedVehicle();
+  await createAsset(admin, { kind: 'machine', tracker_id: 'TRK-2' });
+
+  await ingestPositions(token, [createRecord(), createRecord({ tracker_id: 'TRK-2' })]);
+
+  const { rows } =
+    await sql`SELECT asset_id FROM trip_detection_requests WHERE company_id = ${admin.company_id}`.execute(database);
+  expect(rows).toEqual([{ asset_id: vehicle.id }]);
+});
+
+test('stores positions under row-level security', async () => {
+  const { admin, token } = await createTrackedVehicle();
+  await sql`CREATE POLICY refuse_all ON positions AS RESTRICTIVE TO groundworks_tenant USING (false)`.execute(database);
+  onTestFinished(() => sql`DROP POLICY refuse_all ON positions`.execute(database));
+
+  await sendRequest({ accessToken: token }, 'POST', '/ingest/positions', createRecord());
+
+  expect(await queryStoredPositions(admin)).toEqual([]);
+  expect(errorReporter.reports.splice(0)).toHaveLength(1);
+});

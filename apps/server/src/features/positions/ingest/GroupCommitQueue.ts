@@ -6,6 +6,8 @@ export const RETRY_HEADERS = { 'retry-after': '2' };
 const MIN_REQUEST_WEIGHT = 20;
 
 export interface QueueLimits {
+  /** The time for which a group collects requests before it may commit. */
+  groupDelayMs: number;
   /** Commits in progress. */
   maxCommitCount: number;
   maxCommitCountPerToken: number;
@@ -22,8 +24,9 @@ interface QueuedRequest<Item, Result> {
 
 /** Commits the concurrent requests of each token together, and refuses requests beyond its limits. */
 export class GroupCommitQueue<Item, Result> {
-  // A Map iterates in insertion order, so the token that has waited longest goes first.
   private readonly waitingRequestsByToken = new Map<string, QueuedRequest<Item, Result>[]>();
+  // A Set iterates in insertion order, so the token that has waited longest goes first.
+  private readonly readyTokens = new Set<string>();
   private readonly weightsByToken = new Map<string, number>();
   private readonly committingTokens: string[] = [];
   private totalWeight = 0;
@@ -68,20 +71,24 @@ export class GroupCommitQueue<Item, Result> {
       return;
     }
     this.waitingRequestsByToken.set(token, [request]);
-    // Lets the other requests of this event loop iteration join the group.
-    setImmediate(() => this.startCommits());
+    setTimeout(() => {
+      this.readyTokens.add(token);
+      this.startCommits();
+    }, this.limits.groupDelayMs);
   }
 
   private startCommits(): void {
-    for (const [token, requests] of this.waitingRequestsByToken) {
+    for (const token of this.readyTokens) {
       if (this.committingTokens.length >= this.limits.maxCommitCount) return;
       const commitCount = this.committingTokens.filter((committingToken) => committingToken === token).length;
-      if (commitCount < this.limits.maxCommitCountPerToken) void this.commitGroup(token, requests);
+      if (commitCount < this.limits.maxCommitCountPerToken) void this.commitGroup(token);
     }
   }
 
-  private async commitGroup(token: string, requests: QueuedRequest<Item, Result>[]): Promise<void> {
+  private async commitGroup(token: string): Promise<void> {
+    const requests = this.waitingRequestsByToken.get(token) ?? [];
     this.waitingRequestsByToken.delete(token);
+    this.readyTokens.delete(token);
     this.committingTokens.push(token);
     try {
       const records = requests.flatMap((request) => request.records);

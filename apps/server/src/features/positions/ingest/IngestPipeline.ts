@@ -8,6 +8,8 @@ import type { IngestResult } from './schemas';
 import { type ValidatedRecord, validateRecord } from './validateRecord';
 
 const QUEUE_LIMITS: QueueLimits = {
+  // Bounds a busy token to 200 commits a second.
+  groupDelayMs: 5,
   // Leaves most of the connection pool to the app's requests.
   maxCommitCount: 4,
   // The second commit's inserts overlap with the first one's disk flush. More would only wait for its row locks.
