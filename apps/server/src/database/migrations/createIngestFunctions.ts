@@ -90,12 +90,13 @@ BEGIN
   INTO unknown_tracker_ids, new_latest_positions, requests;
 
   INSERT INTO tracker_contacts (company_id, tracker_id, last_contact_at)
-  SELECT tenant_id, sender_id, server_time FROM unnest(tracker_ids) AS sender_id
-  WHERE (
-    SELECT last_contact_at > server_time - interval '30 seconds' FROM tracker_contacts
-    WHERE company_id = tenant_id AND tracker_id = sender_id
-  ) IS NOT TRUE
-  ORDER BY sender_id
+  SELECT tenant_id, tracker_id, server_time FROM (
+    SELECT unnest(tracker_ids) AS tracker_id
+    EXCEPT SELECT tracker_id FROM tracker_contacts
+    WHERE company_id = tenant_id AND tracker_id = ANY(tracker_ids)
+      AND last_contact_at > server_time - interval '30 seconds'
+  ) AS stale_trackers
+  ORDER BY tracker_id
   ON CONFLICT (company_id, tracker_id) DO UPDATE SET last_contact_at = excluded.last_contact_at;
   IF FOUND AND unknown_tracker_ids <> '{}' THEN PERFORM prune_unknown_trackers(tenant_id); END IF;
 
