@@ -12,8 +12,8 @@ const QUEUE_LIMITS: QueueLimits = {
   groupDelayMs: 5,
   // Leaves most of the connection pool to the app's requests.
   maxCommitCount: 4,
-  // The second commit's inserts overlap with the first one's disk flush. More would only wait for its row locks.
-  maxCommitCountPerToken: 2,
+  // Leaves one commit to the other tokens.
+  maxCommitCountPerToken: 3,
   maxWeight: 150_000,
   maxWeightPerToken: 50_000,
 };
