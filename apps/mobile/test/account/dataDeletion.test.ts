@@ -90,7 +90,9 @@ test('the confirmation warns about unsent items', async () => {
 test('the last admin is told to appoint another first', async () => {
   await launchSignedIn(await createCompanyAdmin(), '/data-deletion');
 
-  expect(await screen.findByText('The company needs an admin. Make someone else an admin first.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The company needs an admin. Make someone who has signed in an admin first.'),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
 });
 

@@ -31,7 +31,9 @@ test('explains why the last admin cannot be deactivated', async () => {
 
   await pressButton('Deactivate');
 
-  expect(await screen.findByText('The company needs an admin. Make someone else an admin first.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The company needs an admin. Make someone who has signed in an admin first.'),
+  ).toBeOnTheScreen();
 });
 
 test('is read-only offline, and says why', async () => {

@@ -70,6 +70,13 @@ test.each([{ is_active: false }, { role: 'foreman' }])('refuses %j for the last 
   expect(await putUser(admin, admin, changes)).toMatchObject(createRefusal(409, 'last_admin'));
 });
 
+test('does not count an admin who has never signed in as another admin', async () => {
+  const admin = await createCompanyAdmin();
+  await inviteUser(admin, { role: 'admin' });
+
+  expect(await putUser(admin, admin, { role: 'foreman' })).toMatchObject(createRefusal(409, 'last_admin'));
+});
+
 test('applies a deactivation to the next request', async () => {
   const { admin, operator } = await createCrew();
 

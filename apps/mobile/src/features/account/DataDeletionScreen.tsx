@@ -1,3 +1,4 @@
+import { canAdministerCompany } from '@groundworks/domain/users/canAdministerCompany';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
@@ -52,7 +53,7 @@ export function DataDeletionScreen(): ReactNode {
   const { currentUser, users } = useReferenceData();
   const isOnline = useIsOnline();
   const unsentCount = useOutboxEntries().length;
-  const adminCount = users.filter((user) => user.role === 'admin' && user.is_active).length;
+  const adminCount = users.filter(canAdministerCompany).length;
   const isLastAdmin = currentUser.role === 'admin' && adminCount === 1;
 
   const mutation = useMutation({

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Language, MAX_NAME_LENGTH } from '@groundworks/domain/common/fields';
+import { canAdministerCompany } from '@groundworks/domain/users/canAdministerCompany';
 import { createChoiceCellSchema, EmailCellSchema, NameCellSchema } from '@groundworks/domain/imports/cellSchemas';
 import { activeChoices, languageChoices, roleChoices } from '@groundworks/domain/imports/importColumns';
 import * as v from 'valibot';
@@ -75,14 +76,10 @@ function resolveRow({ rowNumber, values }: ImportRow<RowValues>, stored: StoredD
   return { rowNumber, key: email, keyField: 'email', record, storedRecord };
 }
 
-function isActiveAdmin(user: UserRecord | undefined): boolean {
-  return user?.role === 'admin' && user.is_active;
-}
-
 function findLastAdminErrors(storedUsers: UserRow[], rows: ResolvedRow<UserRecord>[]): RowError[] {
-  if (getFinalRecords(storedUsers, rows).some(isActiveAdmin)) return [];
+  if (getFinalRecords(storedUsers, rows).some(canAdministerCompany)) return [];
   return rows
-    .filter(({ storedRecord }) => isActiveAdmin(storedRecord))
+    .filter(({ storedRecord }) => storedRecord && canAdministerCompany(storedRecord))
     .map(({ rowNumber, record }) => ({
       rowNumber,
       field: record.is_active ? 'role' : 'is_active',

@@ -1,4 +1,5 @@
 import type { Language } from '@groundworks/domain/common/fields';
+import { canAdministerCompany } from '@groundworks/domain/users/canAdministerCompany';
 import { hasRole } from '@groundworks/domain/users/hasRole';
 import type { Role, User } from '@groundworks/domain/users/schemas';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
@@ -72,10 +73,8 @@ export async function markInvitationAccepted(scope: TenantScope, id: string): Pr
 }
 
 export async function assertOtherAdminExists(scope: TenantScope, userId: string): Promise<void> {
-  const otherAdmin = await selectUsers(scope)
-    .where('role', '=', 'admin')
-    .where('is_active', '=', true)
-    .where('id', '!=', userId)
-    .executeTakeFirst();
-  if (!otherAdmin) throw new HttpError(409, 'last_admin', `user ${userId} is the company's last active admin`);
+  const otherAdmins = await selectUsers(scope).where('role', '=', 'admin').where('id', '!=', userId).execute();
+  if (!otherAdmins.some(canAdministerCompany)) {
+    throw new HttpError(409, 'last_admin', `user ${userId} is the company's last active admin who has signed in`);
+  }
 }
