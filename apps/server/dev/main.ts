@@ -1,5 +1,3 @@
-import { startTrackerSimulator } from './startTrackerSimulator';
-import { FakeWeatherProvider } from './FakeWeatherProvider';
 import { fileURLToPath } from 'node:url';
 import * as v from 'valibot';
 import { DiskFileStore } from '../src/adapters/DiskFileStore';
@@ -17,6 +15,8 @@ import { seedDemoCompany } from './demo/seedDemoCompany';
 import { FakeErrorReporter } from './FakeErrorReporter';
 import { FakeMailer } from './FakeMailer';
 import { FakePushSender } from './FakePushSender';
+import { FakeWeatherProvider } from './FakeWeatherProvider';
+import { startTrackerSimulator } from './startTrackerSimulator';
 
 const databaseUrl = getDevelopmentDatabaseUrl();
 const port = Number(process.env.PORT ?? 3000);

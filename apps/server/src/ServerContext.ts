@@ -1,13 +1,13 @@
-import type { WeatherProvider } from './ports/WeatherProvider';
-import type { FileStore } from './ports/FileStore';
-import type { PdfRenderer } from './documents/PdfRenderer';
 import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { DatabaseConnection } from './database/connectDatabase';
+import type { PdfRenderer } from './documents/PdfRenderer';
 import type { Clock } from './ports/Clock';
 import type { ErrorReporter } from './ports/ErrorReporter';
+import type { FileStore } from './ports/FileStore';
 import type { Mailer } from './ports/Mailer';
 import type { PushSender } from './ports/PushSender';
+import type { WeatherProvider } from './ports/WeatherProvider';
 
 interface ServerSettings {
   jwtSecret: string;

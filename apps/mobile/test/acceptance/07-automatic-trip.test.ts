@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createTrackedVehicle, getPastTimestamp, ingestDrive } from '../../../server/test/support/tripFixtures';
+import { getPastTimestamp } from '../../../server/test/support/fixtures';
+import { createTrackedVehicle, ingestDrive } from '../../../server/test/support/tripFixtures';
 import { pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
 import { layOutLists } from '../support/layOutLists';

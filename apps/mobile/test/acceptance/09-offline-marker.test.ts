@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
-import { createRecord, createTrackedVehicle, getPastTimestamp } from '../../../server/test/positions/trackerFixtures';
-import { createUser } from '../../../server/test/support/fixtures';
+import { createRecord, createTrackedVehicle } from '../../../server/test/positions/trackerFixtures';
+import { createUser, getPastTimestamp } from '../../../server/test/support/fixtures';
 import { ingestPositions } from '../../../server/test/support/ingestPositions';
 import { pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';

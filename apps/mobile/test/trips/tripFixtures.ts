@@ -1,11 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 import type { TestUser } from '../../../server/test/support/fixtures';
-import { createTrackedVehicle, ingestDrive, listTrips } from '../../../server/test/support/tripFixtures';
+import { createTrackedVehicle, ingestDrive, fetchTrips } from '../../../server/test/support/tripFixtures';
 
 /** Waits until the server's trips match `expectedTrips`, and returns them. */
 export function waitForTrips(user: TestUser, expectedTrips: object[]) {
   return waitFor(async () => {
-    const trips = await listTrips(user);
+    const trips = await fetchTrips(user);
     expect(trips).toMatchObject(expectedTrips);
     return trips;
   });

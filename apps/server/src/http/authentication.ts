@@ -57,7 +57,7 @@ export async function getActor(database: Database, claims: AccessTokenClaims): P
   return { companyId: claims.company_id, userId: claims.sub, role: user.role, tokenFamilyId: claims.sid };
 }
 
-export function assertRole(actor: Actor, minimumRole: Role): void {
+function assertRole(actor: Actor, minimumRole: Role): void {
   if (!hasRole(actor, minimumRole)) {
     throw new HttpError(403, 'forbidden', `role must be at least ${minimumRole}, received ${actor.role}`);
   }

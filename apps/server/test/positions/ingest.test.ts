@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { createServer } from '../../src/createServer';
-import { createAsset, createCompanyAdmin } from '../support/fixtures';
+import { createAsset, createCompanyAdmin, getPastTimestamp } from '../support/fixtures';
 import { createIngestToken, ingestPositions } from '../support/ingestPositions';
 import { openSocket } from '../support/openSocket';
 import { createRefusal, fetchBody, sendRequest } from '../support/requests';
 import { errorReporter, server } from '../support/testServer';
-import { createRecord, createTrackedVehicle, fetchLatestPositions, getPastTimestamp } from './trackerFixtures';
+import { createRecord, createTrackedVehicle, fetchLatestPositions } from './trackerFixtures';
 
 const { database } = server.context;
 

@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { parseTrackFile } from '../../dev/replay/parseTrackFile';
+import { getPastTimestamp } from '../support/fixtures';
 import { testServer } from '../support/testServer';
-import { createRecord, createTrackedVehicle, fetchLatestPositions, getPastTimestamp } from './trackerFixtures';
+import { createRecord, createTrackedVehicle, fetchLatestPositions } from './trackerFixtures';
 
 const records = [
   createRecord({ at: '2021-07-26T04:44:00.000Z', lat: 59.4 }),

@@ -1,10 +1,6 @@
-import { createAsset, createCompanyAdmin } from '../support/fixtures';
+import { createAsset, createCompanyAdmin, getPastTimestamp } from '../support/fixtures';
 import { createIngestToken } from '../support/ingestPositions';
 import { fetchBody } from '../support/requests';
-
-export function getPastTimestamp(minuteCount: number) {
-  return new Date(Date.now() - minuteCount * 60_000).toISOString();
-}
 
 export function createRecord(overrides = {}) {
   return {

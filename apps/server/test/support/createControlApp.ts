@@ -1,4 +1,3 @@
-import { extractPdfText } from './extractPdfPages';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
@@ -8,6 +7,7 @@ import { hashPassword } from '../../src/features/auth/passwords';
 import { startSession } from '../../src/features/auth/sessions';
 import { CompanyInputSchema, createCompany } from '../../src/features/companies/createCompany';
 import type { ServerContext } from '../../src/ServerContext';
+import { extractPdfText } from './extractPdfPages';
 import { TEST_PASSWORD } from './fixtures';
 
 /** What tests need beyond the API. It speaks HTTP because the app's tests run in another process. */

@@ -20,6 +20,10 @@ export function getDate(dayOffset = 0) {
   return addDaysToDate(getLocalDate(new Date(), 'Europe/Stockholm'), dayOffset);
 }
 
+export function getPastTimestamp(minuteCount: number) {
+  return new Date(Date.now() - minuteCount * 60_000).toISOString();
+}
+
 export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }

@@ -1,12 +1,12 @@
-import { FakeWeatherProvider } from '../../dev/FakeWeatherProvider';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DiskFileStore } from '../../src/adapters/DiskFileStore';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { FakeErrorReporter } from '../../dev/FakeErrorReporter';
 import { FakeMailer } from '../../dev/FakeMailer';
 import { FakePushSender } from '../../dev/FakePushSender';
+import { FakeWeatherProvider } from '../../dev/FakeWeatherProvider';
+import { DiskFileStore } from '../../src/adapters/DiskFileStore';
 import { DEFAULT_MAP_STYLE_URL } from '../../src/configuration';
 import { createServer } from '../../src/createServer';
 import { connectDatabase } from '../../src/database/connectDatabase';

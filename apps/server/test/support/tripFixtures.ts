@@ -20,10 +20,6 @@ export function createTrackRecords(legs: Leg[], startedAt = TRACK_START) {
   return createTrack(startedAt, legs).map((position) => ({ ...position, tracker_id: TRACKER_ID }));
 }
 
-export function getPastTimestamp(minutes: number) {
-  return new Date(Date.now() - minutes * 60_000).toISOString();
-}
-
 /** Creates a crew whose operator is the default driver of a van with a tracker. */
 export async function createTrackedVehicle(overrides = {}) {
   const crew = await createCrew();
@@ -44,7 +40,7 @@ export function ingestDrive(token: string, startedAt = TRACK_START) {
 }
 
 /** Oldest first. */
-export async function listTrips(user: TestUser) {
+export async function fetchTrips(user: TestUser) {
   const { items } = await fetchBody(user, 'GET', '/trips');
   return items.sort((first, second) => first.started_at.localeCompare(second.started_at));
 }

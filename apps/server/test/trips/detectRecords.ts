@@ -1,6 +1,6 @@
 import { ingestPositions } from '../support/ingestPositions';
 import { runPendingTasks } from '../support/testServer';
-import { createTrackedVehicle, ingestDrive, listTrips } from '../support/tripFixtures';
+import { createTrackedVehicle, ingestDrive, fetchTrips } from '../support/tripFixtures';
 
 export async function detectRecords(token: string, records: object[]) {
   await ingestPositions(token, records);
@@ -16,6 +16,6 @@ export async function detectDrive(token: string) {
 export async function createDetectedTrip(vehicleOverrides = {}) {
   const setup = await createTrackedVehicle(vehicleOverrides);
   await detectDrive(setup.token);
-  const [trip] = await listTrips(setup.foreman);
+  const [trip] = await fetchTrips(setup.foreman);
   return { ...setup, trip };
 }

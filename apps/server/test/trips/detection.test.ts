@@ -4,7 +4,7 @@ import {
   createKnownPlace,
   createTrackedVehicle,
   getPointAtKm,
-  listTrips,
+  fetchTrips,
   TRACK_DATE,
   TRACK_START,
 } from '../support/tripFixtures';
@@ -13,7 +13,7 @@ import { createDetectedTrip, detectDrive } from './detectRecords';
 test("gives the vehicle's default driver an unconfirmed trip", async () => {
   const { operator, vehicle } = await createDetectedTrip();
 
-  expect(await listTrips(operator)).toMatchObject([
+  expect(await fetchTrips(operator)).toMatchObject([
     { asset_id: vehicle.id, date: TRACK_DATE, started_at: TRACK_START, km: 10, source: 'auto', state: 'unconfirmed' },
   ]);
 });
@@ -21,7 +21,7 @@ test("gives the vehicle's default driver an unconfirmed trip", async () => {
 test('detects no trip for a machine', async () => {
   const { foreman } = await createDetectedTrip({ kind: 'machine' });
 
-  expect(await listTrips(foreman)).toEqual([]);
+  expect(await fetchTrips(foreman)).toEqual([]);
 });
 
 test('gives the trip to the user who has a published job with the vehicle', async () => {
@@ -32,7 +32,7 @@ test('gives the trip to the user who has a published job with the vehicle', asyn
 
   await detectDrive(token);
 
-  expect(await listTrips(foreman)).toMatchObject([{ user_id: admin.id }]);
+  expect(await fetchTrips(foreman)).toMatchObject([{ user_id: admin.id }]);
 });
 
 test('ignores a draft job', async () => {
@@ -42,7 +42,7 @@ test('ignores a draft job', async () => {
 
   await detectDrive(token);
 
-  expect(await listTrips(foreman)).toMatchObject([{ user_id: operator.id }]);
+  expect(await fetchTrips(foreman)).toMatchObject([{ user_id: operator.id }]);
 });
 
 test('leaves the trip without a driver when the default driver is deactivated', async () => {
@@ -51,7 +51,7 @@ test('leaves the trip without a driver when the default driver is deactivated', 
 
   await detectDrive(token);
 
-  expect(await listTrips(admin)).toMatchObject([{ user_id: null }]);
+  expect(await fetchTrips(admin)).toMatchObject([{ user_id: null }]);
 });
 
 test('names the places after the nearest known place or project site', async () => {
@@ -62,7 +62,7 @@ test('names the places after the nearest known place or project site', async () 
 
   await detectDrive(token);
 
-  expect(await listTrips(foreman)).toMatchObject([{ start_place: 'Yard', end_place: 'Storängen sewer' }]);
+  expect(await fetchTrips(foreman)).toMatchObject([{ start_place: 'Yard', end_place: 'Storängen sewer' }]);
 });
 
 test('stores coordinates as text where no place is known', async () => {

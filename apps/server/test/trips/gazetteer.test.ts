@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createCrew } from '../support/fixtures';
 import { fetchBody, pullChanges } from '../support/requests';
-import { confirmTrip, createKnownPlace, getPointAtKm, listTrips } from '../support/tripFixtures';
+import { confirmTrip, createKnownPlace, getPointAtKm, fetchTrips } from '../support/tripFixtures';
 import { createDetectedTrip } from './detectRecords';
 
 test("names an unconfirmed trip's end when it is saved as a known place", async () => {
@@ -9,7 +9,7 @@ test("names an unconfirmed trip's end when it is saved as a known place", async 
 
   await createKnownPlace(foreman, 'Gravel pit', await fetchBody(foreman, 'GET', `/trips/${trip.id}/end-position`));
 
-  expect(await listTrips(foreman)).toEqual([{ ...trip, end_place: 'Gravel pit' }]);
+  expect(await fetchTrips(foreman)).toEqual([{ ...trip, end_place: 'Gravel pit' }]);
 });
 
 test("leaves a confirmed trip's places alone", async () => {
@@ -18,7 +18,7 @@ test("leaves a confirmed trip's places alone", async () => {
 
   await createKnownPlace(foreman, 'Gravel pit', getPointAtKm(10));
 
-  expect(await listTrips(operator)).toEqual([confirmedTrip]);
+  expect(await fetchTrips(operator)).toEqual([confirmedTrip]);
 });
 
 test('removes a deleted place from phones', async () => {

@@ -11,7 +11,7 @@ import {
   createStop,
   createTrackedVehicle,
   createTrackRecords,
-  listTrips,
+  fetchTrips,
   saveTrip,
   summarizeTrips,
   TRACK_START,
@@ -23,7 +23,7 @@ async function createPartialTrip() {
   const { operator, token } = await createTrackedVehicle();
   const records = createTrackRecords([createDrive(10), createStop(6)]);
   await detectRecords(token, records.slice(0, 11));
-  const [trip] = await listTrips(operator);
+  const [trip] = await fetchTrips(operator);
   return { operator, trip, detectLateRecords: () => detectRecords(token, records.slice(11)) };
 }
 
@@ -37,7 +37,7 @@ async function createSplitTrip() {
     createStop(6),
   ]);
   await detectRecords(token, [...records.slice(0, 11), ...records.slice(26)]);
-  const [firstTrip, secondTrip] = await listTrips(operator);
+  const [firstTrip, secondTrip] = await fetchTrips(operator);
   const detectLateRecords = () => detectRecords(token, records.slice(11, 26));
   return { foreman, operator, firstTrip, secondTrip, detectLateRecords };
 }
@@ -56,7 +56,7 @@ test('gives the same trips for any batches in any order, with detection between 
         if (batch.length > 0) await detectRecords(token, batch);
       }
 
-      const trips = (await listTrips(admin)).filter((trip) => trip.asset_id === vehicle.id);
+      const trips = (await fetchTrips(admin)).filter((trip) => trip.asset_id === vehicle.id);
       expect(trips).toMatchObject(detectTrips(records));
     }),
     { seed: 1, numRuns: 40 },
@@ -69,7 +69,7 @@ test('extends an unconfirmed trip in place, keeping its id and what the driver t
 
   await detectLateRecords();
 
-  expect(await listTrips(operator)).toEqual([{ ...editedTrip, km: 10, ended_at: expect.stringContaining('T06:10') }]);
+  expect(await fetchTrips(operator)).toEqual([{ ...editedTrip, km: 10, ended_at: expect.stringContaining('T06:10') }]);
 });
 
 test('leaves a confirmed trip alone, and makes the driving after it a new trip', async () => {
@@ -78,7 +78,7 @@ test('leaves a confirmed trip alone, and makes the driving after it a new trip',
 
   await detectLateRecords();
 
-  expect(await listTrips(operator)).toMatchObject([confirmedTrip, { started_at: trip.ended_at, km: 5 }]);
+  expect(await fetchTrips(operator)).toMatchObject([confirmedTrip, { started_at: trip.ended_at, km: 5 }]);
 });
 
 test('keeps the new end of a trip whose confirmation was queued before it was extended', async () => {
@@ -98,7 +98,7 @@ test('merges two trips into the first, with what the driver typed on both', asyn
 
   await detectLateRecords();
 
-  expect(await listTrips(operator)).toMatchObject([
+  expect(await fetchTrips(operator)).toMatchObject([
     { id: firstTrip.id, km: 16, purpose: 'Fetch pipes; Site meeting', contact_name: 'Åsa' },
   ]);
 });
@@ -116,7 +116,7 @@ test.each([
 
   for (const index of order) await confirmTrip(operator, queuedTrips[index]);
 
-  expect(await listTrips(operator)).toMatchObject([
+  expect(await fetchTrips(operator)).toMatchObject([
     { km: 16, state: 'confirmed', purpose: 'Fetch pipes; Site meeting', end_place: 'Site office' },
   ]);
 });
@@ -145,13 +145,13 @@ test('restores a removed trip when its queued confirmation arrives', async () =>
   const towLegs = [createDrive(0.5, { speedKmh: 12 }), createDrive(10, { ignition: false }), createStop(0.5)];
   const records = createTrackRecords(towLegs);
   await detectRecords(token, [records[0], records.at(-1)]);
-  const [trip] = await listTrips(operator);
+  const [trip] = await fetchTrips(operator);
   await detectRecords(token, records);
-  expect(await listTrips(operator)).toEqual([]);
+  expect(await fetchTrips(operator)).toEqual([]);
 
   await confirmTrip(operator, trip, { purpose: 'To the workshop' });
 
-  expect(await listTrips(operator)).toMatchObject([{ id: trip.id, km: trip.km, purpose: 'To the workshop' }]);
+  expect(await fetchTrips(operator)).toMatchObject([{ id: trip.id, km: trip.km, purpose: 'To the workshop' }]);
 });
 
 test('splits a trip when late positions show a stop in it', async () => {
@@ -161,7 +161,7 @@ test('splits a trip when late positions show a stop in it', async () => {
 
   await detectRecords(token, records.slice(4, 30));
 
-  expect(summarizeTrips(TRACK_START, await listTrips(operator))).toEqual([
+  expect(summarizeTrips(TRACK_START, await fetchTrips(operator))).toEqual([
     [0, 5, 5],
     [12, 17, 5],
   ]);

@@ -7,7 +7,7 @@ import {
   createStop,
   createTrackedVehicle,
   createTrackRecords,
-  listTrips,
+  fetchTrips,
   saveTrip,
   TRACK_DATE,
 } from '../support/tripFixtures';
@@ -25,7 +25,7 @@ const records = createTrackRecords([createDrive(10), createStop(30), createDrive
 async function createPrivateTrip() {
   const setup = await createTrackedVehicle();
   await detectRecords(setup.token, records);
-  const [trip, nextTrip] = await listTrips(setup.operator);
+  const [trip, nextTrip] = await fetchTrips(setup.operator);
   return { ...setup, nextTrip, trip: await confirmTrip(setup.operator, trip, PRIVATE_DETAILS) };
 }
 
@@ -36,7 +36,7 @@ async function fetchHistoryTimes(user, vehicle) {
 
 test.each([
   ['sync', async (user) => (await pullChanges(user)).pages],
-  ['the list', listTrips],
+  ['the list', fetchTrips],
   ['the PDF', (user, assetId) => downloadLogPdf(user, assetId, EXPORT_QUERY)],
   ['the XLSX', (user, assetId) => downloadLogSheets(user, assetId, EXPORT_QUERY)],
 ])("shows a private trip's places, purpose and contact only to its driver in %s", async (_name, readContent) => {
@@ -52,7 +52,7 @@ test.each([
 test("shows a private trip's times and km to a foreman", async () => {
   const { foreman, trip } = await createPrivateTrip();
 
-  const [listedTrip] = await listTrips(foreman);
+  const [listedTrip] = await fetchTrips(foreman);
 
   expect(listedTrip).toEqual({ ...trip, start_place: '', end_place: '', purpose: '', contact_name: null });
 });
@@ -62,7 +62,7 @@ test("replaces the places that a foreman's phone held before the trip became pri
   await detectRecords(token, records);
   const { cursor } = await pullChanges(foreman);
 
-  await confirmTrip(operator, (await listTrips(operator))[0], PRIVATE_DETAILS);
+  await confirmTrip(operator, (await fetchTrips(operator))[0], PRIVATE_DETAILS);
 
   const changedTrips = (await pullChanges(foreman, cursor)).getRecords('trips');
   expect(changedTrips).toMatchObject([{ start_place: '' }, { start_place: '' }]);
@@ -74,7 +74,7 @@ test('hides the start of a trip that is detected after a private trip', async ()
 
   await detectRecords(token, records.slice(70));
 
-  expect((await listTrips(foreman))[1]).toMatchObject({ km: 5, start_place: '' });
+  expect((await fetchTrips(foreman))[1]).toMatchObject({ km: 5, start_place: '' });
 });
 
 test("hides the next trip's start from a foreman who becomes its driver and confirms it", async () => {
@@ -91,7 +91,7 @@ test("shows the next trip's start once the driver has named it and confirmed a b
 
   await confirmTrip(operator, nextTrip, { start_place: 'Huddinge' });
 
-  expect((await listTrips(foreman))[1].start_place).toBe('Huddinge');
+  expect((await fetchTrips(foreman))[1].start_place).toBe('Huddinge');
 });
 
 test("shows the next trip's start again when the private trip becomes a business trip", async () => {
@@ -99,7 +99,7 @@ test("shows the next trip's start again when the private trip becomes a business
 
   await saveTrip(operator, trip, { type: 'business' });
 
-  expect((await listTrips(foreman))[1].start_place).toBe(PRIVATE_END);
+  expect((await fetchTrips(foreman))[1].start_place).toBe(PRIVATE_END);
 });
 
 test('refuses to reassign an unconfirmed private trip', async () => {
