@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { type Language, MAX_NAME_LENGTH } from '@groundworks/domain/common/fields';
-import { canAdministerCompany } from '@groundworks/domain/users/canAdministerCompany';
 import { createChoiceCellSchema, EmailCellSchema, NameCellSchema } from '@groundworks/domain/imports/cellSchemas';
 import { activeChoices, languageChoices, roleChoices } from '@groundworks/domain/imports/importColumns';
+import { canAdministerCompany } from '@groundworks/domain/users/canAdministerCompany';
 import * as v from 'valibot';
 import { isConstraintViolation } from '../../database/conflicts';
 import type { ActorScope } from '../../database/transactions';
