@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { runOnce } from 'graphile-worker';
 import * as v from 'valibot';
 import { DiskFileStore } from '../src/adapters/DiskFileStore';
 import { SystemClock } from '../src/adapters/SystemClock';
@@ -45,6 +46,8 @@ const server = await createServer({
 
 allowBrowserPreview(server.app);
 const demoContext = await seedDemoCompany(server.context, companySize);
+// Prints the demo data's pushes and e-mails now, so that they don't bury the sign-ins below.
+await runOnce(server.runnerOptions);
 await server.startTaskRunner();
 // The demo passwords are public, so other machines reach this server only when HOST says so.
 await server.app.listen({ host: process.env.HOST ?? 'localhost', port });
