@@ -10,6 +10,7 @@ function createQueue() {
   const commits = [];
   const limits = {
     groupDelayMs: GROUP_DELAY_MS,
+    readyRequestCount: 4,
     maxCommitCount: 2,
     maxCommitCountPerToken: 1,
     maxWeight: 200,
@@ -34,6 +35,24 @@ test('groups the requests that arrive during a commit into the next one', async 
   await setTimeout(GROUP_DELAY_MS);
 
   expect(commits.map((commit) => commit.records)).toEqual([[1], [2, 3]]);
+});
+
+test('commits a full group without waiting for the delay', () => {
+  const { queue, commits } = createQueue();
+
+  for (const record of [1, 2, 3, 4]) queue.submitRecords('a', [record]);
+
+  expect(commits.map((commit) => commit.records)).toEqual([[1, 2, 3, 4]]);
+});
+
+test('starts no empty commit when the delay of a full group ends', async () => {
+  const { queue, commits } = createQueue();
+  for (const record of [1, 2, 3, 4]) queue.submitRecords('a', [record]);
+
+  commits[0].resolve();
+  await setTimeout(GROUP_DELAY_MS);
+
+  expect(commits).toHaveLength(1);
 });
 
 test('gives a free slot to the token that has waited longest', async () => {

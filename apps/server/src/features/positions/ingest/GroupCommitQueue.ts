@@ -8,6 +8,8 @@ const MIN_REQUEST_WEIGHT = 20;
 export interface QueueLimits {
   /** The time for which a group collects requests before it may commit. */
   groupDelayMs: number;
+  /** A group of this many requests skips the rest of the delay, so that it commits while the next ones are parsed. */
+  readyRequestCount: number;
   /** Commits in progress. */
   maxCommitCount: number;
   maxCommitCountPerToken: number;
@@ -65,16 +67,18 @@ export class GroupCommitQueue<Item, Result> {
   }
 
   private enqueueRequest(token: string, request: QueuedRequest<Item, Result>): void {
-    const waitingRequests = this.waitingRequestsByToken.get(token);
-    if (waitingRequests) {
-      waitingRequests.push(request);
-      return;
-    }
-    this.waitingRequestsByToken.set(token, [request]);
-    setTimeout(() => {
-      this.readyTokens.add(token);
-      this.startCommits();
-    }, this.limits.groupDelayMs);
+    const group = this.waitingRequestsByToken.get(token) ?? [];
+    this.waitingRequestsByToken.set(token, group);
+    group.push(request);
+    if (group.length === 1) setTimeout(() => this.markGroupReady(token, group), this.limits.groupDelayMs);
+    if (group.length === this.limits.readyRequestCount) this.markGroupReady(token, group);
+  }
+
+  private markGroupReady(token: string, group: QueuedRequest<Item, Result>[]): void {
+    const hasCommitStarted = this.waitingRequestsByToken.get(token) !== group;
+    if (hasCommitStarted) return;
+    this.readyTokens.add(token);
+    this.startCommits();
   }
 
   private startCommits(): void {

@@ -8,8 +8,8 @@ import type { IngestResult } from './schemas';
 import { type ValidatedRecord, validateRecord } from './validateRecord';
 
 const QUEUE_LIMITS: QueueLimits = {
-  // Bounds a busy token to 200 commits a second.
   groupDelayMs: 5,
+  readyRequestCount: 64,
   // Leaves most of the connection pool to the app's requests.
   maxCommitCount: 4,
   // Leaves one commit to the other tokens.
