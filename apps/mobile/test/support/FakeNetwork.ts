@@ -14,6 +14,7 @@ export class FakeNetwork implements Network {
   readonly requestLines: string[] = [];
   isOnline = true;
   private areSocketsBlocked = false;
+  private isStopped = false;
   private interceptors: { pattern: RegExp; interceptor: Interceptor; remainingCount: number }[] = [];
   private readonly sockets = new Set<{ terminate: () => void }>();
   private readonly listeners = new Set<() => void>();
@@ -63,7 +64,19 @@ export class FakeNetwork implements Network {
     return this.requestLines.filter((line) => pattern.test(line)).length;
   }
 
+  /** Withholds the responses still in flight, which would otherwise run the app's code after Jest's teardown. */
+  stopResponding() {
+    this.isStopped = true;
+  }
+
   async sendRequest(url: string, options: RequestInit) {
+    const response = await this.routeRequest(url, options);
+    if (!this.isStopped) return response;
+    await response.body?.cancel();
+    return new Promise<Response>(() => undefined);
+  }
+
+  private async routeRequest(url: string, options: RequestInit) {
     const requestLine = `${options.method ?? 'GET'} ${new URL(url).pathname}`;
     this.requestLines.push(requestLine);
     if (!this.isOnline) throw new TypeError('Network request failed');

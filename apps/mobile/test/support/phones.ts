@@ -14,6 +14,7 @@ const sessionManagers: SessionManager[] = [];
 // A test that expects an error report calls `phone.errorReporter.reportError.mockClear()`.
 afterEach(() => {
   sessionManagers.splice(0).forEach((sessionManager) => sessionManager.stopBackgroundWork());
+  phones.forEach((phone) => phone.network.stopResponding());
   expect(phones.splice(0).flatMap((phone) => phone.errorReporter.reportError.mock.calls)).toEqual([]);
 });
 
