@@ -1,5 +1,6 @@
 // npm run capture-screenshots -- [name prefix...] [--sizes 360x640,820x1180] [--variants en-light,sv-dark]
 //   [--company empty|minimal|normal|large] [--preview-url http://localhost:8081]
+import { resolve } from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
 import which from 'which';
 import { createTemporaryDatabase, dropDatabase } from '../apps/server/dev/databases';
@@ -51,7 +52,8 @@ const services: Service[] = [];
 async function startPreview(): Promise<string> {
   const preview = await startService(
     (port) => ['node_modules/expo/bin/cli', 'start', 'apps/mobile/dev', '--web', '--offline', '--port', port],
-    { BROWSER: 'none' },
+    // Lingui's Babel plugin looks for its configuration from the working directory upwards.
+    { BROWSER: 'none', LINGUI_CONFIG: resolve('apps/mobile/lingui.config.js') },
   );
   services.push(preview);
   return preview.url;
