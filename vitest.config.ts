@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     // Each file's server has its own pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: Math.min(availableParallelism(), 3),
+    // Loading the server's packages again for each file would take a third of the run.
+    isolate: false,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },

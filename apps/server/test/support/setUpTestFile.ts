@@ -1,4 +1,4 @@
-import { afterAll, afterEach, expect } from 'vitest';
+import { afterAll, afterEach, expect, vi } from 'vitest';
 import { clock, errorReporter, mailer, testServer } from './testServer';
 
 // A test that expects a report takes it out of `errorReporter.reports`.
@@ -8,4 +8,8 @@ afterEach(() => {
   expect(errorReporter.reports.splice(0)).toEqual([]);
 });
 
-afterAll(() => testServer.stopServer());
+afterAll(async () => {
+  // The worker's next file then evaluates our modules again, and shares only the packages in node_modules.
+  vi.resetModules();
+  await testServer.stopServer();
+});
