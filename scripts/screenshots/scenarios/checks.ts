@@ -19,7 +19,7 @@ async function submitFailedCheck(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Photo 1 of 1' }).waitFor();
   await page.getByRole('button', { name: 'Submit check' }).click();
   await page.getByRole('button', { name: 'Send deviation' }).waitFor();
-  await page.getByText('Check submitted').waitFor({ state: 'detached' });
+  await page.getByText('Will be sent when you have coverage').waitFor({ state: 'detached' });
 }
 
 export const scenarios: Scenario[] = [

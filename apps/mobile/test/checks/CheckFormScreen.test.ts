@@ -43,6 +43,19 @@ test('sends a check that was submitted offline once, after a restart', async () 
   await waitFor(async () => expect(await fetchChecks(foreman)).toHaveLength(1));
 });
 
+test.each([
+  ['Check submitted', true],
+  ['Will be sent when you have coverage', false],
+])('confirms with "%s" when online is %s', async (expectedToast, isOnline) => {
+  const { phone } = await openCheckForm();
+  phone.network.setOnline(isOnline);
+  await answerAllItemsOk();
+
+  await pressButton('Submit check');
+
+  await waitFor(() => expect(phone.dialogs.toasts).toEqual([expectedToast]));
+});
+
 test('shows how many items are answered', async () => {
   await openCheckForm();
 
@@ -108,6 +121,15 @@ test("sends a failed item's photo with both the check and its deviation", async 
   const [{ results }] = await fetchChecks(foreman);
   const { photo_id } = results.find((result) => result.result === 'not_ok');
   expect(await fetchDeviations(foreman)).toMatchObject([{ photo_ids: [photo_id] }]);
+});
+
+test("attaches the phone's location to the deviation draft", async () => {
+  await openCheckForm();
+  await fillInFailedCheck();
+
+  await pressButton('Submit check');
+
+  expect(await screen.findByText('Your location is attached.')).toBeOnTheScreen();
 });
 
 test('keeps the deviation draft as a to-do across a restart', async () => {

@@ -9,6 +9,7 @@ import { useDependencies } from '../../ports/Dependencies';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useSession } from '../../session/SessionContext';
 import { useNewRecordId } from '../../ui/forms/useNewRecordId';
+import { useQueuedToastTitle } from '../../ui/useQueuedToastTitle';
 import { getDeviationDraftHref, getDeviationDraftKey } from '../deviations/deviationDrafts';
 import { useActiveJob } from '../my-day/useActiveJob';
 
@@ -21,6 +22,7 @@ export function useSubmitCheck(assetId: string, onQueued: () => void): UseMutati
   const language = useLanguage();
   const job = useActiveJob(assetId);
   const id = useNewRecordId();
+  const toastTitle = useQueuedToastTitle(t`Check submitted`);
 
   return useMutation({
     async mutationFn(results: CheckResult[]): Promise<Check> {
@@ -41,7 +43,7 @@ export function useSubmitCheck(assetId: string, onQueued: () => void): UseMutati
       const deviationDraft = createDeviationDraft(check, job?.project_id ?? null, language);
       if (deviationDraft) drafts.saveDraft(getDeviationDraftKey(id), deviationDraft);
       onQueued();
-      dialogs.showToast(t`Check submitted`);
+      dialogs.showToast(toastTitle);
       router.dismissTo('/');
       if (deviationDraft) router.navigate(getDeviationDraftHref(id));
     },

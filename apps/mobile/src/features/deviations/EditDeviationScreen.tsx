@@ -10,19 +10,21 @@ import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useDraftForm } from '../../ui/forms/useDraftForm';
 import { Screen } from '../../ui/Screen';
 import { useFinishScreen } from '../../ui/useFinishScreen';
+import { useQueuedToastTitle } from '../../ui/useQueuedToastTitle';
 import { DeviationFormFields } from './DeviationFormFields';
 
 function EditDeviationForm({ deviation }: { deviation: Deviation }): ReactNode {
   const { t } = useLingui();
   const { outbox } = useSession();
   const finishScreen = useFinishScreen();
+  const toastTitle = useQueuedToastTitle(t`Saved`);
   const form = useDraftForm(`deviation:${deviation.id}`, DeviationInputSchema, deviation);
   const mutation = useMutation({
     mutationFn: (input: DeviationInput) =>
       outbox.updateRecord('deviations', deviation.id, (storedDeviation) => ({ ...storedDeviation, ...input })),
     onSuccess(): void {
       form.deleteDraft();
-      finishScreen(t`Saved`);
+      finishScreen(toastTitle);
     },
   });
 

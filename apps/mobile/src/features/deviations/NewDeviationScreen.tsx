@@ -3,12 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../sync/useSyncStatus';
 import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useConfirmation } from '../../ui/useConfirmation';
 import { useFinishScreen } from '../../ui/useFinishScreen';
+import { useQueuedToastTitle } from '../../ui/useQueuedToastTitle';
 import { useActiveJob } from '../my-day/useActiveJob';
 import { DeviationFormFields } from './DeviationFormFields';
 import { LocationNotice } from './LocationNotice';
@@ -24,11 +24,9 @@ function NewDeviationForm({ draftId, prefilledFields }: NewDeviationFormProps): 
   const { t } = useLingui();
   const confirmAction = useConfirmation();
   const finishScreen = useFinishScreen();
-  const isOnline = useIsOnline();
+  const reportedTitle = useQueuedToastTitle(t`Deviation reported`);
   const { form, reportLocation } = useNewDeviationForm(draftId, prefilledFields);
-  const mutation = useReportDeviation(() =>
-    closeDraft(isOnline ? t`Deviation reported` : t`Saved until you have coverage`),
-  );
+  const mutation = useReportDeviation(() => closeDraft(reportedTitle));
 
   function closeDraft(toastTitle: string): void {
     form.deleteDraft();
