@@ -4,6 +4,6 @@ export interface DeviceLocation {
 }
 
 export interface LocationProvider {
-  /** Asks for permission when needed. Resolves to null when it is denied, or when no fix arrives in time. */
+  /** Asks for permission when needed. Resolves to null when it is denied, or when no accurate fix arrives in time. */
   getCurrentLocation(): Promise<DeviceLocation | null>;
 }

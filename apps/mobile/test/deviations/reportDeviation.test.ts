@@ -16,6 +16,19 @@ async function fillInNewDeviation(phone = createPhone()) {
   return { ...workDay, phone };
 }
 
+async function resumeDraftWithoutLocation() {
+  const phone = createPhone();
+  phone.locationProvider.hasSignal = false;
+  const workDay = await fillInNewDeviation(phone);
+  await waitForStoredDraft(phone, workDay.operator, 'Unmarked cable');
+  await waitForStoredDraft(phone, workDay.operator, '"lat":null');
+  phone.locationProvider.hasSignal = true;
+  restartApp(phone);
+  await pressButton('Deviation not sent, Unmarked cable');
+  await screen.findByText('No location is attached.');
+  return workDay;
+}
+
 function waitForDeviations(user, expectedDeviations) {
   return waitFor(async () => expect(await fetchDeviations(user)).toMatchObject(expectedDeviations));
 }
@@ -84,6 +97,22 @@ test('keeps the project and the location of a draft that is sent days later', as
   await pressButton('Send deviation');
 
   await waitForDeviations(foreman, [{ project_id: project.id, ...siteLocation }]);
+});
+
+test('does not attach the current location to a draft that was written without one', async () => {
+  const { foreman } = await resumeDraftWithoutLocation();
+
+  await pressButton('Send deviation');
+
+  await waitForDeviations(foreman, [{ lat: null, lon: null }]);
+});
+
+test('adds the location to a resumed draft on request', async () => {
+  await resumeDraftWithoutLocation();
+
+  await pressButton('Add location');
+
+  expect(await screen.findByText('Your location is attached.')).toBeOnTheScreen();
 });
 
 test('does not reopen a closed deviation with a queued edit', async () => {

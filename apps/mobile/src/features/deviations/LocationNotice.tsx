@@ -6,7 +6,13 @@ import type { ReactNode } from 'react';
 import { Notice } from '../../ui/Notice';
 import type { ReportLocation } from './useReportLocation';
 
-export function LocationNotice({ location, isLocating, requestLocation, removeLocation }: ReportLocation): ReactNode {
+export function LocationNotice({
+  location,
+  isLocating,
+  hasFailed,
+  requestLocation,
+  removeLocation,
+}: ReportLocation): ReactNode {
   const { t } = useLingui();
   if (location) {
     return (
@@ -19,11 +25,20 @@ export function LocationNotice({ location, isLocating, requestLocation, removeLo
     );
   }
   if (isLocating) return <Notice icon={Locate} message={t`Finding your location. You can send without it.`} />;
+  if (hasFailed) {
+    return (
+      <Notice
+        icon={MapPinOff}
+        message={t`No location found. Check that the app may use your precise location, or send without it.`}
+        action={{ label: t`Retry`, onPress: requestLocation }}
+      />
+    );
+  }
   return (
     <Notice
       icon={MapPinOff}
-      message={t`No location. You can send without it.`}
-      action={{ label: t`Retry`, onPress: requestLocation }}
+      message={t`No location is attached.`}
+      action={{ label: t`Add location`, onPress: requestLocation }}
     />
   );
 }
