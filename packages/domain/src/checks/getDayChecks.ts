@@ -1,7 +1,7 @@
 import type { Asset } from '../assets/schemas';
-import { addDaysToDate, getLocalTime } from '../common/dates';
+import { getLocalTime } from '../common/dates';
+import { isCurrentJob } from '../my-day/getCurrentJobs';
 import type { Job } from '../planning/schemas';
-import { isNightShift } from '../planning/shifts';
 import { getFailedResults } from './getFailedResults';
 import { isCheckRequired } from './isCheckRequired';
 import type { Check } from './schemas';
@@ -19,14 +19,10 @@ export interface DayChecks {
   passedChecks: Check[];
 }
 
+/** A check that clears the user's to-do on My Day counts here too. */
 function isCheckOfJob(check: Check, job: Job, timeZone: string): boolean {
   if (check.user_id !== job.user_id || check.asset_id !== job.asset_id) return false;
-  if (check.date === job.date) return true;
-  return (
-    isNightShift(job) &&
-    check.date === addDaysToDate(job.date, 1) &&
-    getLocalTime(check.submitted_at, timeZone) <= job.end_time
-  );
+  return isCurrentJob(job, check.date, getLocalTime(check.submitted_at, timeZone));
 }
 
 export function getDayChecks(

@@ -6,18 +6,21 @@ import type { Job } from '../planning/schemas';
 import type { Trip } from '../trips/schemas';
 import type { WorkLine } from '../work-book/schemas';
 
-/** One user's own records, and everyone's diary entries. */
+/** One user's own records, unless a field says otherwise. */
 export interface DayRecords {
   jobs: Job[];
   checks: Check[];
   workLines: WorkLine[];
   unconfirmedTrips: Trip[];
+  /** Trips without a driver, which only foremen can read. */
+  unassignedTrips: Trip[];
+  /** Everyone's. */
   diaryEntries: DiaryEntry[];
 }
 
 export type Todo =
   | { id: string; kind: 'check_missing'; assetId: string }
-  | { id: string; kind: 'unconfirmed_trips'; tripCount: number; assetIds: string[] }
+  | { id: string; kind: 'unconfirmed_trips' | 'unassigned_trips'; tripCount: number; assetIds: string[] }
   | { id: string; kind: 'diary_missing' | 'hours_missing'; projectId: string; date: string };
 
 function getCheckTodos({ jobs, checks }: DayRecords, assets: Asset[]): Todo[] {
@@ -30,10 +33,10 @@ function getCheckTodos({ jobs, checks }: DayRecords, assets: Asset[]): Todo[] {
   });
 }
 
-function getTripTodos(trips: Trip[]): Todo[] {
+function getTripTodos(kind: 'unconfirmed_trips' | 'unassigned_trips', trips: Trip[]): Todo[] {
   if (trips.length === 0) return [];
   const assetIds = [...new Set(trips.map((trip) => trip.asset_id))];
-  return [{ id: 'unconfirmed_trips', kind: 'unconfirmed_trips', tripCount: trips.length, assetIds }];
+  return [{ id: kind, kind, tripCount: trips.length, assetIds }];
 }
 
 function getReportingTodos(
@@ -51,7 +54,8 @@ export function getTodos(records: DayRecords, assets: Asset[], earlierJobs: Job[
   const hourLines = records.workLines.filter((line) => line.hours > 0);
   const todos = [
     ...getCheckTodos(records, assets),
-    ...getTripTodos(records.unconfirmedTrips),
+    ...getTripTodos('unconfirmed_trips', records.unconfirmedTrips),
+    ...getTripTodos('unassigned_trips', records.unassignedTrips),
     ...getReportingTodos('diary_missing', records.jobs, records.diaryEntries),
     ...getReportingTodos('hours_missing', [...records.jobs, ...earlierJobs], hourLines),
   ];

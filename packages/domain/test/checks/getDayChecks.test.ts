@@ -42,8 +42,11 @@ test.each(['van', null])('expects no check for a job with asset_id %s', (asset_i
   expect(getChecks([{ ...job, asset_id }], []).uncheckedJobs).toEqual([]);
 });
 
-test("accepts a night shift's check made after midnight", () => {
-  const nightCheck = { ...check, date: '2026-05-13', submitted_at: '2026-05-12T22:15:00Z' };
+test.each([
+  ['after midnight', '2026-05-12T22:15:00Z'],
+  ['in overtime, while My Day still asks for it', '2026-05-13T04:30:00Z'],
+])("accepts a night shift's check made %s", (_description, submitted_at) => {
+  const nightCheck = { ...check, date: '2026-05-13', submitted_at };
 
   expect(getChecks([nightJob], [nightCheck]).uncheckedJobs).toEqual([]);
 });

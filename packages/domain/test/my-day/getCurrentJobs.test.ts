@@ -16,3 +16,7 @@ test("drops last night's shift at noon", () => {
 test("leaves out yesterday's day shift", () => {
   expect(getCurrentJobs([{ ...dayShift, date: '2026-05-11' }], today, '02:00')).toEqual([]);
 });
+
+test('leaves out a night shift from two days ago', () => {
+  expect(getCurrentJobs([{ ...lastNightsShift, date: '2026-05-10' }], today, '05:00')).toEqual([]);
+});

@@ -10,8 +10,8 @@ const assets = [
 ];
 
 function getTodoKinds(overrides) {
-  const records = { jobs: [job], checks: [], workLines: [], unconfirmedTrips: [], diaryEntries: [], ...overrides };
-  return getTodos(records, assets).map((todo) => todo.kind);
+  const noRecords = { checks: [], workLines: [], unconfirmedTrips: [], unassignedTrips: [], diaryEntries: [] };
+  return getTodos({ ...noRecords, jobs: [job], ...overrides }, assets).map((todo) => todo.kind);
 }
 
 test('lists each to-do once for two jobs on the same project and machine', () => {
@@ -44,4 +44,17 @@ test('does not count a line with material and no hours as hours', () => {
 
 test('lists unconfirmed trips on a day without jobs', () => {
   expect(getTodoKinds({ jobs: [], unconfirmedTrips: [{ asset_id: 'van' }] })).toEqual(['unconfirmed_trips']);
+});
+
+test('lists trips without a driver', () => {
+  expect(getTodoKinds({ jobs: [], unassignedTrips: [{ asset_id: 'van' }] })).toEqual(['unassigned_trips']);
+});
+
+test.each([
+  ['check_missing', 'a check of another machine', { checks: [{ asset_id: 'loader', date }] }],
+  ['diary_missing', "another project's entry", { diaryEntries: [{ project_id: 'school', date }] }],
+  ['diary_missing', "another day's entry", { diaryEntries: [{ project_id: 'sewer', date: '2026-05-11' }] }],
+  ['hours_missing', "another project's hours", { workLines: [{ project_id: 'school', date, hours: 4 }] }],
+])('keeps %s in spite of %s', (expectedKind, _description, unrelatedRecords) => {
+  expect(getTodoKinds(unrelatedRecords)).toContain(expectedKind);
 });

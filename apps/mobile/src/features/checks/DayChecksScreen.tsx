@@ -1,4 +1,4 @@
-import { type DayChecks, getDayChecks } from '@groundworks/domain/checks/getDayChecks';
+import { getDayChecks } from '@groundworks/domain/checks/getDayChecks';
 import { addDaysToDate } from '@groundworks/domain/common/dates';
 import { SYNC_WINDOW_DAYS } from '@groundworks/domain/sync/schemas';
 import { useLingui } from '@lingui/react/macro';
@@ -13,6 +13,7 @@ import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { contentWidth, spacing } from '../../ui/theme';
 import { DayCheckList } from './DayCheckList';
+import { getDayChecksSummary } from './getDayChecksSummary';
 import { useDayCheckRecords } from './queries';
 
 export function DayChecksScreen(): ReactNode {
@@ -39,13 +40,8 @@ export function DayChecksScreen(): ReactNode {
   const isComplete = records !== undefined && !isLoading && failedHistories.length === 0;
   const dayChecks = isComplete ? getDayChecks(date, records, assets, company.time_zone) : undefined;
 
-  function formatSummary({ failedChecks, uncheckedJobs, passedChecks }: DayChecks): string {
-    const [failedCount, missingCount, passedCount] = [failedChecks.length, uncheckedJobs.length, passedChecks.length];
-    return t`${failedCount} not OK · ${missingCount} missing · ${passedCount} OK`;
-  }
-
   return (
-    <Screen title={t`The day's checks`} subtitle={dayChecks && formatSummary(dayChecks)} isScrollable={false}>
+    <Screen title={t`The day's checks`} subtitle={dayChecks && t(getDayChecksSummary(dayChecks))} isScrollable={false}>
       <View style={styles.header}>
         <DayStepper value={date} onChange={setDate} maximumDate={today} />
         <ErrorNotice

@@ -1,42 +1,25 @@
 import { hasRole } from '@groundworks/domain/users/hasRole';
 import { useLingui } from '@lingui/react/macro';
-import Coffee from 'lucide-react-native/icons/coffee';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useToday } from '../../session/useCurrentTime';
-import { useSyncStatus } from '../../sync/useSyncStatus';
-import { Card, RowGroup } from '../../ui/Card';
-import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { RowGroup } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { spacing } from '../../ui/theme';
 import { ReportDeviationButton } from '../deviations/ReportDeviationButton';
-import { NextPlanCard } from '../planning/NextPlanCard';
 import { UpcomingJobsSection } from '../planning/UpcomingJobsSection';
 import { GettingStartedSection } from './GettingStartedSection';
 import { JobCard } from './JobCard';
+import { NoJobsCard } from './NoJobsCard';
+import { OfficeCard } from './OfficeCard';
 import { TodoCountButton } from './TodoCountButton';
 import { TodoRow } from './TodoRow';
 import { type MyDay, useMyDay } from './useMyDay';
-
-function NoJobsCard(): ReactNode {
-  const { t } = useLingui();
-  const hasSynced = useSyncStatus((status) => status.lastSyncedAt !== null);
-  if (!hasSynced) return <LoadingState message={t`Getting your day…`} />;
-  return (
-    <Card>
-      <EmptyState
-        icon={Coffee}
-        title={t`No work planned today.`}
-        message={t`Your jobs show here when the plan is published.`}
-      />
-    </Card>
-  );
-}
 
 function TodoSection({ deviationTodos, reportingTodos }: MyDay): ReactNode {
   const { t } = useLingui();
@@ -86,7 +69,7 @@ export function MyDayScreen(): ReactNode {
         </RowGroup>
       ))}
       {hasRole(currentUser, 'admin') && <GettingStartedSection />}
-      {hasRole(currentUser, 'foreman') && <NextPlanCard />}
+      {hasRole(currentUser, 'foreman') && <OfficeCard />}
       {day?.jobs.map((job) => (
         <JobCard key={job.id} job={job} />
       ))}

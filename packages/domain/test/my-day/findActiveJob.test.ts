@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findActiveJob } from '../../src/deviations/findActiveJob';
+import { findActiveJob } from '../../src/my-day/findActiveJob';
 
 const TODAY = '2026-05-12';
 const morningJob = { date: TODAY, start_time: '07:00', end_time: '11:00' };

@@ -1,5 +1,5 @@
-import { getCurrentJobs } from '../my-day/getCurrentJobs';
 import type { Job } from '../planning/schemas';
+import { getCurrentJobs } from './getCurrentJobs';
 
 /** Returns the job that a report made at `time` is prefilled from: the one that started last, else the next one. */
 export function findActiveJob(recentJobs: Job[], today: string, time: string): Job | null {
