@@ -1,4 +1,4 @@
-import { getNextWorkDate, isWorkWeekday } from '@groundworks/domain/planning/calendar';
+import { getNextWorkDate, getWeekDates, isWorkWeekday } from '@groundworks/domain/planning/calendar';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createAsset,
@@ -13,6 +13,7 @@ import {
 import { fetchBody } from '../../../server/test/support/requests';
 import { enterText, pickDateTime, pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
+import { createPhone } from '../support/phones';
 
 const TODAY_PATH = `/plan?date=${getDate()}`;
 const DRAFT_LABEL = 'Erik Operator, 07:00–16:00 · Excavator 22 t, Draft';
@@ -53,6 +54,29 @@ test('copies a chosen day', async () => {
 
   await pressButton('Copy a day');
   await pressButton('1 job');
+
+  expect(await screen.findByLabelText(DRAFT_LABEL)).toBeOnTheScreen();
+});
+
+test('says so when the day to copy has no jobs', async () => {
+  const phone = await launchSignedIn((await createCrew()).foreman, '/plan');
+
+  await pressButton('Copy a day');
+  await pickDateTime('Another day', '2024-05-13');
+
+  await waitFor(() => expect(phone.dialogs.toasts).toEqual(['That day has no jobs']));
+});
+
+test("stays on Monday's plan when a colleague plans the Saturday before it", async () => {
+  const { admin, foreman, job } = await createWorkDay();
+  const [friday, saturday] = getWeekDates(getDate(-7)).slice(4);
+  const phone = createPhone();
+  phone.clock.setTime(`${friday}T10:00:00Z`);
+  await launchSignedIn(foreman, '/plan', phone);
+  await screen.findByRole('radio', { name: /^Monday/, checked: true });
+
+  await createJob(admin, { ...job, date: saturday, user_id: admin.id });
+  await createJob(admin, { ...job, date: getNextWorkDate(friday, []) });
 
   expect(await screen.findByLabelText(DRAFT_LABEL)).toBeOnTheScreen();
 });

@@ -64,6 +64,10 @@ function PlanDay({ date }: { date: string }): ReactNode {
 
 export function PlanDayScreen(): ReactNode {
   const nextWorkDay = useNextWorkDay(useToday());
-  const date = useDateParameter() ?? nextWorkDay?.date;
+  // On a Friday, a colleague's new Saturday job changes the next work day. The open plan must not follow it.
+  const [openingDate, setOpeningDate] = useState<string>();
+  if (openingDate === undefined && nextWorkDay) setOpeningDate(nextWorkDay.date);
+
+  const date = useDateParameter() ?? openingDate;
   return date !== undefined && <PlanDay date={date} />;
 }

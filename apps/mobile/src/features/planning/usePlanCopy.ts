@@ -26,15 +26,18 @@ export function usePlanCopy(targetDate: string): PlanCopy {
       .reverse()
       .map((date) => ({ date, jobCount: jobs.filter((job) => job.date === date).length }));
 
+  function showResult({ created_count: createdCount, skipped_count: skippedCount }: CopyResult): void {
+    const title =
+      skippedCount === 0
+        ? t`${plural(createdCount, { 0: 'That day has no jobs', one: '# job copied', other: '# jobs copied' })}`
+        : t`Copied: ${createdCount}. Left out: ${skippedCount}.`;
+    dialogs.showToast(title, createdCount > 0 ? 'success' : 'error');
+  }
+
   const mutation = useServerMutation(
     (api, from: string) =>
       api.fetchJson({ method: 'POST', path: `/plans/${targetDate}/copy`, body: { from } }, CopyResultSchema),
-    ({ created_count: createdCount, skipped_count: skippedCount }) =>
-      dialogs.showToast(
-        skippedCount === 0
-          ? t`${plural(createdCount, { one: '# job copied', other: '# jobs copied' })}`
-          : t`Copied: ${createdCount}. Left out: ${skippedCount}.`,
-      ),
+    showResult,
   );
   return { sourceDays, mutation };
 }
