@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createAsset, createCompanyAdmin, createCrew } from '../../../server/test/support/fixtures';
 import { fetchBody, pullChanges } from '../../../server/test/support/requests';
 import { enterText, pickDateTime, pressButton, selectOption } from '../support/interactions';
@@ -40,6 +40,18 @@ test("drops a machine's checklist when the type changes to vehicle", async () =>
   expect(screen.getByRole('button', { name: 'Checklist' })).toHaveAccessibilityValue({
     text: 'No pre-start check required',
   });
+});
+
+test("drops a vehicle's usual driver when the type changes to machine", async () => {
+  const admin = await createCompanyAdmin();
+  const van = await createAsset(admin, { kind: 'vehicle', default_driver_id: admin.id });
+  const phone = await launchSignedIn(admin, `${LIST_PATH}/${van.id}`);
+
+  await pressButton('Machine', 'radio');
+  await pressButton('Save');
+
+  await waitFor(() => expect(phone.dialogs.toasts).toEqual(['Saved']));
+  expect((await pullChanges(admin)).getRecords('assets')).toMatchObject([{ default_driver_id: null }]);
 });
 
 test('explains that a tracker ID is taken', async () => {

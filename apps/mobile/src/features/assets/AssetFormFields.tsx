@@ -31,6 +31,7 @@ export function AssetFormFields({ form }: AssetFormFieldsProps): ReactNode {
     form.bindField('kind').onChange(newKind);
     // A checklist is for one kind of asset.
     if (newKind !== kind) form.bindField('checklist_id').onChange(null);
+    if (newKind === 'machine') form.bindField('default_driver_id').onChange(null);
   }
 
   return (
