@@ -23,7 +23,7 @@ export function MoreScreen(): ReactNode {
   const { t } = useLingui();
   const { company, currentUser } = useReferenceData();
   const unsentCount = useOutboxEntries().length;
-  const unsentSummary = t`${plural(unsentCount, { 0: 'Everything is sent', one: '# item is waiting', other: '# items are waiting' })}`;
+  const unsentSummary = t`${plural(unsentCount, { 0: 'Everything is sent', one: '# item is not sent', other: '# items are not sent' })}`;
 
   return (
     <Screen isTabRoot title={t`More`} subtitle={company.name}>
