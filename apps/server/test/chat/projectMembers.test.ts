@@ -1,11 +1,49 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { runWriteTransaction } from '../../src/database/transactions';
+import { updateProjectMembers } from '../../src/features/chat/updateProjectMembers';
 import { createProjectConversation, fetchMembership, updateMembership } from '../support/chatFixtures';
+import { countRowsRead } from '../support/countRowsRead';
 import { createCrew, createJob, createProject, publishPlan } from '../support/fixtures';
 import { createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
+import { server } from '../support/testServer';
 
 async function pullChatProjectIds(user) {
   return (await pullChanges(user)).getRecords('conversations').map((conversation) => conversation.project_id);
 }
+
+function insertJobCopies(job, copyCount) {
+  return runWriteTransaction(server.context, { companyId: job.company_id }, ({ transaction }) =>
+    sql`
+      INSERT INTO jobs (id, company_id, project_id, date, start_time, end_time, user_id, notes, published, updated_at)
+      SELECT gen_random_uuid(), company_id, project_id, date - age_days, start_time, end_time, user_id, '', true, now()
+      FROM jobs, generate_series(1, ${copyCount}::integer) AS age_days WHERE id = ${job.id}
+    `.execute(transaction),
+  );
+}
+
+test('includes everyone with a published job', async () => {
+  const { admin, foreman, operator, project } = await createProjectConversation();
+  for (const user of [admin, foreman]) await createJob(foreman, { project_id: project.id, user_id: user.id });
+
+  await publishPlan(foreman);
+
+  const userIds = (await pullChanges(operator)).getRecords('members').map((member) => member.user_id);
+  expect(userIds.sort()).toEqual([admin.id, foreman.id, operator.id].sort());
+});
+
+test("reads under 20 of a project's 3,000 jobs to find the members", async () => {
+  const { job } = await createProjectConversation();
+  await insertJobCopies(job, 3000);
+  await sql`ANALYZE jobs`.execute(server.context.database);
+
+  const rowCount = await runWriteTransaction(server.context, { companyId: job.company_id }, (scope) =>
+    countRowsRead(scope, 'jobs', () => updateProjectMembers(scope, [job.project_id])),
+  );
+
+  expect(rowCount).toBeGreaterThan(0);
+  expect(rowCount).toBeLessThan(20);
+});
 
 test("includes the project's foreman", async () => {
   const { admin, foreman } = await createCrew();

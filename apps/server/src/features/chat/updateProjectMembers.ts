@@ -10,6 +10,25 @@ async function insertMissingConversations(scope: TenantScope, projectIds: string
   `.execute(scope.transaction);
 }
 
+/**
+ * The foreman and the users with a published job, for the project of the enclosing query's conversation. Each step of
+ * the recursion skips to the next user in the index, where DISTINCT would read all of the project's jobs.
+ */
+const projectUsers = sql`(
+  WITH RECURSIVE project_jobs AS NOT MATERIALIZED (
+    SELECT user_id FROM jobs
+    WHERE company_id = conversations.company_id AND project_id = conversations.project_id AND published
+  ), job_users AS (
+    (SELECT user_id FROM project_jobs ORDER BY user_id LIMIT 1)
+    UNION ALL
+    SELECT (SELECT user_id FROM project_jobs WHERE user_id > job_users.user_id ORDER BY user_id LIMIT 1)
+    FROM job_users WHERE user_id IS NOT NULL
+  )
+  SELECT user_id FROM job_users
+  UNION
+  SELECT foreman_id FROM projects WHERE company_id = conversations.company_id AND id = conversations.project_id
+)`;
+
 /** Gives each project a conversation whose members are its foreman and everyone with a published job on it. */
 export async function updateProjectMembers(scope: TenantScope, projectIds: string[]): Promise<void> {
   if (projectIds.length === 0) return;
@@ -18,14 +37,8 @@ export async function updateProjectMembers(scope: TenantScope, projectIds: strin
   const isUpdated = sql`conversations.company_id = ${scope.companyId} AND conversations.project_id = ANY(${projectIds})`;
   const expectedKeys = sql`
     SELECT conversations.id AS conversation_id, user_id
-    FROM conversations CROSS JOIN LATERAL (
-      SELECT user_id FROM jobs
-      WHERE company_id = conversations.company_id AND project_id = conversations.project_id AND published
-      UNION
-      SELECT foreman_id FROM projects
-      WHERE company_id = conversations.company_id AND id = conversations.project_id AND foreman_id IS NOT NULL
-    ) AS project_users
-    WHERE ${isUpdated}`;
+    FROM conversations CROSS JOIN LATERAL ${projectUsers} AS project_users
+    WHERE ${isUpdated} AND user_id IS NOT NULL`;
   const storedKeys = sql`
     SELECT conversation_id, user_id FROM members
     WHERE company_id = ${scope.companyId} AND conversation_id = ANY(ARRAY(SELECT id FROM conversations WHERE ${isUpdated}))`;
