@@ -33,7 +33,14 @@ const OutboxEntrySchema = v.object({
 });
 export type OutboxEntry = v.InferOutput<typeof OutboxEntrySchema>;
 
-const SyncStateSchema = v.object({ id: v.string(), cursor: v.string(), last_synced_at: v.nullable(v.string()) });
+const SyncStateSchema = v.object({
+  id: v.string(),
+  cursor: v.string(),
+  last_synced_at: v.nullable(v.string()),
+  /** True from a first pull that left archived projects out, until they are loaded. */
+  lacks_archive: v.optional(v.boolean(), false),
+});
+export type SyncState = v.InferOutput<typeof SyncStateSchema>;
 
 const DraftSchema = v.object({ id: v.string(), value: v.unknown() });
 
@@ -43,7 +50,7 @@ const CachedResponseSchema = v.object({ id: v.string(), body: v.unknown(), fetch
 export interface LocalRecords extends SyncRecords {
   cached_responses: v.InferOutput<typeof CachedResponseSchema>;
   outbox_entries: OutboxEntry;
-  sync_state: v.InferOutput<typeof SyncStateSchema>;
+  sync_state: SyncState;
   drafts: v.InferOutput<typeof DraftSchema>;
   uploads: Upload;
 }

@@ -1,17 +1,16 @@
 import { createListSchema, type List } from '@groundworks/domain/common/lists';
-import type { SyncRecords, SyncTable } from '@groundworks/domain/sync/records';
+import type { SyncRecord, SyncTable } from '@groundworks/domain/sync/records';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { localSchemas } from '../database/tables';
 import { createUpsert } from '../database/writeChanges';
 import { useSession } from '../session/SessionContext';
 import type { UserSession } from '../session/UserSession';
+import { fetchMissingProjects } from './fetchArchive';
 
-type SyncRecord = SyncRecords[SyncTable];
-
-/** Stores one page of a list route in the local database, and returns it. */
+/** Stores one page of a list route, with its records' projects, in the local database, and returns it. */
 async function fetchHistoryPage(
-  { api, sync }: UserSession,
+  { api, database, sync }: UserSession,
   table: SyncTable,
   path: string,
   parameters: Record<string, string>,
@@ -20,7 +19,8 @@ async function fetchHistoryPage(
   await sync.runner.storeFetchedChanges(async () => {
     const request = { method: 'GET', path: `${path}?${new URLSearchParams(parameters).toString()}` } as const;
     page = await api.fetchJson(request, createListSchema<unknown, SyncRecord>(localSchemas[table]));
-    return page.items.map((record) => createUpsert(table, record));
+    const projectChanges = await fetchMissingProjects({ api, database }, page.items);
+    return [...page.items.map((record) => createUpsert(table, record)), ...projectChanges];
   });
   return page;
 }

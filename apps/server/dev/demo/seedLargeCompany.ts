@@ -15,7 +15,7 @@ import { demoAssets, demoProjects, demoUsers, getDemoId } from './demoRecords';
 import { insertMissingJobs } from './seedJobs';
 import { insertUser } from './seedReferenceData';
 
-// With the demo company's own records, these make 60 people, 80 assets and 30 projects.
+// With the demo company's own records, these make 60 people, 80 assets and 30 active projects.
 const EXTRA_USER_COUNT = 52;
 const EXTRA_ASSET_COUNT = 74;
 const EXTRA_PROJECT_COUNT = 27;
@@ -68,6 +68,11 @@ async function insertExtraProjects(scope: TenantScope): Promise<void> {
   }
 }
 
+async function insertArchivedProject(scope: TenantScope): Promise<void> {
+  const project = { name: 'Flemingsberg infartsparkering', status: 'closed', updated_at: '2025-06-19T14:00:00Z' };
+  await saveProject(scope, getDemoId('project:archived'), v.parse(ProjectInputSchema, project));
+}
+
 /** Each name keeps its beginning, by which the screenshot scenarios find it. */
 async function lengthenDemoNames(scope: TenantScope): Promise<void> {
   for (const user of Object.values(demoUsers)) {
@@ -98,6 +103,7 @@ export async function seedLargeCompany(context: DemoContext): Promise<void> {
     await insertExtraUsers(scope);
     await insertExtraAssets(scope);
     await insertExtraProjects(scope);
+    await insertArchivedProject(scope);
     for (const date of [today, addDaysToDate(today, 1), getNextWorkDate(today, [])]) {
       await insertMissingJobs(scope, date, assignments);
     }

@@ -18,9 +18,9 @@ export interface SyncSource<SyncRecord> {
   redactRecord?: (record: SyncRecord, actor: Actor) => SyncRecord;
   /** Narrows a first pull. Without it, every visible record is sent. A raw `OR` needs its own parentheses. */
   getInitialFilter?: (windowStartDate: string, scope: ActorScope) => Expression<SqlBool>;
-  /** For records that become visible without changing, through a change in another table. */
+  /** For unchanged records that a phone needs because of a change in one of `tables`. */
   accessGrant?: {
-    table: SyncTable;
+    tables: SyncTable[];
     queryGrantedRecords: (scope: ActorScope, range: VersionRange) => Promise<SyncRecord[]>;
   };
 }

@@ -57,6 +57,7 @@ const schemasByTable = {
 };
 
 export type SyncRecords = { [Table in SyncTable]: v.InferOutput<(typeof schemasByTable)[Table]> };
+export type SyncRecord = SyncRecords[SyncTable];
 
 // The mapped type lets the compiler relate a generic table name to its record type.
 export const recordSchemas: { [Table in SyncTable]: v.GenericSchema<unknown, SyncRecords[Table]> } = schemasByTable;

@@ -16,6 +16,8 @@ export const SyncPageSchema = v.object({
   changes: v.object(changesEntries),
   cursor: v.string(),
   has_more: v.boolean(),
+  /** Only on the page that ends a first pull. True when `GET /sync/archive` has projects. */
+  has_archive: v.optional(v.boolean()),
 });
 export type SyncPage = v.InferOutput<typeof SyncPageSchema>;
 

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { ShowArchiveButton } from '../projects/ShowArchiveButton';
 import { ConversationRow } from './ConversationRow';
 import { getConversationTitle } from './getConversationTitle';
 import { type ConversationSummary, useConversationSummaries, useUnsentMessages } from './queries';
@@ -57,6 +58,7 @@ export function ChatListScreen(): ReactNode {
           items={createItems(summaries, unsentMessages)}
           renderItem={({ summary, lastMessage }) => <ConversationRow summary={summary} lastMessage={lastMessage} />}
           getSearchText={({ summary }) => getConversationTitle(summary.conversation, referenceData)}
+          footer={<ShowArchiveButton label={t`Show older project chats`} />}
           emptyState={
             <EmptyState
               icon={MessageCircle}

@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import { useReferenceData } from '../../session/ReferenceData';
 import { FieldRow } from '../../ui/forms/FieldRow';
 import { OptionalSelectField, type SelectOption } from '../../ui/forms/SelectField';
+import { useAllProjects } from '../projects/useAllProjects';
 import { categoryLabels, severityLabels } from './deviationLabels';
 
 interface DeviationFilterFieldsProps {
@@ -19,7 +20,8 @@ interface DeviationFilterFieldsProps {
 
 export function DeviationFilterFields({ filter, onChange }: DeviationFilterFieldsProps): ReactNode {
   const { t } = useLingui();
-  const { assets, projects } = useReferenceData();
+  const { assets } = useReferenceData();
+  const projects = useAllProjects();
   const severityOptions = DEVIATION_SEVERITIES.map((id) => ({ id, name: t(severityLabels[id].message) }));
   const categoryOptions = DEVIATION_CATEGORIES.map((id) => ({ id, name: t(categoryLabels[id].message) }));
 

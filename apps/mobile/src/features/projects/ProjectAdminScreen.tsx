@@ -13,6 +13,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ImportEmptyState } from '../imports/ImportEmptyState';
 import { getProjectSearchText } from './getProjectSearchText';
+import { ShowArchiveButton } from './ShowArchiveButton';
 
 function ProjectAdminRow({ project }: { project: Project }): ReactNode {
   const { t } = useLingui();
@@ -51,6 +52,7 @@ export function ProjectAdminScreen(): ReactNode {
         items={[...activeProjects, ...closedProjects]}
         renderItem={(project) => <ProjectAdminRow project={project} />}
         getSearchText={getProjectSearchText}
+        footer={<ShowArchiveButton label={t`Show older projects`} />}
         emptyState={<ImportEmptyState kind="projects" icon={HardHat} title={t`No projects yet`} />}
       />
     </Screen>

@@ -21,6 +21,7 @@ import { Screen } from '../../ui/Screen';
 import { ImportEmptyState } from '../imports/ImportEmptyState';
 import { usePublishedJobs } from '../planning/queries';
 import { getProjectSearchText } from './getProjectSearchText';
+import { ShowArchiveButton } from './ShowArchiveButton';
 
 function ProjectRow({ project, jobs }: { project: Project; jobs: Job[] }): ReactNode {
   const { t } = useLingui();
@@ -86,6 +87,7 @@ export function ProjectListScreen(): ReactNode {
           ]}
           renderItem={(project) => <ProjectRow project={project} jobs={jobs} />}
           getSearchText={getProjectSearchText}
+          footer={<ShowArchiveButton label={t`Show older projects`} />}
           emptyState={<ImportEmptyState kind="projects" icon={HardHat} title={t`No projects yet`} />}
         />
       )}

@@ -3,6 +3,8 @@ import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kys
 import type { DB } from '../../database/generatedTableTypes';
 import type { SyncSource, VersionRange } from '../../database/SyncSource';
 import type { Actor, ActorScope } from '../../database/transactions';
+import { selectProjects } from '../projects/queries';
+import { selectArchivedProjectIds } from '../projects/selectArchivedProjects';
 import {
   selectConversations,
   selectMembers,
@@ -13,10 +15,34 @@ import {
 
 type ConversationIdQuery = SelectQueryBuilder<DB, 'members', { conversation_id: string }>;
 
-function selectJoinedConversationIds(scope: ActorScope, range: VersionRange): ConversationIdQuery {
-  return selectOwnConversationIds(scope)
-    .where('joined_sync_version', '>', range.afterVersion)
-    .where('joined_sync_version', '<=', range.throughVersion);
+function selectProjectConversationIds(scope: ActorScope, projectIds: Expression<{ id: string }>): Expression<unknown> {
+  return sql`(SELECT id FROM conversations WHERE company_id = ${scope.companyId} AND project_id IN ${projectIds})`;
+}
+
+/** The actor's conversations that the phone may lack: just joined, or of a project that an edit took out of the archive. */
+function selectGrantedConversationIds(scope: ActorScope, range: VersionRange): ConversationIdQuery {
+  const versionRange = sql`BETWEEN ${range.afterVersion + 1} AND ${range.throughVersion}`;
+  const editedProjectIds = selectProjects(scope)
+    .where(sql<boolean>`sync_version ${versionRange}`)
+    .clearSelect()
+    .select('id');
+  return selectOwnConversationIds(scope).where(
+    sql<boolean>`(
+      joined_sync_version ${versionRange} OR conversation_id IN ${selectProjectConversationIds(scope, editedProjectIds)}
+    )`,
+  );
+}
+
+function selectArchivedConversationIds(scope: ActorScope): Expression<unknown> {
+  return selectProjectConversationIds(scope, selectArchivedProjectIds(scope));
+}
+
+/** An archived project's conversation is in a first pull only when its latest message is within the window. */
+function filterCurrentConversations(windowStartDate: string, scope: ActorScope): Expression<SqlBool> {
+  return sql`(id NOT IN ${selectArchivedConversationIds(scope)} OR ${windowStartDate}::date <= (
+    SELECT created_at FROM messages WHERE company_id = ${scope.companyId} AND conversation_id = conversations.id
+    ORDER BY sequence_number DESC LIMIT 1
+  ))`;
 }
 
 /** Reads one page of index entries for each conversation, however long its history. Closed projects are left out. */
@@ -53,20 +79,22 @@ function redactMember(member: Member, actor: Actor): Member {
 
 export const conversationSyncSource: SyncSource<Conversation> = {
   selectVisible: selectOwnConversations,
+  getInitialFilter: filterCurrentConversations,
   accessGrant: {
-    table: 'members',
+    tables: ['members', 'projects'],
     queryGrantedRecords: (scope, range) =>
-      selectConversations(scope).where('id', 'in', selectJoinedConversationIds(scope, range)).execute(),
+      selectConversations(scope).where('id', 'in', selectGrantedConversationIds(scope, range)).execute(),
   },
 };
 
 export const memberSyncSource: SyncSource<Member> = {
   selectVisible: (scope) => selectMembers(scope).where('conversation_id', 'in', selectOwnConversationIds(scope)),
   redactRecord: redactMember,
+  getInitialFilter: (_windowStartDate, scope) => sql`conversation_id NOT IN ${selectArchivedConversationIds(scope)}`,
   accessGrant: {
-    table: 'members',
+    tables: ['members', 'projects'],
     queryGrantedRecords: (scope, range) =>
-      selectMembers(scope).where('conversation_id', 'in', selectJoinedConversationIds(scope, range)).execute(),
+      selectMembers(scope).where('conversation_id', 'in', selectGrantedConversationIds(scope, range)).execute(),
   },
 };
 
@@ -75,10 +103,10 @@ export const messageSyncSource: SyncSource<Message> = {
   selectReadable: (scope) => selectMessages(scope).where('conversation_id', 'in', selectOwnConversationIds(scope)),
   getInitialFilter: (_windowStartDate, scope) => filterLatestMessages(scope, selectOwnConversationIds(scope)),
   accessGrant: {
-    table: 'members',
+    tables: ['members', 'projects'],
     queryGrantedRecords: (scope, range) =>
       selectMessages(scope)
-        .where(filterLatestMessages(scope, selectJoinedConversationIds(scope, range)))
+        .where(filterLatestMessages(scope, selectGrantedConversationIds(scope, range)))
         .execute(),
   },
 };

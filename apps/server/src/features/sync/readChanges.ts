@@ -3,7 +3,7 @@ import type { SyncPage } from '@groundworks/domain/sync/schemas';
 import { sql } from 'kysely';
 import type { VersionRange } from '../../database/SyncSource';
 import type { ActorScope } from '../../database/transactions';
-import { redactRecords, SYNC_PAGE_SIZE, syncSources } from './syncSources';
+import { redactRecords, removeDuplicates, SYNC_PAGE_SIZE, syncSources } from './syncSources';
 
 interface SyncVersions {
   currentVersion: number;
@@ -49,11 +49,10 @@ async function queryChangedRecords<Table extends SyncTable>(
   const isInRange = sql<boolean>`${version} > ${range.afterVersion} AND ${version} <= ${range.throughVersion}`;
 
   const changedRecords = changedTables.has(table) ? await selectVisible(scope).where(isInRange).execute() : [];
-  const grantedRecords =
-    accessGrant && changedTables.has(accessGrant.table) ? await accessGrant.queryGrantedRecords(scope, range) : [];
-
-  const recordsById = new Map([...changedRecords, ...grantedRecords].map((record) => [record.id, record]));
-  return redactRecords(scope, table, [...recordsById.values()]);
+  const grantedRecords = accessGrant?.tables.some((grantingTable) => changedTables.has(grantingTable))
+    ? await accessGrant.queryGrantedRecords(scope, range)
+    : [];
+  return redactRecords(scope, table, removeDuplicates([...changedRecords, ...grantedRecords]));
 }
 
 async function queryTombstonedIds(scope: ActorScope, range: VersionRange): Promise<Map<string, string[]>> {

@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import type { ActorScope } from '../../database/transactions';
 import { decodeCursor, encodeCursor } from '../../http/cursors';
 import { HttpError } from '../../http/HttpError';
+import { addReferencedProjects, hasArchive } from './archive';
 import { readChanges } from './readChanges';
 import { readInitialRecords } from './readInitialRecords';
 
@@ -40,9 +41,10 @@ export async function readSyncPage(scope: ActorScope, encodedCursor: string): Pr
   if (cursor.initial) {
     const { changes, nextPosition } = await readInitialRecords(scope, cursor.initial);
     return {
-      changes,
+      changes: await addReferencedProjects(scope, changes),
       cursor: encodeCursor({ ...cursor, initial: nextPosition }),
       has_more: nextPosition !== undefined || cursor.version < currentVersion,
+      has_archive: nextPosition ? undefined : await hasArchive(scope),
     };
   }
 
@@ -50,7 +52,7 @@ export async function readSyncPage(scope: ActorScope, encodedCursor: string): Pr
 
   const { changes, throughVersion } = await readChanges(scope, cursor.version, { currentVersion, tableVersions });
   return {
-    changes,
+    changes: await addReferencedProjects(scope, changes),
     cursor: encodeCursor({ ...cursor, version: throughVersion }),
     has_more: throughVersion < currentVersion,
   };

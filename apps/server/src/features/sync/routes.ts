@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { runReadTransaction } from '../../database/transactions';
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
+import { readArchivePage } from './archive';
 import { readSyncPage } from './readSyncPage';
 
 export function registerSyncRoutes(app: App, context: ServerContext): void {
@@ -17,5 +18,17 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
       },
     },
     ({ actor, query }) => runReadTransaction(context, actor, (scope) => readSyncPage(scope, query.cursor)),
+  );
+
+  app.get(
+    '/sync/archive',
+    {
+      schema: {
+        summary: "Read a page of the long-closed projects, with the caller's conversations and their members",
+        querystring: v.object({ cursor: CursorSchema }),
+        response: { 200: SyncPageSchema },
+      },
+    },
+    ({ actor, query }) => runReadTransaction(context, actor, (scope) => readArchivePage(scope, query.cursor)),
   );
 }

@@ -1,4 +1,5 @@
 import type { SyncRecords, SyncTable } from '@groundworks/domain/sync/records';
+import { sql } from 'kysely';
 import { filterByWindowDate, type SyncSource } from '../../database/SyncSource';
 import type { Actor } from '../../database/transactions';
 import { selectAssetDocuments, selectAssets } from '../assets/queries';
@@ -9,6 +10,7 @@ import { deviationSyncSource } from '../deviations/syncSources';
 import { selectDiaryEntries } from '../diary/queries';
 import { selectVisibleJobs } from '../planning/queries';
 import { selectProjects } from '../projects/queries';
+import { selectArchivedProjectIds } from '../projects/selectArchivedProjects';
 import { reportSendSyncSource } from '../reports/syncSources';
 import { gazetteerSyncSource, odometerReadingSyncSource, tripSyncSource } from '../trips/syncSources';
 import { redactUser, selectUsers } from '../users/queries';
@@ -21,7 +23,10 @@ export const syncSources: { [Table in SyncTable]: SyncSource<SyncRecords[Table]>
   users: { selectVisible: selectUsers, redactRecord: redactUser },
   checklist_templates: { selectVisible: selectChecklistTemplates },
   assets: { selectVisible: selectAssets },
-  projects: { selectVisible: selectProjects },
+  projects: {
+    selectVisible: selectProjects,
+    getInitialFilter: (_windowStartDate, scope) => sql`id NOT IN ${selectArchivedProjectIds(scope)}`,
+  },
   jobs: { selectVisible: selectVisibleJobs, getInitialFilter: filterByWindowDate },
   checks: { selectVisible: selectVisibleChecks, getInitialFilter: filterByWindowDate },
   deviations: deviationSyncSource,
@@ -44,4 +49,8 @@ export function redactRecords<Table extends SyncTable>(
 ): SyncRecords[Table][] {
   const { redactRecord } = syncSources[table];
   return redactRecord ? records.map((record) => redactRecord(record, actor)) : records;
+}
+
+export function removeDuplicates<Item extends { id: string }>(records: Item[]): Item[] {
+  return [...new Map(records.map((record) => [record.id, record])).values()];
 }

@@ -87,6 +87,11 @@ export const accountRows: MatrixRow[] = [
     createRequest: async (_company, caller) => ({ query: { cursor: await createEarliestCursor(caller) } }),
   },
   {
+    name: 'GET /sync/archive',
+    policy: policies.everyone,
+    createRequest: () => ({ query: { cursor: { afterId: randomUUID() } } }),
+  },
+  {
     name: 'PUT /users/:id (new)',
     policy: policies.admins,
     createRequest: () => ({
