@@ -1,10 +1,10 @@
-import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import { openWebSocket } from '../src/adapters/openWebSocket';
 import type { DatabaseDriver } from '../src/ports/DatabaseDriver';
 import type { Dialogs } from '../src/ports/Dialogs';
 import type { LinkOpener } from '../src/ports/LinkOpener';
 import type { Network } from '../src/ports/Network';
 import type { SecureStore } from '../src/ports/SecureStore';
+import { BrowserDatabaseAdapter } from './BrowserDatabaseAdapter';
 
 const TOAST_DURATION_MS = 2500;
 const TOAST_STYLE =
@@ -12,7 +12,8 @@ const TOAST_STYLE =
   'background:#353B44;color:#fff;font:600 15px system-ui;pointer-events:none';
 
 export const browserDatabaseDriver: DatabaseDriver = {
-  createAdapter: (options) => new LokiJSAdapter({ ...options, useWebWorker: false, useIncrementalIndexedDB: true }),
+  createAdapter: (options) =>
+    new BrowserDatabaseAdapter({ ...options, useWebWorker: false, useIncrementalIndexedDB: true }),
 };
 
 export const browserDialogs: Dialogs = {

@@ -45,3 +45,17 @@ export function storeLocalHistory(session: UserSession, recordCount: number) {
     return changes;
   });
 }
+
+/** Adds `copyCount` copies of the only conversation, each with its member and its message. */
+export function storeConversationCopies({ database }: UserSession, copyCount: number) {
+  return writeChanges(database, async () => {
+    const [conversation] = await queryRecords(database, 'conversations');
+    const [member] = await queryRecords(database, 'members');
+    const [message] = await queryRecords(database, 'messages');
+    return Array.from({ length: copyCount }, () => randomUUID()).flatMap((id) => [
+      createUpsert('conversations', { ...conversation, id }),
+      createUpsert('members', { ...member, id: randomUUID(), conversation_id: id }),
+      createUpsert('messages', { ...message, id: randomUUID(), conversation_id: id }),
+    ]);
+  });
+}

@@ -1,8 +1,8 @@
 import type { Conversation, Member, Message } from '@groundworks/domain/chat/schemas';
-import { type Model, Q } from '@nozbe/watermelondb';
-import { useEffect, useState } from 'react';
+import { Q } from '@nozbe/watermelondb';
 import type { LocalDatabase } from '../../database/openDatabase';
-import { queryRecord, queryRecords } from '../../database/queryRecords';
+import { queryMessageSummaries } from '../../database/queryMessageSummaries';
+import { queryRecords } from '../../database/queryRecords';
 import type { LocalTable } from '../../database/tables';
 import { useLocalQuery } from '../../database/useLocalQuery';
 import { shareRecordsById, useRecords } from '../../database/useRecords';
@@ -20,80 +20,37 @@ export interface ConversationSummary {
   unreadCount: number;
 }
 
-/** The server's count covers messages that the phone may lack. The phone holds every later one. */
-async function countUnreadMessages(database: LocalDatabase, ownMember: Member): Promise<number> {
-  const laterCount = await database
-    .get('messages')
-    .query(
-      Q.where('conversation_id', ownMember.conversation_id),
-      Q.where('sequence_number', Q.gt(ownMember.unread?.through_sequence_number ?? 0)),
-      Q.where('sender_id', Q.notEq(ownMember.user_id)),
-    )
-    .fetchCount();
-  return (ownMember.unread?.count ?? 0) + laterCount;
-}
-
-async function querySummary(
+/** Leaves out a conversation that `ownMembers` has no record for. */
+async function querySummaries(
   database: LocalDatabase,
-  conversation: Conversation,
-  ownMember: Member,
-): Promise<ConversationSummary> {
-  const unreadCount = await countUnreadMessages(database, ownMember);
-  const [latestMessage] = await queryRecords(database, 'messages', [
-    Q.where('conversation_id', conversation.id),
-    Q.where('sequence_number', Q.gt(0)),
-    Q.sortBy('sequence_number', Q.desc),
-    Q.take(1),
-  ]);
-  return { id: conversation.id, conversation, ownMember, latestMessage, unreadCount };
+  conversations: Conversation[],
+  ownMembers: Member[],
+): Promise<ConversationSummary[]> {
+  const conversationsById = new Map(conversations.map((conversation) => [conversation.id, conversation]));
+  const membersByConversationId = new Map(ownMembers.map((member) => [member.conversation_id, member]));
+  const messageSummaries = await queryMessageSummaries(database, ownMembers);
+
+  return messageSummaries.flatMap(({ conversation_id: id, latest_message, later_message_count }) => {
+    const conversation = conversationsById.get(id);
+    const ownMember = membersByConversationId.get(id);
+    if (!conversation || !ownMember) return [];
+    // The server's count covers messages that the phone may lack. The phone holds every later one.
+    const unreadCount = (ownMember.unread?.count ?? 0) + later_message_count;
+    return { id, conversation, ownMember, latestMessage: latest_message ?? undefined, unreadCount };
+  });
 }
 
-function getChangedConversationId({ record }: { record: Model }): string {
-  // _getRaw is the getter behind the @field decorator.
-  return record.table === 'conversations' ? record.id : String(record._getRaw('conversation_id'));
-}
-
-/** A cache from which a write evicts only the conversation that it concerns. */
-function useSummaryCache(): Map<string, Promise<ConversationSummary>> {
-  const { database } = useSession();
-  const [summariesById] = useState(() => new Map<string, Promise<ConversationSummary>>());
-
-  useEffect(() => {
-    const subscription = database.withChangesForTables(CHAT_TABLES).subscribe((changes) => {
-      changes?.forEach((change) => summariesById.delete(getChangedConversationId(change)));
-    });
-    return () => {
-      subscription.unsubscribe();
-      summariesById.clear();
-    };
-  }, [database, summariesById]);
-
-  return summariesById;
-}
-
-/** A new message runs the same few queries, however many conversations there are. */
+/** Runs three queries, however many conversations there are. */
 export function useConversationSummaries(): ConversationSummary[] | undefined {
   const { userId } = useSession();
-  const summariesById = useSummaryCache();
-
-  async function querySummaries(database: LocalDatabase): Promise<ConversationSummary[]> {
-    const conversations = await queryRecords(database, 'conversations');
-    const ownMembers = await queryRecords(database, 'members', [Q.where('user_id', userId)]);
-    const membersByConversationId = new Map(ownMembers.map((member) => [member.conversation_id, member]));
-    for (const conversation of conversations) {
-      const ownMember = membersByConversationId.get(conversation.id);
-      if (ownMember && !summariesById.has(conversation.id)) {
-        summariesById.set(conversation.id, querySummary(database, conversation, ownMember));
-      }
-    }
-    return Promise.all([...summariesById.values()]);
-  }
-
   return useLocalQuery({
     key: userId,
     tables: CHAT_TABLES,
-    // A reader excludes writers, so no summary is cached from records that have changed since they were read.
-    runQuery: (database) => database.read(() => querySummaries(database)),
+    async runQuery(database): Promise<ConversationSummary[]> {
+      const conversations = await queryRecords(database, 'conversations');
+      const ownMembers = await queryRecords(database, 'members', [Q.where('user_id', userId)]);
+      return querySummaries(database, conversations, ownMembers);
+    },
     shareStructure: shareRecordsById,
   });
 }
@@ -113,11 +70,11 @@ export function useConversationDetails(conversationId: string): ConversationDeta
     key: [conversationId, userId],
     tables: CHAT_TABLES,
     async runQuery(database): Promise<ConversationDetails | null> {
-      const conversation = await queryRecord(database, 'conversations', conversationId);
+      const conversations = await queryRecords(database, 'conversations', [Q.where('id', conversationId)]);
       const members = await queryRecords(database, 'members', [Q.where('conversation_id', conversationId)]);
-      const ownMember = members.find((member) => member.user_id === userId);
-      if (!conversation || !ownMember) return null;
-      return { ...(await querySummary(database, conversation, ownMember)), members };
+      const ownMembers = members.filter((member) => member.user_id === userId);
+      const [summary] = await querySummaries(database, conversations, ownMembers);
+      return summary ? { ...summary, members } : null;
     },
   });
 }
