@@ -35,6 +35,7 @@ export class SessionManager {
   private readonly databasesByUserId = new Map<string, LocalDatabase>();
   private readonly erasureMutex = new Mutex();
   private isStopped = false;
+  private isNetworkingStarted = false;
 
   constructor(private readonly dependencies: Dependencies) {
     this.http = new HttpClient(dependencies);
@@ -45,11 +46,18 @@ export class SessionManager {
   /** Resumes the stored session, without the network. */
   async restoreSession(): Promise<void> {
     this.isStopped = false;
-    this.signOutSender.startSending();
     const { session } = await this.credentials.readCredentials();
     if (session && (await this.isResumable(session))) await this.openSession(session.user_id, session);
     else if (session) await this.endSession({ hasExpired: true });
     this.state.setState({ isRestoring: false });
+  }
+
+  /** The app makes no request of its own before this call, which follows the first render. A repeat does nothing. */
+  startNetworking(): void {
+    if (this.isNetworkingStarted) return;
+    this.isNetworkingStarted = true;
+    this.signOutSender.startSending();
+    this.state.getState().session?.startNetworking();
   }
 
   /** Stops all background work and keeps the stored session, as when the process ends. */
@@ -140,14 +148,15 @@ export class SessionManager {
     });
     const session: UserSession = new UserSession(this.dependencies, userId, this.getDatabase(userId), api);
     await session.startSession();
-    if (this.isStopped) await session.stopSession();
-    else this.state.setState({ session, hasExpired: false });
+    if (this.isStopped) return session.stopSession();
+    this.state.setState({ session, hasExpired: false });
+    if (this.isNetworkingStarted) session.startNetworking();
   }
 
   private async endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
     void this.state.getState().session?.stopSession();
     this.state.setState({ session: null, hasExpired });
     await this.credentials.markSessionSignedOut();
-    void this.signOutSender.sendSignOuts();
+    if (this.isNetworkingStarted) void this.signOutSender.sendSignOuts();
   }
 }

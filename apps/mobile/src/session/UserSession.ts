@@ -2,6 +2,7 @@ import type { ApiClient } from '../api/ApiClient';
 import { DraftStore } from '../database/DraftStore';
 import type { LocalDatabase } from '../database/openDatabase';
 import type { Dependencies } from '../ports/Dependencies';
+import { CacheCleaner } from '../sync/files/CacheCleaner';
 import { LocalFiles } from '../sync/files/LocalFiles';
 import { TransferClient } from '../sync/files/TransferClient';
 import { UploadCleaner } from '../sync/files/UploadCleaner';
@@ -18,6 +19,7 @@ export class UserSession {
   readonly files: LocalFiles;
   readonly uploads: UploadQueue;
   private readonly uploadCleaner: UploadCleaner;
+  private readonly cacheCleaner: CacheCleaner;
   private unsubscribeFunctions: (() => void)[] = [];
 
   constructor(
@@ -37,6 +39,7 @@ export class UserSession {
       onUploadEnd: requestFlush,
     });
     this.uploadCleaner = new UploadCleaner({ ...dependencies, database, uploads: this.uploads });
+    this.cacheCleaner = new CacheCleaner({ ...dependencies, database, files: this.files });
     this.sync = new SyncEngine({ ...dependencies, api, database, uploads: this.uploads });
     this.outbox = new Outbox(database, dependencies.clock, requestFlush);
     this.drafts = new DraftStore(database, dependencies.errorReporter);
@@ -49,27 +52,33 @@ export class UserSession {
     await this.database.write(() => this.database.unsafeResetDatabase());
   }
 
-  /** Never waits for the network. */
+  /** Reads what the screens need from the phone, and makes no request. */
   async startSession(): Promise<void> {
     this.files.deleteExports();
+    this.cacheCleaner.startCleaning();
     await this.drafts.loadDrafts();
-    await this.startUploading();
-    await this.sync.startSyncing();
+    await this.uploads.loadUploads();
+    await this.sync.loadStatus();
+    this.uploadCleaner.startCleaning();
+  }
+
+  startNetworking(): void {
+    this.startUploading();
+    this.sync.startSyncing();
   }
 
   /** Stops starting requests at once, and resolves when those in progress have ended. */
   async stopSession(): Promise<void> {
     this.unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     this.uploadCleaner.stopCleaning();
+    this.cacheCleaner.stopCleaning();
     this.transfers.stopTransfers();
     await Promise.all([this.uploads.stopUploads(), this.sync.stopSyncing()]);
   }
 
-  private async startUploading(): Promise<void> {
+  private startUploading(): void {
     const { appLifecycle, network } = this.dependencies;
     const resumeUploads = (): void => this.uploads.resumeUploads();
-    await this.uploads.loadUploads();
-    this.uploadCleaner.startCleaning();
     this.unsubscribeFunctions = [
       network.subscribeToConnectivity(resumeUploads),
       appLifecycle.subscribeToForeground(resumeUploads),

@@ -1,7 +1,6 @@
 import type { Position } from '@groundworks/domain/positions/schemas';
 import { createStore } from 'zustand/vanilla';
-import { queryRecord } from '../database/queryRecords';
-import { SYNC_STATE_ID } from './pullChanges';
+import { querySyncState } from './querySyncState';
 import { RealtimeConnection } from './RealtimeConnection';
 import type { SyncContext } from './SyncContext';
 import { SyncRunner } from './SyncRunner';
@@ -47,12 +46,13 @@ export class SyncEngine {
     });
   }
 
-  /** Reads only the local database before it resolves. */
-  async startSyncing(): Promise<void> {
-    const { database, network, appLifecycle } = this.context;
-    const state = await queryRecord(database, 'sync_state', SYNC_STATE_ID);
-    this.status.setState({ lastSyncedAt: state?.last_synced_at ?? null });
+  async loadStatus(): Promise<void> {
+    const state = await querySyncState(this.context.database);
+    this.status.setState({ lastSyncedAt: state.last_synced_at });
+  }
 
+  startSyncing(): void {
+    const { network, appLifecycle } = this.context;
     this.unsubscribeFunctions = [
       network.subscribeToConnectivity(() => this.restartConnection()),
       appLifecycle.subscribeToForeground((isInForeground) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { appendFileSync } from 'node:fs';
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { createProjectConversation, sendMessage } from '../../../server/test/support/chatFixtures';
 import { createAsset, getDate } from '../../../server/test/support/fixtures';
 import { fetchBody } from '../../../server/test/support/requests';
@@ -10,11 +10,11 @@ import { launchApp } from '../support/launchApp';
 import { layOutLists } from '../support/layOutLists';
 import { startHeadlessApp } from '../support/phones';
 import { countQueries } from './countQueries';
-import { storeLocalHistory } from './storeLocalHistory';
+import { storeConversationCopies, storeLocalHistory } from './storeLocalHistory';
 
 const USUAL_RECORD_COUNT = 200;
 
-async function createPhoneWithHistory(recordCount: number) {
+async function createPhoneWithHistory(storeHistory: typeof storeLocalHistory, recordCount: number) {
   const { admin, operator, project, asset, conversation } = await createProjectConversation();
   const vehicle = await createAsset(admin, { kind: 'vehicle', name: 'Van 4' });
   const siteDay = { project_id: project.id, date: getDate() };
@@ -27,19 +27,17 @@ async function createPhoneWithHistory(recordCount: number) {
   const { phone, session, sessionManager } = await startHeadlessApp(operator);
   sessionManager.stopBackgroundWork();
   await session.stopSession();
-  await storeLocalHistory(session, recordCount);
+  await storeHistory(session, recordCount);
   return { phone, conversation };
 }
 
 /** Starts the app at `href` on a network that never answers, and waits for `expectedText`. */
-async function measureColdStart(href: string, expectedText: RegExp, recordCount: number) {
-  const { phone, conversation } = await createPhoneWithHistory(recordCount);
+async function measureColdStart({ phone, conversation }, href: string, expectedText: RegExp) {
   phone.network.setSocketsBlocked(true);
   const rejectFunctions = [];
   phone.network.interceptRequests(/./, () => new Promise((_resolve, reject) => rejectFunctions.push(reject)));
   const getFinalCounts = countQueries(phone);
 
-  layOutLists();
   launchApp(phone, href.replace(':id', conversation.id));
   await screen.findAllByText(expectedText);
 
@@ -55,16 +53,52 @@ function reportCounts(counts: object) {
   if (path) appendFileSync(path, `${JSON.stringify(counts)}\n`);
 }
 
-test.each([
+function getFirstCallOrder(mockFunction: jest.SpyInstance) {
+  return mockFunction.mock.invocationCallOrder[0];
+}
+
+beforeAll(layOutLists);
+
+describe.each([
   ['My Day', '/', /Storängen sewer/],
   ['chat list', '/chat', /Gravel at 08:30/],
   ['conversation', '/conversations/:id', /Gravel at 08:30/],
   ["driver's log", '/trips', /Gravel pit/],
-])('%s starts without a response, and reads no more with ten times the history', async (name, href, expectedText) => {
-  const usual = await measureColdStart(href, expectedText, USUAL_RECORD_COUNT);
-  const tenfold = await measureColdStart(href, expectedText, 10 * USUAL_RECORD_COUNT);
+])('%s', (name, href, expectedText) => {
+  test('sends no request and opens no socket before the first render', async () => {
+    const { phone, conversation } = await createPhoneWithHistory(storeLocalHistory, USUAL_RECORD_COUNT);
+    const sendRequest = jest.spyOn(phone.network, 'sendRequest');
+    const openSocket = jest.spyOn(phone.network, 'openSocket');
 
-  reportCounts({ name, usual, tenfold });
-  expect(usual.queryCount).toBeGreaterThan(0);
-  expect(tenfold).toEqual(usual);
+    launchApp(phone, href.replace(':id', conversation.id));
+    await screen.findAllByText(expectedText);
+    await waitFor(() => expect(sendRequest).toHaveBeenCalled());
+
+    // The splash screen is hidden by an effect of the first render.
+    const firstRenderOrder = getFirstCallOrder(phone.splashScreen.hideScreen);
+    expect(getFirstCallOrder(sendRequest)).toBeGreaterThan(firstRenderOrder);
+    expect(getFirstCallOrder(openSocket)).toBeGreaterThan(firstRenderOrder);
+  });
+
+  test('starts without a response, and reads no more with ten times the history', async () => {
+    const usualPhone = await createPhoneWithHistory(storeLocalHistory, USUAL_RECORD_COUNT);
+    const tenfoldPhone = await createPhoneWithHistory(storeLocalHistory, 10 * USUAL_RECORD_COUNT);
+
+    const usual = await measureColdStart(usualPhone, href, expectedText);
+    const tenfold = await measureColdStart(tenfoldPhone, href, expectedText);
+
+    reportCounts({ name, usual, tenfold });
+    expect(usual.queryCount).toBeGreaterThan(0);
+    expect(tenfold).toEqual(usual);
+  });
+});
+
+test('the chat list and its badge run no more queries with 1,100 conversations than with 11', async () => {
+  const smallPhone = await createPhoneWithHistory(storeConversationCopies, 10);
+  const largePhone = await createPhoneWithHistory(storeConversationCopies, 1099);
+
+  const small = await measureColdStart(smallPhone, '/chat', /Gravel at 08:30/);
+  const large = await measureColdStart(largePhone, '/chat', /Gravel at 08:30/);
+
+  expect(large.queryCount).toBe(small.queryCount);
 });

@@ -32,6 +32,7 @@ export async function startSessionManager(phone: Phone) {
   const sessionManager = new SessionManager(phone);
   sessionManagers.push(sessionManager);
   await sessionManager.restoreSession();
+  sessionManager.startNetworking();
   return sessionManager;
 }
 

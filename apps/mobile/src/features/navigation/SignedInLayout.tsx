@@ -6,11 +6,11 @@ import { activateLanguage } from '../../i18n/activateLanguage';
 import { ReferenceDataProvider, useReferenceData } from '../../session/ReferenceData';
 import { SessionContext, useSessionManager } from '../../session/SessionContext';
 import { OutboxEntriesProvider } from '../../sync/OutboxEntriesContext';
-import { useHiddenSplashScreen } from '../../ui/useHiddenSplashScreen';
 import { useCompanyTag } from '../monitoring/useCompanyTag';
 import { usePushNotifications } from '../notifications/usePushNotifications';
 import { ADMIN_ROUTES, FOREMAN_ROUTES } from './restrictedRoutes';
 import { stackScreenOptions } from './stackScreenOptions';
+import { useFinishLaunch } from './useFinishLaunch';
 
 function SignedInStack(): ReactNode {
   const { currentUser } = useReferenceData();
@@ -18,7 +18,7 @@ function SignedInStack(): ReactNode {
   useLayoutEffect(() => {
     if (language) activateLanguage(language);
   }, [language]);
-  useHiddenSplashScreen();
+  useFinishLaunch();
   useCompanyTag();
   usePushNotifications();
 

@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useHiddenSplashScreen } from '../../ui/useHiddenSplashScreen';
 import { stackScreenOptions } from './stackScreenOptions';
+import { useFinishLaunch } from './useFinishLaunch';
 
 export function SignedOutLayout(): ReactNode {
-  useHiddenSplashScreen();
+  useFinishLaunch();
   return <Stack screenOptions={{ ...stackScreenOptions, headerShadowVisible: false }} />;
 }
