@@ -6,7 +6,10 @@ import { PAGE_MARGIN, pdfColors, pdfStyles } from './pdfStyles';
 const MAX_THREAD_COUNT = 2;
 const THREAD_IDLE_TIMEOUT_MS = 60_000;
 
-const pageLabels = { en: { page: 'Page', of: 'of' }, sv: { page: 'Sida', of: 'av' } };
+const labels = {
+  en: { page: 'Page', of: 'of', unprintableText: '[characters that cannot be shown]' },
+  sv: { page: 'Sida', of: 'av', unprintableText: '[tecken som inte kan visas]' },
+};
 
 export interface PdfDefinition {
   /** The title in the file's metadata. */
@@ -24,7 +27,7 @@ export interface PdfDefinition {
 export interface PdfTask {
   definition: TDocumentDefinitions;
   footerText: string;
-  pageLabels: { page: string; of: string };
+  labels: typeof labels.en;
   ruleColor: string;
   sideMargin: number;
 }
@@ -49,7 +52,7 @@ export class PdfRenderer {
         styles: pdfStyles,
       },
       footerText,
-      pageLabels: pageLabels[definition.language],
+      labels: labels[definition.language],
       ruleColor: pdfColors.border,
       sideMargin: PAGE_MARGIN,
     });

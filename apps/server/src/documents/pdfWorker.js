@@ -1,55 +1,28 @@
 // @ts-check
 // This file is JavaScript because a worker thread loads it directly, without the TypeScript loader of tsx or Vitest.
-import { createRequire } from 'node:module';
 import pdfmake from 'pdfmake';
+import { assignFonts, pdfFonts } from './pdfFonts.js';
 
+/** @import { Content } from 'pdfmake/interfaces' */
 /** @import { PdfTask } from './PdfRenderer' */
 
-// Roboto covers Latin Extended, Greek and Cyrillic.
-const { resolve } = createRequire(import.meta.url);
-const fontPaths = {
-  normal: resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
-  bold: resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
-  italics: resolve('pdfmake/fonts/Roboto/Roboto-Italic.ttf'),
-  bolditalics: resolve('pdfmake/fonts/Roboto/Roboto-MediumItalic.ttf'),
-};
+const fontPaths = Object.values(pdfFonts).flatMap((font) => Object.values(font));
 
-pdfmake.setFonts({ Roboto: fontPaths });
+pdfmake.setFonts(pdfFonts);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(fontPaths).includes(path));
-
-// Symbols that carry meaning and that the font lacks, each with the nearest text that it has.
-const SYMBOL_REPLACEMENTS = [
-  { pattern: /[→⇒⟶➔➜➡]/gu, text: '->' },
-  { pattern: /[←⇐⟵⬅]/gu, text: '<-' },
-  { pattern: /[↔⇔]/gu, text: '<->' },
-  { pattern: /[↑⬆]/gu, text: '^' },
-  { pattern: /[↓⬇]/gu, text: 'v' },
-  { pattern: /[✓✔✅☑]/gu, text: '√' },
-  { pattern: /[✕✖✗✘❌☒]/gu, text: '×' },
-  { pattern: /☐/gu, text: '[ ]' },
-  { pattern: /[⌀∅]/gu, text: 'Ø' },
-  { pattern: /℃/gu, text: '°C' },
-  // A narrow no-break space becomes a no-break space of normal width.
-  { pattern: /\u202f/gu, text: '\u00a0' },
-];
-
-// The font has no emoji, and would draw an empty box for each code point. It does have ©, ® and ™.
-const EMOJI_PATTERN = /(?![©®™#*\d])[\p{Extended_Pictographic}\p{Emoji_Component}]/gu;
-const CONTROL_CHARACTER_PATTERN = /(?![\n\t])\p{Control}/gu;
+pdfmake.setLocalAccessPolicy((path) => fontPaths.includes(path));
 
 /**
- * @param {string} _key
- * @param {unknown} value
- * @returns {unknown}
+ * Returns a copy of `content` with `assignFonts` applied to every string. Option values are ASCII, and stay as they are.
+ *
+ * @param {Content} content
+ * @param {string} placeholder
+ * @returns {Content}
  */
-function replaceUnprintableCharacters(_key, value) {
-  if (typeof value !== 'string') return value;
-  const replacedText = SYMBOL_REPLACEMENTS.reduce(
-    (result, { pattern, text }) => result.replace(pattern, text),
-    value.normalize('NFC'),
-  );
-  return replacedText.replace(EMOJI_PATTERN, '').replace(CONTROL_CHARACTER_PATTERN, '');
+function assignContentFonts(content, placeholder) {
+  /** @type {(key: string, value: unknown) => unknown} */
+  const convertValue = (_key, value) => (typeof value === 'string' ? assignFonts(value, placeholder) : value);
+  return JSON.parse(JSON.stringify(content), convertValue);
 }
 
 /**
@@ -58,11 +31,7 @@ function replaceUnprintableCharacters(_key, value) {
  * @param {PdfTask} task
  * @returns {Promise<Buffer>}
  */
-export default function renderPdf(task) {
-  /** @type {PdfTask} */
-  const printableTask = JSON.parse(JSON.stringify(task, replaceUnprintableCharacters));
-  const { definition, footerText, pageLabels, ruleColor, sideMargin } = printableTask;
-
+export default function renderPdf({ definition, footerText, labels, ruleColor, sideMargin }) {
   pdfmake.setTableLayouts({
     rows: {
       hLineWidth: (index) => (index === 0 ? 0 : 0.5),
@@ -78,12 +47,13 @@ export default function renderPdf(task) {
   return pdfmake
     .createPdf({
       ...definition,
+      content: assignContentFonts(definition.content, labels.unprintableText),
       footer: (pageNumber, pageCount) => ({
         style: 'caption',
         margin: [sideMargin, 18, sideMargin, 0],
         columns: [
-          { text: footerText, width: '85%' },
-          { text: `${pageLabels.page} ${pageNumber} ${pageLabels.of} ${pageCount}`, alignment: 'right' },
+          { text: assignFonts(footerText, labels.unprintableText), width: '85%' },
+          { text: `${labels.page} ${pageNumber} ${labels.of} ${pageCount}`, alignment: 'right' },
         ],
       }),
     })
