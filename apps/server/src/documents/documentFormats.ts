@@ -5,15 +5,25 @@ import { sv } from 'date-fns/locale/sv';
 import { parseISO } from 'date-fns/parseISO';
 
 const dateLocales = { en: enGB, sv };
-const swedishNumberFormat = new Intl.NumberFormat('sv-SE', { maximumFractionDigits: 3 });
+const numberFormat = new Intl.NumberFormat('sv-SE', { maximumFractionDigits: 3 });
+const hoursFormat = new Intl.NumberFormat('sv-SE', { minimumFractionDigits: 2 });
 
 /** Formats `YYYY-MM-DD` with a date-fns pattern. */
 export function formatDocumentDate(date: string, pattern: string, language: Language): string {
   return format(parseISO(date), pattern, { locale: dateLocales[language] });
 }
 
-/** Returns "1 250,5" or "1 250.5". A comma between thousands would read as a decimal comma in Sweden. */
+/** English keeps the space between thousands, because a comma would read as a decimal comma in Sweden. */
+function localizeDecimalSeparator(swedishText: string, language: Language): string {
+  return language === 'sv' ? swedishText : swedishText.replace(',', '.');
+}
+
+/** Returns "1 250,5" or "1 250.5". */
 export function formatDocumentNumber(value: number, language: Language): string {
-  const text = swedishNumberFormat.format(value);
-  return language === 'sv' ? text : text.replace(',', '.');
+  return localizeDecimalSeparator(numberFormat.format(value), language);
+}
+
+/** Always has two decimals, so that a column's digits line up. */
+export function formatDocumentHours(hours: number, language: Language): string {
+  return localizeDecimalSeparator(hoursFormat.format(hours), language);
 }

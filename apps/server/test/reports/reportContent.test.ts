@@ -37,7 +37,7 @@ test('has totals by person, machine and material, in Swedish on request', async 
 
   const text = await extractPdfText(await previewReport(foreman, project, 'sv'));
 
-  expect(text).toMatch(/Timmar Erik Operator 14,5.*Excavator 22 t 14,5.*Mängd Makadam 1 250,5 ton/);
+  expect(text).toMatch(/Timmar Erik Operator 14,50.*Excavator 22 t 14,50.*Mängd Makadam 1 250,5 ton/);
 });
 
 test("holds only the project's entries within the period", async () => {
@@ -59,11 +59,25 @@ test('renders Swedish, Polish and Cyrillic names', async () => {
   expect(await extractPdfText(await previewReport(foreman, project))).toContain('Åsa Łukasz Олег');
 });
 
-test('leaves out an emoji and keeps the text around it', async () => {
+test("prints the emoji of an entry's text", async () => {
   const { foreman, project } = await createWorkDay();
-  await createDiaryEntry(foreman, project, { text: 'Well #3 👍🏽 is done' });
+  await createDiaryEntry(foreman, project, { text: 'Well #3 👍, well #4 👎' });
 
-  expect(await extractPdfText(await previewReport(foreman, project))).toContain('Well #3 is done');
+  expect(await extractPdfText(await previewReport(foreman, project))).toContain('Well #3 👍, well #4 👎');
+});
+
+test('counts a person with two lines once in the workforce', async () => {
+  const { operator, foreman, project } = await createWorkDay();
+  for (const user of [operator, operator, foreman]) await createWorkLine(user, project, { date: getDate(-1) });
+
+  expect(await extractPdfText(await previewReport(foreman, project))).toContain('Workforce 2 people');
+});
+
+test('names the planned crew on a day without work lines', async () => {
+  const { foreman, project, job } = await createWorkDay();
+  await createDiaryEntry(foreman, project, { date: job.date });
+
+  expect(await extractPdfText(await previewReport(foreman, project))).toContain('Planned workforce Erik Operator');
 });
 
 test('credits SMHI when it shows weather', async () => {

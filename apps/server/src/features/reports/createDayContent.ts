@@ -1,7 +1,7 @@
 import type { DiaryEntry } from '@groundworks/domain/diary/schemas';
 import { sumHours } from '@groundworks/domain/work-book/getWorkTotals';
 import type { Column, Content } from 'pdfmake/interfaces';
-import { formatDocumentDate, formatDocumentNumber } from '../../documents/documentFormats';
+import { formatDocumentDate, formatDocumentHours } from '../../documents/documentFormats';
 import { createPdfTable } from '../../documents/pdfContent';
 import { pdfColors } from '../../documents/pdfStyles';
 import type { Report, ReportDay } from './queryReport';
@@ -15,6 +15,10 @@ const PHOTO_SIZE = 165;
 const PHOTO_GAP = 6;
 // A longer table starts where it is, instead of leaving much of a page empty.
 const MAX_UNBROKEN_LINE_COUNT = 14;
+
+function compareNames(first: string, second: string): number {
+  return first.localeCompare(second, 'sv');
+}
 
 function createLabelledText(label: string, text: Content): Content {
   return {
@@ -50,44 +54,44 @@ function createDateBar({ language }: Report, date: string): Content {
   };
 }
 
-/** The workforce is those who reported work. On a day without work lines it is the planned crew, labelled as such. */
-function createConditions({ language, getUserName }: Report, { jobs, lines, entries }: ReportDay): Content {
-  const labels = reportLabels[language];
-  const weatherTexts = [...new Set(entries.map((entry) => entry.weather))].filter((text) => text !== '');
-  const isPlanned = lines.length === 0;
-  const userIds = new Set((isPlanned ? jobs : lines).map((record) => record.user_id));
-  const names = [...userIds].map(getUserName).sort((first, second) => first.localeCompare(second, 'sv'));
+function createWeatherRow({ language }: Report, { entries }: ReportDay): Content {
+  const texts = [...new Set(entries.map((entry) => entry.weather))].filter((text) => text !== '');
+  return texts.length > 0 ? createLabelledText(reportLabels[language].weather, texts.join('; ')) : [];
+}
 
-  const rows: Content[] = [];
-  if (weatherTexts.length > 0) rows.push(createLabelledText(labels.weather, weatherTexts.join('; ')));
-  if (names.length > 0) {
-    const label = isPlanned ? labels.plannedWorkforce : labels.workforce;
-    rows.push(createLabelledText(label, `${names.length} (${names.join(', ')})`));
+/** Counts those who reported work, whom the table names. A day without work lines names the planned crew. */
+function createWorkforceRow({ language, getUserName }: Report, { jobs, lines }: ReportDay): Content {
+  const labels = reportLabels[language];
+  const userCount = new Set(lines.map((line) => line.user_id)).size;
+  if (userCount > 0) {
+    return createLabelledText(labels.workforce, userCount === 1 ? labels.onePerson : `${userCount} ${labels.people}`);
   }
-  return rows;
+
+  const names = [...new Set(jobs.map((job) => job.user_id))].map(getUserName).sort(compareNames);
+  return names.length > 0 ? createLabelledText(labels.plannedWorkforce, names.join(', ')) : [];
 }
 
 function createLineTable({ language, getUserName, getAssetName }: Report, { lines }: ReportDay): Content {
   if (lines.length === 0) return [];
   const labels = reportLabels[language];
   const columns = [
-    { header: labels.person, weight: 24 },
-    { header: labels.asset, weight: 24 },
-    { header: labels.material, weight: 28 },
-    { header: labels.quantity, weight: 14, isNumeric: true },
+    { header: labels.person, weight: 27 },
+    { header: labels.asset, weight: 26 },
+    { header: labels.material, weight: 24 },
+    { header: labels.quantity, weight: 13, isNumeric: true },
     { header: labels.hours, weight: 10, isNumeric: true },
   ];
   const rows = lines
-    .toSorted((first, second) => getUserName(first.user_id).localeCompare(getUserName(second.user_id), 'sv'))
+    .toSorted((first, second) => compareNames(getUserName(first.user_id), getUserName(second.user_id)))
     .map((line) => [
       getUserName(line.user_id),
       getAssetName(line.asset_id),
       line.material ?? '',
       formatQuantity(line, language),
-      line.hours > 0 ? formatDocumentNumber(line.hours, language) : '',
+      line.hours > 0 ? formatDocumentHours(line.hours, language) : '',
     ]);
-  const totalRow = [labels.total, '', '', '', formatDocumentNumber(sumHours(lines), language)];
-  return { ...createPdfTable(columns, rows, totalRow), marginTop: 7, marginBottom: 2 };
+  const totalRow = [labels.total, '', '', '', formatDocumentHours(sumHours(lines), language)];
+  return { ...createPdfTable(columns, rows, totalRow), marginTop: 7 };
 }
 
 function createEntryContent(report: Report, entry: DiaryEntry, images: Record<string, string>): Content {
@@ -105,11 +109,14 @@ function createEntryContent(report: Report, entry: DiaryEntry, images: Record<st
     const columns = photos.slice(index, index + PHOTOS_PER_ROW);
     content.push({ columns, columnGap: PHOTO_GAP, marginTop: PHOTO_GAP, unbreakable: true });
   }
-  return content;
+  return { stack: content, marginTop: 5 };
 }
 
 export function createDayContent(report: Report, day: ReportDay, images: Record<string, string>): Content {
-  const heading = { unbreakable: true, stack: [createDateBar(report, day.date), createConditions(report, day)] };
+  const heading = {
+    unbreakable: true,
+    stack: [createDateBar(report, day.date), createWeatherRow(report, day), createWorkforceRow(report, day)],
+  };
   return [
     {
       marginTop: 18,

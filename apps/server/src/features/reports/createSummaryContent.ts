@@ -1,7 +1,7 @@
 import { getWorkTotals, sumHours } from '@groundworks/domain/work-book/getWorkTotals';
 import type { HoursTotal, WorkTotals } from '@groundworks/domain/work-book/schemas';
 import type { Content } from 'pdfmake/interfaces';
-import { formatDocumentDate, formatDocumentNumber } from '../../documents/documentFormats';
+import { formatDocumentDate, formatDocumentHours, formatDocumentNumber } from '../../documents/documentFormats';
 import { createPdfFields, createPdfLetterhead, createPdfTable } from '../../documents/pdfContent';
 import { pdfColors } from '../../documents/pdfStyles';
 import type { Report, ReportDay } from './queryReport';
@@ -52,14 +52,14 @@ function createTotalTables({ language, getUserName, getAssetName }: Report, tota
         { header, weight: 4 },
         { header: labels.hours, weight: 1, isNumeric: true },
       ],
-      rows.map(({ id, hours }) => [getName(id), formatDocumentNumber(hours, language)]),
-      [labels.total, formatDocumentNumber(sumHours(rows), language)],
+      rows.map(({ id, hours }) => [getName(id), formatDocumentHours(hours, language)]),
+      [labels.total, formatDocumentHours(sumHours(rows), language)],
     );
   }
 
   const materialTable = createPdfTable(
     [
-      { header: labels.materials, weight: 4 },
+      { header: labels.material, weight: 4 },
       { header: labels.quantity, weight: 1, isNumeric: true },
     ],
     totals.materials.map((total) => [total.material ?? labels.unspecifiedMaterial, formatQuantity(total, language)]),

@@ -4,10 +4,11 @@ import { formatDocumentDate, formatDocumentNumber } from '../../documents/docume
 import type { Report } from './queryReport';
 import { reportLabels } from './reportLabels';
 
-/** Returns "4 May – 10 May 2026", or one date for a period of one day. */
+/** Returns "4–10 May 2026", "27 April – 3 May 2026", or one date for a period of one day. */
 export function formatPeriod({ from, to, language }: Report): string {
   const endText = formatDocumentDate(to, 'd MMMM yyyy', language);
   if (from === to) return endText;
+  if (from.slice(0, 7) === to.slice(0, 7)) return `${formatDocumentDate(from, 'd', language)}–${endText}`;
   const isSameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${formatDocumentDate(from, isSameYear ? 'd MMMM' : 'd MMMM yyyy', language)} – ${endText}`;
 }
