@@ -7,6 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { DateTimePicker, DateTimePickerProps } from '../ports/DateTimePicker';
+import { useDependencies } from '../ports/Dependencies';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
@@ -29,6 +30,7 @@ function parseLimits({ minimumDate, maximumDate }: DateTimePickerProps): { minim
 }
 
 function AndroidDateTimePicker(props: DateTimePickerProps): ReactNode {
+  const { errorReporter } = useDependencies();
   // The library's component reopens the dialog, and resets the selection, whenever its parent renders.
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
@@ -39,6 +41,11 @@ function AndroidDateTimePicker(props: DateTimePickerProps): ReactNode {
       firstDayOfWeek: MONDAY,
       onValueChange: (_event, date) => props.onConfirm(formatValue(props, date)),
       onDismiss: props.onCancel,
+      // The library calls no other handler after an error, so the field would never open again.
+      onError(error) {
+        errorReporter.reportError(error);
+        props.onCancel();
+      },
     });
   });
 

@@ -24,6 +24,12 @@ interface DateTimeFieldProps extends FieldProps {
   isDisabled?: boolean;
 }
 
+/** On iOS the picker shows the nearest allowed date in place of one out of range, without reporting a change. */
+function clampDate(date: string, minimumDate = date, maximumDate = date): string {
+  if (date < minimumDate) return minimumDate;
+  return date > maximumDate ? maximumDate : date;
+}
+
 export function DateTimeField({
   mode,
   value,
@@ -37,7 +43,6 @@ export function DateTimeField({
   const { DateTimePicker } = useDependencies();
   const { formatDate, formatDatePattern } = useFormatters();
   const today = useToday();
-  const defaultDate = minimumDate !== undefined && minimumDate > today ? minimumDate : today;
   const [isOpen, setIsOpen] = useState(false);
   const valueText = value && mode === 'date' ? `${formatDatePattern(value, 'EEE')} ${formatDate(value)}` : value;
 
@@ -55,7 +60,7 @@ export function DateTimeField({
         <DateTimePicker
           mode={mode}
           title={field.label}
-          value={value ?? (mode === 'date' ? defaultDate : DEFAULT_TIME)}
+          value={mode === 'date' ? clampDate(value ?? today, minimumDate, maximumDate) : (value ?? DEFAULT_TIME)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onCancel={() => setIsOpen(false)}
