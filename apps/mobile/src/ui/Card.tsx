@@ -28,7 +28,29 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** One row of a card in a virtualized list, where no parent view can draw the card. */
+export function CardRow({
+  index,
+  rowCount,
+  children,
+}: {
+  index: number;
+  rowCount: number;
+  children: ReactNode;
+}): ReactNode {
+  const colors = useColors();
+  const edgeStyles = [index === 0 && styles.firstRow, index === rowCount - 1 && styles.lastRow];
+  return (
+    <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }, edgeStyles]}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, gap: spacing.md, borderRadius: radius.card, borderWidth: 1, overflow: 'hidden' },
   rowGroup: { padding: 0, gap: 0 },
+  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

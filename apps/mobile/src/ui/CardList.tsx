@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { CardRow } from './Card';
 import { NoMatchesState } from './EmptyState';
 import { matchesSearch } from './matchesSearch';
 import { SearchField } from './SearchField';
 import { SyncRefreshControl } from './SyncRefreshControl';
-import { contentWidth, radius, spacing, useColors } from './theme';
+import { contentWidth, spacing } from './theme';
 
 export const MAX_COUNT_WITHOUT_SEARCH = 10;
 
@@ -30,7 +31,6 @@ export function CardList<Item extends { id: string }>({
   footer,
   isRefreshable = true,
 }: CardListProps<Item>): ReactNode {
-  const colors = useColors();
   const [searchText, setSearchText] = useState('');
   const hasSearch = getSearchText !== undefined && items.length > MAX_COUNT_WITHOUT_SEARCH;
   const visibleItems = hasSearch ? items.filter((item) => matchesSearch(getSearchText(item), searchText)) : items;
@@ -45,16 +45,9 @@ export function CardList<Item extends { id: string }>({
       <FlatList
         data={visibleItems}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.row,
-              { backgroundColor: colors.surface, borderColor: colors.border },
-              index === 0 && styles.firstRow,
-              index === visibleItems.length - 1 && styles.lastRow,
-            ]}
-          >
+          <CardRow index={index} rowCount={visibleItems.length}>
             {renderItem(item)}
-          </View>
+          </CardRow>
         )}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
@@ -76,7 +69,4 @@ const styles = StyleSheet.create({
   content: { ...contentWidth, padding: spacing.lg, paddingTop: spacing.md },
   header: { gap: spacing.md, marginBottom: spacing.md },
   footer: { gap: spacing.md, marginTop: spacing.md },
-  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -51,6 +51,17 @@ test("keeps the rest of an operator's line when a foreman corrects its hours", a
   );
 });
 
+test("lists the user's own line before the colleagues'", async () => {
+  const { foreman, operator, project, job } = await createWorkDay();
+  await createWorkLine(operator, project, { date: job.date });
+  await createWorkLine(foreman, project, { date: job.date });
+
+  await launchSignedIn(foreman, `/projects/${project.id}?tab=work-book`);
+
+  const titles = await screen.findAllByText(new RegExp(`^(${foreman.name}|${operator.name})$`));
+  expect(titles.map((title) => title.props.children)).toEqual([foreman.name, operator.name]);
+});
+
 test('loads days before the local window on request', async () => {
   const { operator, project } = await createWorkDay();
   await createWorkLine(operator, project, { date: getDate(-90), material: 'Gravel' });

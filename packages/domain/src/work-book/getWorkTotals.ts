@@ -7,11 +7,11 @@ export function addDecimals(first: number, second: number): number {
   return new Big(first).plus(second).toNumber();
 }
 
-export function sumHours(lines: { hours: number }[]): number {
+export function sumHours(lines: readonly { hours: number }[]): number {
   return lines.reduce((sum, line) => addDecimals(sum, line.hours), 0);
 }
 
-export function sumLoads(lines: WorkAmounts[]): number {
+export function sumLoads(lines: readonly WorkAmounts[]): number {
   const loadLines = lines.filter((line) => line.quantity_unit === 'loads');
   return loadLines.reduce((sum, line) => addDecimals(sum, line.quantity ?? 0), 0);
 }

@@ -2,28 +2,25 @@ import type { DiaryEntry } from '@groundworks/domain/diary/schemas';
 import { useLingui } from '@lingui/react/macro';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
-import { useFormatters } from '../../i18n/useFormatters';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
-import { Section } from '../../ui/Section';
+import { spacing } from '../../ui/theme';
 import { ProjectDayList } from '../projects/ProjectDayList';
 import { useProjectDays } from '../projects/useProjectDays';
 import { DiaryEntryCard } from './DiaryEntryCard';
 
 export function DiaryTab({ projectId }: { projectId: string }): ReactNode {
   const { t } = useLingui();
-  const { formatRelativeDate } = useFormatters();
   const { days, olderRecords } = useProjectDays('diary_entries', projectId);
 
   return (
     <ProjectDayList<DiaryEntry>
       days={days}
       olderRecords={olderRecords}
-      renderDay={(date, entries) => (
-        <Section title={formatRelativeDate(date)}>
-          {entries.map((entry) => (
-            <DiaryEntryCard key={entry.id} entry={entry} />
-          ))}
-        </Section>
+      renderRecord={(entry, index) => (
+        <View style={index > 0 && styles.laterEntry}>
+          <DiaryEntryCard entry={entry} />
+        </View>
       )}
       emptyState={
         <EmptyState
@@ -35,3 +32,5 @@ export function DiaryTab({ projectId }: { projectId: string }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ laterEntry: { paddingTop: spacing.sm } });

@@ -1,18 +1,16 @@
 import { sumHours, sumLoads } from '@groundworks/domain/work-book/getWorkTotals';
 import type { WorkLine } from '@groundworks/domain/work-book/schemas';
+import { sortWorkLines } from '@groundworks/domain/work-book/sortWorkLines';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { sortByName } from '../../i18n/sortByName';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useReferenceData } from '../../session/ReferenceData';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { RowGroup } from '../../ui/Card';
+import { CardRow } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { ProjectDayList } from '../projects/ProjectDayList';
 import { useProjectDays } from '../projects/useProjectDays';
@@ -20,45 +18,35 @@ import { HoursSummary } from './HoursSummary';
 import { useWorkFormatters } from './useWorkFormatters';
 import { WorkLineRow } from './WorkLineRow';
 
-function WorkDay({ date, lines }: { date: string; lines: WorkLine[] }): ReactNode {
-  const { usersById } = useReferenceData();
-  const { formatRelativeDate } = useFormatters();
+function DayTotal({ lines }: { lines: readonly WorkLine[] }): ReactNode {
   const { formatHours, formatQuantity } = useWorkFormatters();
   const loadCount = sumLoads(lines);
   const loadText = loadCount > 0 && formatQuantity({ quantity: loadCount, quantity_unit: 'loads' });
-  const totalText = [loadText, formatHours(sumHours(lines))].filter(Boolean).join(' · ');
-  const namedLines = lines.map((line) => ({ ...line, name: usersById.get(line.user_id)?.name ?? '' }));
-  // Each person's hours come before their materials.
-  namedLines.sort((first, second) => second.hours - first.hours);
-
   return (
-    <Section
-      title={formatRelativeDate(date)}
-      action={
-        <Text variant="label" color="textMuted">
-          {totalText}
-        </Text>
-      }
-    >
-      <RowGroup>
-        {sortByName(namedLines).map((line) => (
-          <WorkLineRow key={line.id} line={line} />
-        ))}
-      </RowGroup>
-    </Section>
+    <Text variant="label" color="textMuted">
+      {[loadText, formatHours(sumHours(lines))].filter(Boolean).join(' · ')}
+    </Text>
   );
 }
 
 export function WorkBookTab({ projectId, canAddLines }: { projectId: string; canAddLines: boolean }): ReactNode {
   const { t } = useLingui();
   const { days, olderRecords } = useProjectDays('work_lines', projectId);
+  const { currentUser, users } = useReferenceData();
+  // The user's own lines come first, where they can be found in a large crew.
+  const userIds = [currentUser, ...users].map((user) => user.id);
   const newLinePath = `/work-lines/new?projectId=${projectId}`;
 
   return (
     <ProjectDayList
-      days={days}
+      days={days?.map(({ date, records }) => ({ date, records: sortWorkLines(records, userIds) }))}
       olderRecords={olderRecords}
-      renderDay={(date, lines) => <WorkDay date={date} lines={lines} />}
+      renderDayTotal={(lines) => <DayTotal lines={lines} />}
+      renderRecord={(line, index, lineCount) => (
+        <CardRow index={index} rowCount={lineCount}>
+          <WorkLineRow line={line} />
+        </CardRow>
+      )}
       header={
         <>
           <HoursSummary projectId={projectId} />
