@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createWorkDay, getDate } from '../../../server/test/support/fixtures';
 import {
   createDiaryEntry,
@@ -7,13 +8,23 @@ import {
   fetchWorkLines,
 } from '../../../server/test/support/siteFixtures';
 import { enterText, pressButton } from '../support/interactions';
-import { launchSignedIn } from '../support/launchApp';
+import { launchSignedIn, navigateTo } from '../support/launchApp';
 
 async function openCloseDay() {
   const workDay = await createWorkDay();
   const phone = await launchSignedIn(workDay.operator);
   await pressButton('Hours missing');
   return { ...workDay, phone };
+}
+
+/** Leaves text unsaved in the form of `draftDate`, then opens the form of `date`. */
+async function openAfterDraft(draftDate: string, date: string) {
+  const { operator, project } = await createWorkDay();
+  await launchSignedIn(operator, `/close-day?projectId=${project.id}&date=${draftDate}`);
+  await enterText('What was done?', 'Laid pipe.');
+  act(() => router.back());
+  await screen.findByText('Pre-start check missing');
+  navigateTo(`/close-day?projectId=${project.id}&date=${date}`);
 }
 
 test('clears both to-dos offline with one sentence and two taps', async () => {
@@ -64,6 +75,27 @@ test('saves the hours once on a double tap', async () => {
   await pressButton('More', 'tab');
   await screen.findByText('Everything is sent');
   expect(await fetchWorkLines(operator)).toHaveLength(1);
+});
+
+test("shows yesterday's unsaved text again today", async () => {
+  await openAfterDraft(getDate(-1), getDate());
+
+  expect(await screen.findByLabelText('What was done?')).toHaveDisplayValue('Laid pipe.');
+});
+
+test("keeps today's unsaved text out of yesterday's form", async () => {
+  await openAfterDraft(getDate(), getDate(-1));
+
+  expect(await screen.findByLabelText('What was done?')).toHaveDisplayValue('');
+});
+
+test('says offline that the day is waiting to be sent', async () => {
+  const { phone } = await openCloseDay();
+  act(() => phone.network.setOnline(false));
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(phone.dialogs.toasts).toEqual(['Will be sent when you have coverage']));
 });
 
 test('refuses more than 24 hours', async () => {

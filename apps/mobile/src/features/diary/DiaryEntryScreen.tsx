@@ -18,6 +18,7 @@ import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Screen } from '../../ui/Screen';
 import { useDateParameter } from '../../ui/useDateParameter';
 import { useFinishScreen } from '../../ui/useFinishScreen';
+import { useQueuedToastTitle } from '../../ui/useQueuedToastTitle';
 import { ReadOnlyNotice } from '../projects/ReadOnlyNotice';
 import { useNewRecordFields } from '../projects/useNewRecordFields';
 import { DiaryEntryCard } from './DiaryEntryCard';
@@ -29,6 +30,7 @@ function DiaryEntryForm({ project, entry }: { project: Project; entry: DiaryEntr
   const { t } = useLingui();
   const { outbox, userId } = useSession();
   const finishScreen = useFinishScreen();
+  const toastTitle = useQueuedToastTitle(t`Saved`);
   const today = useToday();
   const requestedDate = useDateParameter();
   const newFields = { ...useNewRecordFields(project), author_id: userId };
@@ -44,7 +46,7 @@ function DiaryEntryForm({ project, entry }: { project: Project; entry: DiaryEntr
     },
     onSuccess() {
       form.deleteDraft();
-      finishScreen(t`Saved`);
+      finishScreen(toastTitle);
     },
   });
 

@@ -10,6 +10,7 @@ import { useDependencies } from '../../ports/Dependencies';
 import { useSession } from '../../session/SessionContext';
 import { type DraftForm, useDraftForm } from '../../ui/forms/useDraftForm';
 import { useFinishScreen } from '../../ui/useFinishScreen';
+import { useQueuedToastTitle } from '../../ui/useQueuedToastTitle';
 import type { RecentWork } from '../projects/queries';
 import { useNewRecordFields } from '../projects/useNewRecordFields';
 import { type CloseDayInput, type CloseDayOutput, createCloseDaySchema } from './formSchemas';
@@ -48,16 +49,31 @@ function useHourFields(date: string, { jobs, lines }: RecentWork): HourField[] {
   return hourFields;
 }
 
+/**
+ * A day without a draft takes over the latest earlier one, whose to-do may be gone, so that unsaved text shows again.
+ * It never takes a later day's, or reporting old hours would put today's text in an old day's diary.
+ */
+function useDraftKey(projectId: string, date: string): string {
+  const { drafts } = useSession();
+  const [draftKey] = useState(() => {
+    const prefix = `close-day:${projectId}`;
+    const ownKey = `${prefix}:${date}`;
+    const keys = [...drafts.valuesByKey.getState().keys()].filter((key) => key.startsWith(prefix) && key <= ownKey);
+    return keys.sort().at(-1) ?? ownKey;
+  });
+  return draftKey;
+}
+
 /** `ownWork` is the user's jobs and lines on `date`. */
 export function useCloseDayForm(project: Project, date: string, ownWork: RecentWork): CloseDayForm {
   const { t } = useLingui();
   const { outbox, userId } = useSession();
   const finishScreen = useFinishScreen();
+  const toastTitle = useQueuedToastTitle(t`Saved`);
   const newFields = { ...useNewRecordFields(project), date };
   const forecast = useSiteWeather(project, date);
   const hourFields = useHourFields(date, ownWork);
-  // The key has no date, so text that was never saved shows again the next day.
-  const form = useDraftForm(`close-day:${project.id}`, createCloseDaySchema(hourFields), {
+  const form = useDraftForm(useDraftKey(project.id, date), createCloseDaySchema(hourFields), {
     hours: {},
     weather: null,
     text: '',
@@ -78,7 +94,7 @@ export function useCloseDayForm(project: Project, date: string, ownWork: RecentW
     },
     onSuccess() {
       form.deleteDraft();
-      finishScreen(t`Saved`);
+      finishScreen(toastTitle);
     },
   });
 

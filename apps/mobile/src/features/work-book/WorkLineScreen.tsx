@@ -16,6 +16,7 @@ import { useDraftForm } from '../../ui/forms/useDraftForm';
 import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Screen } from '../../ui/Screen';
 import { useFinishScreen } from '../../ui/useFinishScreen';
+import { useQueuedToastTitle } from '../../ui/useQueuedToastTitle';
 import { type RecentWork, useRecentWork } from '../projects/queries';
 import { ReadOnlyNotice } from '../projects/ReadOnlyNotice';
 import { useNewRecordFields } from '../projects/useNewRecordFields';
@@ -37,6 +38,7 @@ function WorkLineForm({ project, line, isMaterial, work }: WorkLineProps & { wor
   const { outbox } = useSession();
   const { usersById } = useReferenceData();
   const finishScreen = useFinishScreen();
+  const toastTitle = useQueuedToastTitle(t`Saved`);
   const newFields = useNewRecordFields(project);
   const { defaultValues, getPrefill } = useWorkLineDefaults(line, work, isMaterial);
   const newLineKey = `${project.id}:${isMaterial ? 'material' : 'hours'}`;
@@ -45,7 +47,7 @@ function WorkLineForm({ project, line, isMaterial, work }: WorkLineProps & { wor
     mutationFn: (values: WorkLineFormOutput) => outbox.saveRecord('work_lines', { ...(line ?? newFields), ...values }),
     onSuccess() {
       form.deleteDraft();
-      finishScreen(t`Saved`);
+      finishScreen(toastTitle);
     },
   });
 

@@ -6,6 +6,7 @@ import type { QueuedTable } from '../../database/tables';
 import { useSession } from '../../session/SessionContext';
 import { useConfirmation } from '../useConfirmation';
 import { useFinishScreen } from '../useFinishScreen';
+import { useQueuedToastTitle } from '../useQueuedToastTitle';
 import { SubmitButton } from './SubmitButton';
 
 interface DeleteRecordButtonProps {
@@ -21,11 +22,12 @@ export function DeleteRecordButton({ table, recordId, question, onDeleted }: Del
   const { outbox } = useSession();
   const confirmAction = useConfirmation();
   const finishScreen = useFinishScreen();
+  const toastTitle = useQueuedToastTitle(t`Deleted`);
   const mutation = useMutation({
     mutationFn: () => outbox.deleteRecord(table, recordId),
     onSuccess() {
       onDeleted();
-      finishScreen(t`Deleted`);
+      finishScreen(toastTitle);
     },
   });
 
