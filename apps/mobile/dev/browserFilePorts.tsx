@@ -40,6 +40,9 @@ function deletePaths(isDeleted: (path: string, uri: string) => boolean): void {
 const fileStorage: FileStorage = {
   findFileUri: (path) => urisByPath.get(path) ?? null,
   getFileSize: (uri) => getBlob(uri).size,
+  // A reload empties the storage, so the preview reports nothing to evict.
+  getDirectorySize: () => 0,
+  listFiles: () => [],
   readHeader: async (uri, byteCount) => new Uint8Array(await getBlob(uri).slice(0, byteCount).arrayBuffer()),
   moveFile: copyFile,
   copyFile,

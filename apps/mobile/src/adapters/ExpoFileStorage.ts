@@ -1,8 +1,13 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { FileStorage } from '../ports/FileStorage';
+import type { FileStorage, StoredFile } from '../ports/FileStorage';
+
+// The library's own path joining leaves `[`, `]` and `^` unescaped, and Android's java.net.URI throws on them.
+function resolveUri(path: string): string {
+  return Paths.document.uri + path.split('/').map(encodeURIComponent).join('/');
+}
 
 function prepareDestination(path: string): File {
-  const destination = new File(Paths.document, path);
+  const destination = new File(resolveUri(path));
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
   return destination;
 }
@@ -10,12 +15,24 @@ function prepareDestination(path: string): File {
 /** Stores under the documents directory, which the system never clears to free space. */
 export class ExpoFileStorage implements FileStorage {
   findFileUri(path: string): string | null {
-    const file = new File(Paths.document, path);
+    const file = new File(resolveUri(path));
     return file.exists ? file.uri : null;
   }
 
   getFileSize(uri: string): number {
     return new File(uri).size;
+  }
+
+  getDirectorySize(directoryPath: string): number {
+    const directory = new Directory(resolveUri(directoryPath));
+    return directory.exists ? (directory.size ?? 0) : 0;
+  }
+
+  listFiles(directoryPath: string): StoredFile[] {
+    return new Directory(resolveUri(directoryPath))
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map(({ name, uri, size, lastModified }) => ({ name, uri, sizeBytes: size, modifiedAtMs: lastModified ?? 0 }));
   }
 
   readHeader(uri: string, byteCount: number): Promise<Uint8Array> {
@@ -45,7 +62,7 @@ export class ExpoFileStorage implements FileStorage {
   }
 
   deleteDirectory(directoryPath: string): void {
-    const directory = new Directory(Paths.document, directoryPath);
+    const directory = new Directory(resolveUri(directoryPath));
     if (directory.exists) directory.delete();
   }
 }

@@ -1,3 +1,10 @@
+export interface StoredFile {
+  name: string;
+  uri: string;
+  sizeBytes: number;
+  modifiedAtMs: number;
+}
+
 /**
  * A `path` is relative to the app's durable directory, and its parent directories are created as needed. A `uri` names
  * any local file. It can change when the app is updated, so it is never stored.
@@ -6,6 +13,10 @@ export interface FileStorage {
   /** Returns null when there is no file at `path`. */
   findFileUri(path: string): string | null;
   getFileSize(uri: string): number;
+  /** Returns 0 when the directory doesn't exist. */
+  getDirectorySize(directoryPath: string): number;
+  /** The directory must exist. */
+  listFiles(directoryPath: string): StoredFile[];
   /** Returns at most `byteCount` bytes from the start of the file. */
   readHeader(uri: string, byteCount: number): Promise<Uint8Array>;
   /** Replaces any file at `path`, and returns its URI. */

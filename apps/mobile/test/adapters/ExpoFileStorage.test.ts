@@ -18,9 +18,9 @@ test('moves a file out of the cache into new durable directories', async () => {
 });
 
 test('encodes the characters of a name that have a meaning in a URI', async () => {
-  const uri = await storage.copyFile(writeTemporaryFile('content'), 'copied/plan #2 50%.pdf');
+  const uri = await storage.copyFile(writeTemporaryFile('content'), 'copied/plan #2 50% [B].pdf');
 
-  expect(uri).toBe(`${Paths.document.uri}copied/plan%20%232%2050%25.pdf`);
+  expect(uri).toBe(`${Paths.document.uri}copied/plan%20%232%2050%25%20%5BB%5D.pdf`);
 });
 
 test('reads only the first bytes as the header', async () => {
@@ -37,4 +37,23 @@ test('deletes a directory with its files, and accepts a repeat', async () => {
   storage.deleteFile(uri);
 
   expect(storage.findFileUri('deleted/a.jpg')).toBeNull();
+});
+
+test('lists the files of a directory', async () => {
+  const uri = await storage.moveFile(writeTemporaryFile('content'), 'listed/a.jpg');
+
+  expect(storage.listFiles('listed')).toEqual([
+    { name: 'a.jpg', uri, sizeBytes: 7, modifiedAtMs: new File(uri).lastModified },
+  ]);
+});
+
+test("sums the sizes of a directory's files", async () => {
+  await storage.moveFile(writeTemporaryFile('abc'), 'summed/a.jpg');
+  await storage.moveFile(writeTemporaryFile('de'), 'summed/b.jpg');
+
+  expect(storage.getDirectorySize('summed')).toBe(5);
+});
+
+test('gives a missing directory the size 0', () => {
+  expect(storage.getDirectorySize('missing')).toBe(0);
 });

@@ -30,6 +30,19 @@ export class FakeFileStorage implements FileStorage {
     return fs.statSync(uri).size;
   }
 
+  getDirectorySize(directoryPath: string) {
+    if (!fs.existsSync(join(this.rootDirectory, directoryPath))) return 0;
+    return this.listFiles(directoryPath).reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+  }
+
+  listFiles(directoryPath: string) {
+    return fs.readdirSync(join(this.rootDirectory, directoryPath)).map((name) => {
+      const uri = join(this.rootDirectory, directoryPath, name);
+      const { size, mtimeMs } = fs.statSync(uri);
+      return { name, uri, sizeBytes: size, modifiedAtMs: mtimeMs };
+    });
+  }
+
   async readHeader(uri: string, byteCount: number) {
     return fs.readFileSync(uri).subarray(0, byteCount);
   }

@@ -70,6 +70,7 @@ function AddDocumentButton({ assetId, maxCount }: { assetId: string; maxCount: n
         // The document takes its attachment's id, so a repeated request adds nothing.
         const body = { asset_id: assetId, attachment_id: id };
         await api.fetchJson({ method: 'PUT', path: `/asset-documents/${id}`, body }, AssetDocumentSchema);
+        await uploads.removeUploads([id]);
       }
     },
     () => dialogs.showToast(t`Saved`),

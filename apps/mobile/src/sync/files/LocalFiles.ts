@@ -1,8 +1,10 @@
 import { getFileExtension } from '@groundworks/domain/attachments/fileNames';
-import { isImageMime, JPEG_MIME } from '@groundworks/domain/attachments/mimeTypes';
+import { DWG_MIME, DXF_MIME, isImageMime, JPEG_MIME } from '@groundworks/domain/attachments/mimeTypes';
 import type { Attachment } from '@groundworks/domain/attachments/schemas';
+import { PDF_MIME } from '@groundworks/domain/documents/files';
 import { Semaphore } from 'async-mutex';
 import type { Dependencies } from '../../ports/Dependencies';
+import type { StoredFile } from '../../ports/FileStorage';
 import type { TransferClient } from './TransferClient';
 
 const CONCURRENT_THUMBNAIL_COUNT = 3;
@@ -17,6 +19,7 @@ export function describePhoto(id: string): AttachmentFile {
 /** One user's files on the phone: attachments that they picked or opened, thumbnails, and copies for other apps. */
 export class LocalFiles {
   private readonly directory: string;
+  private readonly attachmentDirectory: string;
   private readonly downloadsByPath = new Map<string, Promise<string>>();
   private readonly thumbnailSemaphore = new Semaphore(CONCURRENT_THUMBNAIL_COUNT);
   private thumbnailRequestCount = 0;
@@ -27,6 +30,7 @@ export class LocalFiles {
     userId: string,
   ) {
     this.directory = `files/${userId}`;
+    this.attachmentDirectory = `${this.directory}/attachments`;
   }
 
   findOriginal(file: AttachmentFile): string | null {
@@ -37,9 +41,22 @@ export class LocalFiles {
     await this.dependencies.fileStorage.moveFile(temporaryUri, this.getOriginalPath(file));
   }
 
-  deleteAttachment(file: AttachmentFile): void {
+  /** Returns the bytes that originals and thumbnails take. */
+  getTotalSize(): number {
+    return this.dependencies.fileStorage.getDirectorySize(this.attachmentDirectory);
+  }
+
+  /** Returns the originals and thumbnails. */
+  listFiles(): (StoredFile & { attachmentId: string })[] {
+    return this.dependencies.fileStorage
+      .listFiles(this.attachmentDirectory)
+      .map((file) => ({ ...file, attachmentId: file.name.slice(0, file.name.indexOf('.')) }));
+  }
+
+  deleteAttachment(id: string): void {
     const { fileStorage } = this.dependencies;
-    for (const path of [this.getOriginalPath(file), this.getThumbnailPath(file.id)]) {
+    const originalPaths = [JPEG_MIME, PDF_MIME, DWG_MIME, DXF_MIME].map((mime) => this.getOriginalPath({ id, mime }));
+    for (const path of [...originalPaths, this.getThumbnailPath(id)]) {
       const uri = fileStorage.findFileUri(path);
       if (uri !== null) fileStorage.deleteFile(uri);
     }
@@ -91,12 +108,12 @@ export class LocalFiles {
   }
 
   // iOS shows a local image only when its name has an extension, and decodes it by content.
-  private getOriginalPath({ id, mime }: AttachmentFile): string {
-    return `${this.directory}/attachments/${id}.${isImageMime(mime) ? 'jpg' : getFileExtension(mime)}`;
+  private getOriginalPath({ id, mime }: Pick<Attachment, 'id' | 'mime'>): string {
+    return `${this.attachmentDirectory}/${id}.${isImageMime(mime) ? 'jpg' : getFileExtension(mime)}`;
   }
 
   private getThumbnailPath(id: string): string {
-    return `${this.directory}/thumbnails/${id}.jpg`;
+    return `${this.attachmentDirectory}/${id}.thumbnail.jpg`;
   }
 
   private createExportPath(fileName: string): string {

@@ -1,7 +1,6 @@
 import type { LocalDatabase } from '../../database/openDatabase';
-import { queryRecord, queryRecords } from '../../database/queryRecords';
 import type { Dependencies } from '../../ports/Dependencies';
-import { getDelivery } from '../outboxRoutes';
+import { queryReferencedIds } from './queryReferencedIds';
 import type { UploadQueue } from './UploadQueue';
 
 /** Submitting a form deletes its draft and queues its record in two writes, and a sweep must not fall between them. */
@@ -10,19 +9,6 @@ export const SWEEP_DELAY_MS = 10_000;
 interface CleanerContext extends Pick<Dependencies, 'clock' | 'errorReporter'> {
   database: LocalDatabase;
   uploads: UploadQueue;
-}
-
-/** Returns those of `ids` that a draft or a queued record names. */
-async function queryReferencedIds(database: LocalDatabase, ids: string[]): Promise<string[]> {
-  if (ids.length === 0) return [];
-  // A draft can have any shape, and a UUID never occurs in one by chance.
-  const draftsJson = JSON.stringify(await queryRecords(database, 'drafts'));
-  const queuedIds: string[] = [];
-  for (const { id, table_name } of await queryRecords(database, 'outbox_entries')) {
-    const record = await queryRecord(database, table_name, id);
-    if (record) queuedIds.push(...getDelivery(table_name, record).attachmentIds);
-  }
-  return ids.filter((id) => draftsJson.includes(id) || queuedIds.includes(id));
 }
 
 /**

@@ -8,7 +8,7 @@ import type { Upload } from '../../database/Upload';
 import { createDeletion, createUpsert, writeChanges } from '../../database/writeChanges';
 import type { Dependencies } from '../../ports/Dependencies';
 import { Backoff } from '../Backoff';
-import { type AttachmentFile, describePhoto, type LocalFiles } from './LocalFiles';
+import { describePhoto, type LocalFiles } from './LocalFiles';
 import { sendUpload } from './sendUpload';
 import type { TransferClient } from './TransferClient';
 
@@ -80,7 +80,8 @@ export class UploadQueue {
   /** Sends a file again that the server no longer has. Returns false when the phone doesn't have it either. */
   restartUpload(id: string): boolean {
     const { files, fileStorage } = this.context;
-    const file = this.describeFile(id);
+    // Only a record with photos can be edited, so an id that has no upload is a photo's.
+    const file = this.statesById.getState()[id]?.upload ?? describePhoto(id);
     const uri = files.findOriginal(file);
     if (uri === null) return false;
     this.resetState({ ...file, size_bytes: fileStorage.getFileSize(uri), is_uploaded: false });
@@ -128,13 +129,8 @@ export class UploadQueue {
   }
 
   deleteAttachments(ids: string[]): Promise<void> {
-    for (const id of ids) this.context.files.deleteAttachment(this.describeFile(id));
+    for (const id of ids) this.context.files.deleteAttachment(id);
     return this.removeUploads(ids);
-  }
-
-  /** Only a record with photos can be edited, so an id that has no upload is a photo's. */
-  private describeFile(id: string): AttachmentFile {
-    return this.statesById.getState()[id]?.upload ?? describePhoto(id);
   }
 
   private resetState(upload: Upload, fields: Partial<UploadState> = {}): void {
