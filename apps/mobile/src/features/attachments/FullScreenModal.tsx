@@ -18,7 +18,10 @@ interface FullScreenModalProps {
   children: ReactNode;
 }
 
-/** Covers the screen while it is mounted. */
+/**
+ * Covers the screen while it is mounted. No view around `children` may become the touch responder: on Android it
+ * would intercept the touches, and the PDF, photo and camera views would neither scroll nor zoom.
+ */
 export function FullScreenModal({ title, headerAction, footer, onClose, children }: FullScreenModalProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
@@ -32,11 +35,7 @@ export function FullScreenModal({ title, headerAction, footer, onClose, children
     >
       {/* A modal is a window of its own, with its own insets. */}
       <SafeAreaProvider>
-        <SafeAreaView
-          style={[styles.fill, { backgroundColor: colors.background }]}
-          // Touches follow the React tree, so they would reach a pressable row that holds the thumbnail.
-          onStartShouldSetResponder={() => true}
-        >
+        <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
           <View style={styles.header}>
             <IconButton label={t`Close`} icon={X} onPress={onClose} />
             <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>

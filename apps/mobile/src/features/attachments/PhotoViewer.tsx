@@ -17,6 +17,8 @@ import { ViewerModal } from './ViewerModal';
 
 // The photo on screen and one on each side.
 const LOADED_PHOTO_COUNT = 3;
+// A double tap zooms straight to this scale, which already shows every pixel of a 2048 px photo.
+const MAX_SCALE = 4;
 
 /** The gallery limits panning to the size of its child, so the image gets the size that it is drawn at. */
 function FittedImage({ uri, containerSize }: { uri: string; containerSize: Size<number> }): ReactNode {
@@ -114,6 +116,7 @@ export function PhotoViewer({ photos: initialPhotos, initialIndex = 0, onClose }
           data={photos}
           initialIndex={initialIndex}
           windowSize={LOADED_PHOTO_COUNT}
+          maxScale={MAX_SCALE}
           renderItem={(item) => <PhotoPage photo={item} containerSize={containerSize} />}
           onIndexChange={setIndex}
         />
