@@ -29,6 +29,11 @@ function NativeCameraView({ ref, isTorchOn, onReady, onError }: CameraViewProps)
     onReady({ hasTorch });
   }
 
+  function handleError(error: Error): void {
+    // CameraX fails a torch change that a later change or a stop has superseded. The camera itself still works.
+    if (!error.message.includes('OperationCanceledException')) onError(error);
+  }
+
   return (
     <VisionCameraView
       ref={cameraRef}
@@ -42,7 +47,7 @@ function NativeCameraView({ ref, isTorchOn, onReady, onError }: CameraViewProps)
       enableNativeTapToFocusGesture
       onStarted={handleStart}
       onStopped={() => setCanSetTorch(false)}
-      onError={onError}
+      onError={handleError}
     />
   );
 }

@@ -8,9 +8,9 @@ export interface CameraControl {
 export interface CameraViewProps {
   ref: Ref<CameraControl>;
   isTorchOn: boolean;
-  /** The camera can take a photo. */
+  /** The camera can take a photo. It is called again after a restart. */
   onReady: (capabilities: { hasTorch: boolean }) => void;
-  onError: () => void;
+  onError: (error: Error) => void;
 }
 
 export interface Camera {

@@ -20,9 +20,9 @@ jest.mock('react-native-vision-camera', () => {
 
 const camera = new NativeCamera();
 
-function renderCamera() {
+function renderCamera(onError = jest.fn()) {
   const ref = createRef();
-  render(<camera.View ref={ref} isTorchOn onReady={jest.fn()} onError={jest.fn()} />);
+  render(<camera.View ref={ref} isTorchOn onReady={jest.fn()} onError={onError} />);
   return ref.current;
 }
 
@@ -52,4 +52,16 @@ test.each([
   fireEvent(screen.getByTestId('vision-camera'), 'started');
 
   expect(screen.getByTestId('vision-camera').props.torchMode).toBe(expectedMode);
+});
+
+test.each([
+  ['Camera is disabled', 1],
+  ['androidx.camera.core.CameraControl$OperationCanceledException: There is a new enableTorch being set', 0],
+])('passes on the error "%s" %d times', (message, expectedCount) => {
+  const onError = jest.fn();
+  renderCamera(onError);
+
+  fireEvent(screen.getByTestId('vision-camera'), 'error', new Error(message));
+
+  expect(onError).toHaveBeenCalledTimes(expectedCount);
 });

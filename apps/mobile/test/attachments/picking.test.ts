@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createDirectConversation } from '../../../server/test/support/chatFixtures';
 import { createCompanyAdmin } from '../../../server/test/support/fixtures';
@@ -46,6 +46,31 @@ test('keeps only the second photo after a retake', async () => {
   const { fileStorage, camera } = phone;
   const readFile = (path) => fileStorage.readHeader(fileStorage.findFileUri(path), Infinity);
   expect(await Promise.all(fileStorage.listPaths().map(readFile))).toEqual([camera.photos[1]]);
+});
+
+describe('when the camera fails', () => {
+  const error = new Error('camera is disabled');
+
+  /** Returns the reported errors. */
+  async function failCamera() {
+    const { errorReporter } = await openPhotoSheet();
+    await chooseSource('Take photo');
+    fireEvent(await screen.findByTestId('camera-view'), 'error', error);
+    await screen.findByText(/camera isn't working/);
+    return errorReporter.reportError.mock.calls.splice(0).flat();
+  }
+
+  test('reports the error', async () => {
+    expect(await failCamera()).toEqual([error]);
+  });
+
+  test('removes the notice once the camera has restarted', async () => {
+    await failCamera();
+
+    fireEvent(screen.getByTestId('camera-view'), 'ready', { hasTorch: true });
+
+    expect(screen.queryByText(/camera isn't working/)).toBeNull();
+  });
 });
 
 test('attaches from files when camera access is denied', async () => {

@@ -6,7 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { CameraControl } from '../../ports/Camera';
 import { useDependencies } from '../../ports/Dependencies';
@@ -25,13 +25,23 @@ interface CameraModalProps {
 
 export function CameraModal({ onAccept, onClose }: CameraModalProps): ReactNode {
   const { t } = useLingui();
-  const { camera, fileStorage } = useDependencies();
+  const { camera, errorReporter, fileStorage } = useDependencies();
   const control = useRef<CameraControl>(null);
   const [capabilities, setCapabilities] = useState<{ hasTorch: boolean } | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const photoMutation = useMutation({ mutationFn: async () => control.current?.takePhoto() });
   const photoUri = photoMutation.data;
+
+  const handleReady = useCallback((nextCapabilities: { hasTorch: boolean }): void => {
+    setCapabilities(nextCapabilities);
+    setHasFailed(false);
+  }, []);
+
+  function handleError(error: Error): void {
+    errorReporter.reportError(error);
+    setHasFailed(true);
+  }
 
   function discardPhoto(): void {
     if (photoUri) fileStorage.deleteFile(photoUri);
@@ -83,12 +93,7 @@ export function CameraModal({ onAccept, onClose }: CameraModalProps): ReactNode 
       )}
       <View style={styles.picture}>
         {/* It keeps running under the photo, so that a retake needs no restart. */}
-        <camera.View
-          ref={control}
-          isTorchOn={isTorchOn && !photoUri}
-          onReady={setCapabilities}
-          onError={() => setHasFailed(true)}
-        />
+        <camera.View ref={control} isTorchOn={isTorchOn && !photoUri} onReady={handleReady} onError={handleError} />
         {photoUri && (
           <Image alt={t`New photo`} source={{ uri: photoUri }} resizeMode="contain" style={styles.picture} />
         )}
