@@ -10,8 +10,11 @@ export class NativeNetwork implements Network {
     configure({ reachabilityShouldRun: () => false });
   }
 
-  sendRequest(url: string, options: RequestInit): Promise<Response> {
-    return fetch(url, options);
+  async sendRequest(url: string, options: RequestInit): Promise<Response> {
+    const response = await fetch(url, options);
+    // On Android, Expo's fetch never settles `text()` when the abort falls between the body's arrival and that call.
+    if (options.signal?.aborted) throw new Error('request was aborted');
+    return response;
   }
 
   subscribeToConnectivity(listener: () => void): () => void {

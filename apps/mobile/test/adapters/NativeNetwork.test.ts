@@ -20,3 +20,13 @@ test('reports losing and regaining the connection', () => {
 test('ignores the initial state and a change of details', () => {
   expect(countNotifications([cellular, { ...cellular, details: { cellularGeneration: '3g' } }])).toBe(0);
 });
+
+test('rejects a request that was aborted while its response was being delivered', async () => {
+  const controller = new AbortController();
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response('{}'));
+  const request = new NativeNetwork().sendRequest('https://server.example/sync', { signal: controller.signal });
+
+  controller.abort();
+
+  await expect(request).rejects.toThrow('request was aborted');
+});
