@@ -1,3 +1,4 @@
+import { compareCodeUnits } from '@groundworks/domain/common/compareCodeUnits';
 import type { Coordinates } from '@groundworks/domain/positions/schemas';
 import {
   Camera,
@@ -5,6 +6,7 @@ import {
   Layer,
   type LngLat,
   Map as MapLibreMap,
+  type MapProps,
   Marker,
   type StyleSpecification,
   type ViewStateChangeEvent,
@@ -53,6 +55,8 @@ function renderMarker({ id, coordinates, accessibilityLabel, content, onPress }:
       anchor="top"
       offset={[0, -MARKER_ANCHOR_OFFSET]}
       onPress={() => onPress()}
+      // On iOS, each marker leaves an empty view in the map's top left corner, which would block gestures there.
+      style={{ pointerEvents: 'box-none' }}
     >
       <View
         accessible
@@ -67,23 +71,68 @@ function renderMarker({ id, coordinates, accessibilityLabel, content, onPress }:
   );
 }
 
-export function MapLibreMapView(props: MapViewProps): ReactNode {
-  const { styleUrl, onStyleError, camera, onCameraChange, markers = [], track } = props;
-  const [gestureCamera, setGestureCamera] = useState<MapCamera | null>(null);
-  const isInteractive = onCameraChange !== undefined;
-  const viewState = { center: convertToLngLat(camera.center), zoom: camera.zoom };
+function useStyleEvents({ styleUrl, onStyleError }: MapViewProps): {
+  isStyleLoaded: boolean;
+  styleHandlers: Partial<MapProps>;
+} {
+  const [loadedStyleUrl, setLoadedStyleUrl] = useState<string | null>();
+  const isStyleLoaded = loadedStyleUrl === styleUrl;
 
-  function handleRegionChange({ center: [lon, lat], zoom, userInteraction, animated }: ViewStateChangeEvent): void {
-    // Android can report the zoom of a double tap as the SDK's own animation.
-    const isDoubleTapZoom = animated && Math.abs(zoom - camera.zoom) > ZOOM_TOLERANCE;
-    if (!userInteraction && !isDoubleTapZoom) return;
+  function handleFailure(): void {
+    // Without coverage, a style that has loaded from the cache then fails to revalidate. It remains usable.
+    if (isStyleLoaded) return;
+    setLoadedStyleUrl(undefined);
+    onStyleError();
+  }
+
+  return {
+    isStyleLoaded,
+    styleHandlers: { onDidFinishLoadingStyle: () => setLoadedStyleUrl(styleUrl), onDidFailLoadingMap: handleFailure },
+  };
+}
+
+function useGestureEvents({ camera, onCameraChange, reportsEveryFrame }: MapViewProps): {
+  isGestureCamera: boolean;
+  gestureHandlers: Partial<MapProps>;
+} {
+  const [gestureCamera, setGestureCamera] = useState<MapCamera>();
+
+  function reportGesture({ center: [lon, lat], zoom, userInteraction }: ViewStateChangeEvent): void {
+    if (!userInteraction) return;
     const nextCamera = { center: { lat, lon }, zoom };
     setGestureCamera(nextCamera);
     onCameraChange?.(nextCamera);
   }
 
+  function reportGestureEnd(event: ViewStateChangeEvent): void {
+    // Android can report the zoom of a double tap as the SDK's own animation.
+    const isDoubleTapZoom = event.animated && Math.abs(event.zoom - camera.zoom) > ZOOM_TOLERANCE;
+    reportGesture({ ...event, userInteraction: event.userInteraction || isDoubleTapZoom });
+  }
+
+  return {
+    isGestureCamera: camera === gestureCamera,
+    gestureHandlers: {
+      onRegionWillChange: ({ nativeEvent }) => reportGesture(nativeEvent),
+      onRegionIsChanging: reportsEveryFrame ? ({ nativeEvent }) => reportGesture(nativeEvent) : undefined,
+      onRegionDidChange: ({ nativeEvent }) => reportGestureEnd(nativeEvent),
+    },
+  };
+}
+
+export function MapLibreMapView(props: MapViewProps): ReactNode {
+  const { styleUrl, camera, onCameraChange, markers = [], track } = props;
+  const { isStyleLoaded, styleHandlers } = useStyleEvents(props);
+  const { isGestureCamera, gestureHandlers } = useGestureEvents(props);
+  const isInteractive = onCameraChange !== undefined;
+  const viewState = { center: convertToLngLat(camera.center), zoom: camera.zoom };
+  // On Android, a marker that has moved among its siblings is no longer centred again when its width changes.
+  const sortedMarkers = [...markers].sort((first, second) => compareCodeUnits(first.id, second.id));
+
   return (
     <MapLibreMap
+      {...styleHandlers}
+      {...gestureHandlers}
       mapStyle={styleUrl ?? BLANK_STYLE}
       // A SurfaceView ignores its parent's rounded corners and screen transitions.
       androidView="texture"
@@ -96,17 +145,16 @@ export function MapLibreMapView(props: MapViewProps): ReactNode {
       logo={false}
       attribution={isInteractive}
       attributionPosition={{ bottom: 24, left: 8 }}
-      onRegionDidChange={(event) => handleRegionChange(event.nativeEvent)}
-      onDidFailLoadingMap={() => onStyleError()}
     >
-      {/* Sending the user's own camera back would interrupt the next gesture. */}
+      {/* Sending the user's own camera back would interrupt the gesture. */}
       <Camera
         initialViewState={viewState}
         maxZoom={MAX_ZOOM}
-        {...(camera !== gestureCamera && { ...viewState, ...CAMERA_ANIMATION })}
+        {...(!isGestureCamera && { ...viewState, ...CAMERA_ANIMATION })}
       />
-      {track && track.lines.length > 0 && <TrackLayers track={track} />}
-      {markers.map(renderMarker)}
+      {/* On Android, a source loses its layers when the style is replaced before it has loaded. */}
+      {isStyleLoaded && track && track.lines.length > 0 && <TrackLayers track={track} />}
+      {sortedMarkers.map(renderMarker)}
     </MapLibreMap>
   );
 }

@@ -29,8 +29,10 @@ export interface MapViewProps {
   styleUrl: string | null;
   onStyleError: () => void;
   camera: MapCamera;
-  /** Called after the user has moved the map. Without it, the map takes no gestures. */
+  /** Called when a gesture begins, and when the map has stopped. Without it, the map takes no gestures. */
   onCameraChange?: (camera: MapCamera) => void;
+  /** Also calls `onCameraChange` while the map moves. */
+  reportsEveryFrame?: boolean;
   /** Each is a native view, so pass only those near the viewport. */
   markers?: MapMarker[];
   track?: MapTrack;

@@ -2,7 +2,7 @@ import { addDaysToDate } from '@groundworks/domain/common/dates';
 import { createListSchema } from '@groundworks/domain/common/lists';
 import { POSITION_RETENTION_DAYS, PositionSchema } from '@groundworks/domain/positions/schemas';
 import { useLingui } from '@lingui/react/macro';
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,6 +52,8 @@ export function PositionHistoryScreen(): ReactNode {
   const earliestDate = addDaysToDate(today, -POSITION_RETENTION_DAYS);
   return (
     <Screen title={t`History`} subtitle={asset.name} isScrollable={false}>
+      {/* From iOS 26, a swipe anywhere on a screen goes back by default, which competes with panning the map. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View style={styles.section}>
         <DayStepper value={date} onChange={setDate} minimumDate={earliestDate} maximumDate={today} />
       </View>

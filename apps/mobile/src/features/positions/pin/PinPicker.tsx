@@ -33,7 +33,8 @@ export function PinPicker({ initialPin, onPick }: PinPickerProps): ReactNode {
   return (
     <>
       <Text variant="detail" color="textMuted" style={styles.hint}>{t`Move the map until the pin is in place.`}</Text>
-      <BaseMap camera={camera} onCameraChange={setCamera}>
+      {/* The pin can be placed while the map is still decelerating. */}
+      <BaseMap camera={camera} onCameraChange={setCamera} reportsEveryFrame>
         <CenterPin areaDiameter={projectDistance(2 * radiusMeters, camera)} />
       </BaseMap>
       <View style={styles.controls}>
