@@ -1,14 +1,17 @@
 import { expect, test } from 'vitest';
 import { createJob, createProject, publishPlan, updateUser } from '../support/fixtures';
 import {
+  createDrive,
   createKnownPlace,
+  createStop,
   createTrackedVehicle,
-  getPointAtKm,
+  createTrackRecords,
   fetchTrips,
+  getPointAtKm,
   TRACK_DATE,
   TRACK_START,
 } from '../support/tripFixtures';
-import { createDetectedTrip, detectDrive } from './detectRecords';
+import { createDetectedTrip, detectDrive, detectRecords } from './detectRecords';
 
 test("gives the vehicle's default driver an unconfirmed trip", async () => {
   const { operator, vehicle } = await createDetectedTrip();
@@ -69,4 +72,18 @@ test('stores coordinates as text where no place is known', async () => {
   const { trip } = await createDetectedTrip();
 
   expect(trip).toMatchObject({ start_place: '59.20000, 18.00000', end_place: '59.28993, 18.00000' });
+});
+
+test.each([
+  ['before', [0, 1]],
+  ['after', [1, 0]],
+])('names the start after where the vehicle stood, when that position arrives %s the trip', async (_name, order) => {
+  const { foreman, token } = await createTrackedVehicle();
+  await createKnownPlace(foreman, 'Yard', getPointAtKm(0));
+  const records = createTrackRecords([createDrive(0.5, { reportedSpeedKmh: 0 }), createDrive(5), createStop(6)]);
+  const batches = [records.slice(0, 1), records.slice(1)];
+
+  for (const index of order) await detectRecords(token, batches[index]);
+
+  expect(await fetchTrips(foreman)).toMatchObject([{ start_place: 'Yard', km: 5 }]);
 });

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../common/dates';
-import { STOP_TIMEOUT_MS } from '../trips/detectTrips';
+import { isDeparture, isDrivenSegment, STOP_TIMEOUT_MS } from '../trips/detectTrips';
 import { getElapsedMs } from '../trips/timeRanges';
 import { MOVING_SPEED_KMH } from './getAssetStatus';
 import { getDistanceMeters } from './getDistanceMeters';
@@ -12,7 +12,7 @@ const STOP_RADIUS_METERS = 75;
 
 export interface TimedPoint {
   position: Position;
-  /** The time of the last position at a stop. Null when the asset only passed. */
+  /** Null when the asset only passed. */
   stopEndedAt: string | null;
 }
 
@@ -25,10 +25,16 @@ export interface TrackSummary {
   km: number;
 }
 
-/** Consecutive positions near the first of them. */
+/** Consecutive positions near `center`. */
 interface PositionCluster {
   first: Position;
+  /** The first position at which the asset stood, else `first`. */
+  center: Position;
   last: Position;
+}
+
+function hasSpeed(position: Position): boolean {
+  return position.speed_kmh > MOVING_SPEED_KMH;
 }
 
 function splitAtGaps(positions: Position[]): Position[][] {
@@ -44,7 +50,7 @@ function splitAtGaps(positions: Position[]): Position[][] {
 function getDrivenMeters(line: Position[]): number {
   return line.reduce((totalMeters, position, index) => {
     const meters = getDistanceMeters(line[index - 1] ?? position, position);
-    return position.speed_kmh > MOVING_SPEED_KMH || meters > STOP_RADIUS_METERS ? totalMeters + meters : totalMeters;
+    return hasSpeed(position) || meters > STOP_RADIUS_METERS ? totalMeters + meters : totalMeters;
   }, 0);
 }
 
@@ -52,21 +58,31 @@ function clusterPositions(positions: Position[]): PositionCluster[] {
   const clusters: PositionCluster[] = [];
   for (const position of positions) {
     const cluster = clusters.at(-1);
-    if (cluster && getDistanceMeters(cluster.first, position) <= STOP_RADIUS_METERS) cluster.last = position;
-    else clusters.push({ first: position, last: position });
+    if (cluster && getDistanceMeters(cluster.center, position) <= STOP_RADIUS_METERS) {
+      cluster.last = position;
+      if (hasSpeed(cluster.center) && !hasSpeed(position)) cluster.center = position;
+    } else {
+      clusters.push({ first: position, center: position, last: position });
+    }
   }
   return clusters;
 }
 
+/** A tracker that is silent during a stop sends its next position from the road. */
+function getDepartureTime({ last }: PositionCluster, next: Position | undefined): string {
+  return next && isDeparture(last, next) && !isDrivenSegment(last, next) ? next.at : last.at;
+}
+
 function createTimedPoints(clusters: PositionCluster[]): TimedPoint[] {
   const timedPoints: TimedPoint[] = [];
-  let previousPosition: Position | undefined;
-  for (const cluster of clusters) {
-    const isStop = getElapsedMs(cluster.first.at, cluster.last.at) > STOP_TIMEOUT_MS;
-    const isDue = !previousPosition || getElapsedMs(previousPosition.at, cluster.first.at) >= POINT_INTERVAL_MS;
+  let previousTime: string | undefined;
+  for (const [index, cluster] of clusters.entries()) {
+    const departureTime = getDepartureTime(cluster, clusters[index + 1]?.first);
+    const isStop = getElapsedMs(cluster.first.at, departureTime) > STOP_TIMEOUT_MS;
+    const isDue = previousTime === undefined || getElapsedMs(previousTime, cluster.first.at) >= POINT_INTERVAL_MS;
     if (!isStop && !isDue && cluster !== clusters.at(-1)) continue;
-    timedPoints.push({ position: cluster.first, stopEndedAt: isStop ? cluster.last.at : null });
-    previousPosition = cluster.last;
+    timedPoints.push({ position: cluster.first, stopEndedAt: isStop ? departureTime : null });
+    previousTime = departureTime;
   }
   return timedPoints;
 }

@@ -55,18 +55,17 @@ function createIntervalRows(trips: Trip[], opening?: OdometerReading, closing?: 
   return rows;
 }
 
-/** A reading that is timed during a trip belongs to the trip's nearer end. */
-function isAfterReading(trip: Trip, reading: OdometerReading): boolean {
-  return (Date.parse(trip.started_at) + Date.parse(trip.ended_at)) / 2 >= Date.parse(reading.at);
-}
-
 /** Returns the rows of one vehicle's driver's log. `trips` and `readings` are ascending. */
 export function createLogRows(trips: Trip[], readings: OdometerReading[]): LogRow[] {
-  return [undefined, ...readings].flatMap((opening, index) => {
-    const closing = readings[index];
-    const intervalTrips = trips.filter(
-      (trip) => (!opening || isAfterReading(trip, opening)) && !(closing && isAfterReading(trip, closing)),
-    );
-    return createIntervalRows(intervalTrips, opening, closing);
+  const readingTimesMs = readings.map((reading) => Date.parse(reading.at));
+  const earlierReadingCounts = trips.map((trip) => {
+    // A reading that is timed during a trip belongs to the trip's nearer end.
+    const midpointMs = (Date.parse(trip.started_at) + Date.parse(trip.ended_at)) / 2;
+    return readingTimesMs.filter((timeMs) => timeMs <= midpointMs).length;
+  });
+
+  return [undefined, ...readings].flatMap((opening, readingCount) => {
+    const intervalTrips = trips.filter((_, index) => earlierReadingCounts[index] === readingCount);
+    return createIntervalRows(intervalTrips, opening, readings[readingCount]);
   });
 }

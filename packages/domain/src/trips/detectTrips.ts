@@ -8,6 +8,8 @@ import { getElapsedMs, type TripTimes } from './timeRanges';
 export const STOP_TIMEOUT_MS = 5 * MINUTE_MS;
 const MIN_TRIP_METERS = 500;
 const DRIFT_RADIUS_METERS = 100;
+// A tracker that reports every other minute, or wakes from sleep, can send its first position this far into a drive.
+const MAX_DEPARTURE_METERS = 2000;
 
 export type TrackPosition = Omit<Position, 'asset_id'>;
 
@@ -30,12 +32,25 @@ function impliesDriving(previous: TrackPosition, position: TrackPosition): boole
   return speedKmh > MOVING_SPEED_KMH;
 }
 
-function isDrivenSegment(previous: TrackPosition, position: TrackPosition): boolean {
-  if (getElapsedMs(previous.at, position.at) > STOP_TIMEOUT_MS) {
+/** The speeds at the ends of a gap don't show what happened in it: both may be from red lights. */
+function isGap(previous: TrackPosition, position: TrackPosition): boolean {
+  const elapsedMs = getElapsedMs(previous.at, position.at);
+  if (elapsedMs > STOP_TIMEOUT_MS) return true;
+  return elapsedMs >= MINUTE_MS && getDistanceMeters(previous, position) >= MIN_TRIP_METERS;
+}
+
+export function isDrivenSegment(previous: TrackPosition, position: TrackPosition): boolean {
+  if (isGap(previous, position)) {
     const isTransported = previous.ignition === false && position.ignition === false;
     return !isTransported && impliesDriving(previous, position);
   }
   return isMoving(previous) || (isMoving(position) && impliesDriving(previous, position));
+}
+
+/** True when the vehicle stood at `previous`, and left it shortly before the next position, `position`. */
+export function isDeparture(previous: TrackPosition, position: TrackPosition): boolean {
+  const hasStood = !isMoving(previous) || !isDrivenSegment(previous, position);
+  return hasStood && getDistanceMeters(previous, position) <= MAX_DEPARTURE_METERS;
 }
 
 /**

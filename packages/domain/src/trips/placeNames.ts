@@ -1,5 +1,6 @@
 import { getDistanceMeters } from '../positions/getDistanceMeters';
 import type { Coordinates } from '../positions/schemas';
+import { isDeparture, type TrackPosition } from './detectTrips';
 import type { GazetteerEntry } from './schemas';
 
 export type Place = Pick<GazetteerEntry, 'name' | 'lat' | 'lon' | 'radius_m'>;
@@ -17,10 +18,23 @@ export function parseCoordinates(text: string): Coordinates | null {
   return match && { lat: Number(match[1]), lon: Number(match[2]) };
 }
 
+function findPlace(point: Coordinates, gazetteer: Place[]): Place | undefined {
+  return gazetteer
+    .filter((place) => getDistanceMeters(place, point) <= place.radius_m)
+    .sort((first, second) => getDistanceMeters(first, point) - getDistanceMeters(second, point))[0];
+}
+
 /** Returns the name of the nearest place whose radius holds `point`, else the coordinates as text. */
 export function getPlaceName(point: Coordinates, gazetteer: Place[]): string {
-  const [nearestPlace] = gazetteer
-    .filter((place) => getDistanceMeters(place, point) <= place.radius_m)
-    .sort((first, second) => getDistanceMeters(first, point) - getDistanceMeters(second, point));
-  return nearestPlace?.name ?? formatCoordinates(point);
+  return findPlace(point, gazetteer)?.name ?? formatCoordinates(point);
+}
+
+/** A trip's first position is often already outside the place that it left, so the position before it counts too. */
+export function getStartPlaceName(
+  previous: TrackPosition | undefined,
+  start: TrackPosition,
+  gazetteer: Place[],
+): string {
+  const departurePlace = previous && isDeparture(previous, start) ? findPlace(previous, gazetteer) : undefined;
+  return departurePlace?.name ?? getPlaceName(start, gazetteer);
 }

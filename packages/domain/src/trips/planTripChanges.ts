@@ -1,6 +1,6 @@
 import { type DetectedTrip, detectTrips, hasTripEnded, type TrackPosition } from './detectTrips';
 import type { Trip } from './schemas';
-import { areOverlapping } from './timeRanges';
+import { areOverlapping, isInRange, type TimeRange } from './timeRanges';
 
 export interface TripUpsert<StoredTrip> {
   /** The id of the stored trip that is updated in place. Undefined for a new trip. */
@@ -21,10 +21,17 @@ function hasSameMeasurements(first: DetectedTrip, second: DetectedTrip): boolean
   return first.started_at === second.started_at && first.ended_at === second.ended_at && first.km === second.km;
 }
 
-/** Compares the trips in `positions` with `storedTrips`. Both are ascending. */
+/** The position before a trip's first can name its start. */
+function hasNewDeparture(trip: DetectedTrip, positions: TrackPosition[], changedRange: TimeRange): boolean {
+  const previous = positions[positions.findIndex(({ at }) => at === trip.started_at) - 1];
+  return previous !== undefined && isInRange(previous.at, changedRange);
+}
+
+/** Compares the trips in `positions` with `storedTrips`. Both are ascending. `changedRange` holds the new positions. */
 export function planTripChanges<StoredTrip extends Trip>(
   positions: TrackPosition[],
   storedTrips: StoredTrip[],
+  changedRange: TimeRange,
   now: Date,
 ): TripChanges<StoredTrip> {
   const firstTimestamp = positions[0]?.at ?? '';
@@ -49,7 +56,8 @@ export function planTripChanges<StoredTrip extends Trip>(
 
     const storedTrip = predecessors.find((trip) => unmatchedTrips.has(trip));
     if (storedTrip) unmatchedTrips.delete(storedTrip);
-    if (storedTrip && hasSameMeasurements(storedTrip, detectedTrip)) continue;
+    const isSameTrip = storedTrip !== undefined && hasSameMeasurements(storedTrip, detectedTrip);
+    if (isSameTrip && !hasNewDeparture(detectedTrip, positions, changedRange)) continue;
     upserts.push({ id: storedTrip?.id, detectedTrip, predecessors });
   }
   return { upserts, removedTrips: [...unmatchedTrips], ongoingTrips };

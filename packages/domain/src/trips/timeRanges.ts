@@ -20,6 +20,10 @@ export function shiftTimestamp(timestamp: string, durationMs: number): string {
   return new Date(Date.parse(timestamp) + durationMs).toISOString();
 }
 
+export function isInRange(timestamp: string, { from, to }: TimeRange): boolean {
+  return timestamp >= from && timestamp <= to;
+}
+
 /** Trips that only share an end point don't overlap. */
 export function areOverlapping(first: TripTimes, second: TripTimes): boolean {
   return first.started_at < second.ended_at && second.started_at < first.ended_at;

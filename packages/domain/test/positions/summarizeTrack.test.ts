@@ -42,6 +42,32 @@ test('gives a stop one point with its arrival and departure', () => {
   expect(getTimes(summary)).toEqual(['07:00', '07:01-11:30', '11:31']);
 });
 
+test('keeps a stop whole when the asset drifts away from where it approached', () => {
+  const summary = summarizeRows([
+    ['07:00', 0, 20],
+    ['07:01', 70, 0],
+    ['07:10', 70, 0],
+    ['07:11', 85, 0],
+    ['07:20', 70, 0],
+  ]);
+
+  expect(getTimes(summary)).toEqual(['07:00-07:20']);
+});
+
+test.each([
+  ['a stop until the tracker wakes nearby', '11:30', 1400, ['07:00', '07:01-11:30', '11:30']],
+  ['no stop when the next position is far away', '11:30', 9000, ['07:00', '11:30']],
+  ['no stop when the distance implies driving', '07:08', 2900, ['07:00', '07:08']],
+])('shows silence as %s', (_name, nextTime, nextMetersNorth, expectedTimes) => {
+  const summary = summarizeRows([
+    ['07:00', 0, 60],
+    ['07:01', 1000, 0],
+    [nextTime, nextMetersNorth, 50],
+  ]);
+
+  expect(getTimes(summary)).toEqual(expectedTimes);
+});
+
 test('draws no line across a gap', () => {
   const { lines } = summarizeRows([
     ['07:00', 0, 60],

@@ -7,6 +7,7 @@ import { legsArbitrary } from './legsArbitrary';
 const START = '2026-05-12T06:00:00.000Z';
 const finalStop = createStop(6);
 const driftLegs = Array.from({ length: 12 }, (_, index) => ({ minutes: 0.5, speedKmh: index % 2 === 0 ? 8 : -8 }));
+const jumpLegs = [200, -200].map((speedKmh) => ({ minutes: 0.5, speedKmh, reportedSpeedKmh: 0 }));
 
 // prettier-ignore
 test.each<[string, Leg[], number[][]]>([
@@ -24,6 +25,8 @@ test.each<[string, Leg[], number[][]]>([
   ['counts a stop and the silence after it together', [createDrive(3), createStop(3), createStop(3, { isSilent: true }), createDrive(2), finalStop], [[0, 3, 3], [9, 11, 2]]],
   ['continues through silence that implies driving', [createDrive(3), createDrive(20, { isSilent: true }), finalStop], [[0, 23, 23]]],
   ['continues when the position before the silence stood still', [createDrive(3), createDrive(6, { isSilent: true, reportedSpeedKmh: 0 }), finalStop], [[0, 9, 9]]],
+  ['continues through a short silence between two red lights', [createDrive(3), createStop(1), createDrive(4, { isSilent: true, reportedSpeedKmh: 0 }), createStop(1), createDrive(2), finalStop], [[0, 11, 9]]],
+  ['ignores a position that jumps while the vehicle is parked', [createDrive(3), createStop(1), ...jumpLegs, finalStop], [[0, 3, 3]]],
   ['ends a trip at its last position when the tracker goes silent', [createDrive(3.5)], [[0, 3, 3]]],
   ['finds no trip without positions', [], []],
 ])('%s', (_name, legs, expectedTrips) => {

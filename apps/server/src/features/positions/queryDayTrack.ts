@@ -1,6 +1,6 @@
 import { DAY_MS } from '@groundworks/domain/common/dates';
 import { type Position, POSITION_RETENTION_DAYS } from '@groundworks/domain/positions/schemas';
-import { getTimeRange } from '@groundworks/domain/trips/timeRanges';
+import { getTimeRange, isInRange } from '@groundworks/domain/trips/timeRanges';
 import type { ActorScope } from '../../database/transactions';
 import { getAsset } from '../assets/queries';
 import { getCompany } from '../companies/queries';
@@ -15,7 +15,5 @@ export async function queryDayTrack(scope: ActorScope, assetId: string, date: st
   const positions = await queryPositions(scope, assetId, from, to);
 
   const retentionStart = new Date(scope.now.getTime() - POSITION_RETENTION_DAYS * DAY_MS).toISOString();
-  return positions.filter(
-    ({ at }) => at >= retentionStart && !hiddenRanges.some((range) => at >= range.from && at <= range.to),
-  );
+  return positions.filter(({ at }) => at >= retentionStart && !hiddenRanges.some((range) => isInRange(at, range)));
 }

@@ -43,7 +43,7 @@ async function detectRange(
   const trackRange = { from: positions[0]?.at ?? range.from, to: positions.at(-1)?.at ?? range.to };
 
   async function planChanges(planScope: TenantScope): Promise<TripChanges<TripRow>> {
-    return planTripChanges(positions, await queryTripsInRange(planScope, assetId, trackRange), scope.now);
+    return planTripChanges(positions, await queryTripsInRange(planScope, assetId, trackRange), range, scope.now);
   }
 
   const { upserts, removedTrips, ongoingTrips } = await planChanges(scope);

@@ -19,6 +19,14 @@ export function findPosition(scope: TenantScope, assetId: string, at: string): P
   return selectPositions(scope, assetId).where('at', '=', at).executeTakeFirst();
 }
 
+export function findPreviousPosition(
+  scope: TenantScope,
+  assetId: string,
+  before: string,
+): Promise<TrackPosition | undefined> {
+  return selectPositions(scope, assetId).where('at', '<', before).orderBy('at', 'desc').limit(1).executeTakeFirst();
+}
+
 async function queryPositionsSinceStop(scope: TenantScope, assetId: string, before: string): Promise<TrackPosition[]> {
   const query = selectPositions(scope, assetId).where('at', '<', before).orderBy('at', 'desc');
   let positions: TrackPosition[] = [];

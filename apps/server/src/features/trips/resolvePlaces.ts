@@ -1,8 +1,8 @@
-import { getPlaceName, parseCoordinates, type Place } from '@groundworks/domain/trips/placeNames';
+import { getPlaceName, getStartPlaceName, parseCoordinates, type Place } from '@groundworks/domain/trips/placeNames';
 import type { Trip } from '@groundworks/domain/trips/schemas';
 import type { TripTimes } from '@groundworks/domain/trips/timeRanges';
 import type { TenantScope } from '../../database/transactions';
-import { findPosition } from './queryTrack';
+import { findPosition, findPreviousPosition } from './queryTrack';
 
 export interface VehicleScope extends TenantScope {
   assetId: string;
@@ -11,23 +11,27 @@ export interface VehicleScope extends TenantScope {
 
 type TripPlaces = Pick<Trip, 'start_place' | 'end_place'>;
 
-async function findPlaceName(scope: VehicleScope, at: string): Promise<string | undefined> {
-  const position = await findPosition(scope, scope.assetId, at);
-  return position && getPlaceName(position, scope.gazetteer);
+async function findStartName(scope: VehicleScope, at: string): Promise<string | undefined> {
+  const start = await findPosition(scope, scope.assetId, at);
+  return start && getStartPlaceName(await findPreviousPosition(scope, scope.assetId, at), start, scope.gazetteer);
+}
+
+async function findEndName(scope: VehicleScope, at: string): Promise<string | undefined> {
+  const end = await findPosition(scope, scope.assetId, at);
+  return end && getPlaceName(end, scope.gazetteer);
 }
 
 async function resolvePlace(
-  scope: VehicleScope,
   at: string,
   versions: { text: string; at: string }[],
+  findName: (at: string) => Promise<string | undefined>,
 ): Promise<string> {
   const filledVersions = versions.filter(({ text }) => text !== '');
   for (const version of filledVersions) {
-    const isTyped =
-      parseCoordinates(version.text) === null && version.text !== (await findPlaceName(scope, version.at));
+    const isTyped = parseCoordinates(version.text) === null && version.text !== (await findName(version.at));
     if (isTyped) return version.text;
   }
-  return (await findPlaceName(scope, at)) ?? filledVersions[0]?.text ?? '';
+  return (await findName(at)) ?? filledVersions[0]?.text ?? '';
 }
 
 /** For each end of `trip`, returns the first text in `versions` that a driver typed, else the name of its position. */
@@ -39,7 +43,7 @@ export async function resolvePlaces(
   const starts = versions.map((version) => ({ text: version.start_place, at: version.started_at }));
   const ends = versions.map((version) => ({ text: version.end_place, at: version.ended_at }));
   return {
-    start_place: await resolvePlace(scope, trip.started_at, starts),
-    end_place: await resolvePlace(scope, trip.ended_at, ends),
+    start_place: await resolvePlace(trip.started_at, starts, (at) => findStartName(scope, at)),
+    end_place: await resolvePlace(trip.ended_at, ends, (at) => findEndName(scope, at)),
   };
 }
