@@ -33,20 +33,20 @@ export const demoAssets = {
   excavator: { id: getDemoId('excavator'), kind: 'machine', name: 'Grävmaskin 22 t', tracker_id: 'TRK-4401' },
   miniExcavator: { id: getDemoId('miniExcavator'), kind: 'machine', name: 'Minigrävare 5 t', tracker_id: 'TRK-4402' },
   loader: { id: getDemoId('loader'), kind: 'machine', name: 'Hjullastare 1', tracker_id: 'TRK-4403' },
-  truck: { id: getDemoId('truck'), kind: 'vehicle', name: 'Lastbil 2', reg_no: 'MLB 482', tracker_id: 'TRK-4471' },
+  truck: { id: getDemoId('truck'), kind: 'vehicle', name: 'Lastbil 2', reg_no: 'MLB 482', tracker_id: 'TRK-4411' },
   secondTruck: {
     id: getDemoId('secondTruck'),
     kind: 'vehicle',
     name: 'Lastbil 3',
     reg_no: 'MLB 19C',
-    tracker_id: 'TRK-4472',
+    tracker_id: 'TRK-4412',
   },
   van: {
     id: getDemoId('van'),
     kind: 'vehicle',
     name: 'Bil 4',
     reg_no: 'MLB 735',
-    tracker_id: 'TRK-4473',
+    tracker_id: 'TRK-4413',
     default_driver_id: demoUsers.erik.id,
   },
 };
