@@ -25,7 +25,7 @@ function parseManualTrip(input: object): ManualTrip {
 /** Detection skips the time of a manual trip, so it has to look at that time again once the trip has left it. */
 async function releaseTripRange(scope: ActorScope, trip: Trip): Promise<void> {
   await updatePrivateStarts(scope, trip.asset_id, getTripRange(trip));
-  await requestTripDetection(scope, [{ assetId: trip.asset_id, ...getTripRange(trip) }]);
+  await requestTripDetection(scope, trip.asset_id, getTripRange(trip));
 }
 
 export async function saveManualTrip(
