@@ -28,8 +28,11 @@ beforeAll(async () => {
   admin = await createCompanyAdmin();
   token = await createIngestToken(admin);
   for (const tracker_id of trackerIds) await createAsset(admin, { name: tracker_id, tracker_id });
-  await createJob(admin, { project_id: (await createProject(admin, { lat: 59.2, lon: 18 })).id, user_id: admin.id });
-  await publishPlan(admin);
+  const project = await createProject(admin, { lat: 59.2, lon: 18 });
+  // A night shift is still current when midnight passes during the test.
+  const shift = { start_time: '20:00', end_time: '06:00' };
+  const job = await createJob(admin, { ...shift, project_id: project.id, user_id: admin.id });
+  await publishPlan(admin, job.date);
 });
 
 /** Opens the map, and waits until the socket is connected and no request is in progress. */

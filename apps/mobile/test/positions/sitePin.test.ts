@@ -4,6 +4,7 @@ import { createCompanyAdmin, createJob, createProject, publishPlan } from '../..
 import { pullChanges } from '../../../server/test/support/requests';
 import { pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
+import { createPhone } from '../support/phones';
 
 async function openProjectForm() {
   const admin = await createCompanyAdmin();
@@ -51,9 +52,11 @@ test.each([
   [{}, 'Ängsvägen 14, Huddinge'],
 ])('Directions on My Day, for the pin %j, leads to %s', async (pin, expectedDestination) => {
   const admin = await createCompanyAdmin();
-  await createJob(admin, { project_id: (await createProject(admin, pin)).id, user_id: admin.id });
-  await publishPlan(admin);
-  const phone = await launchSignedIn(admin);
+  const job = await createJob(admin, { project_id: (await createProject(admin, pin)).id, user_id: admin.id });
+  await publishPlan(admin, job.date);
+  const phone = createPhone();
+  phone.clock.setTime(`${job.date}T10:00:00Z`);
+  await launchSignedIn(admin, '/', phone);
 
   await pressButton('Directions');
 

@@ -24,7 +24,7 @@ test('sends a reading that was entered offline', async () => {
 
   await enterText('Odometer (km)', '42 150');
   await pressButton('Save reading');
-  await waitFor(() => expect(phone.dialogs.toasts).toEqual(['Saved']));
+  await waitFor(() => expect(phone.dialogs.toasts).toEqual(['Will be sent when you have coverage']));
   phone.network.setOnline(true);
 
   await waitFor(async () => expect(await fetchValues()).toEqual([42_150, 42_000]));

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createCrew, getDate } from '../../../server/test/support/fixtures';
+import { createCrew } from '../../../server/test/support/fixtures';
 import {
   createKnownPlace,
   createManualTrip,
@@ -9,7 +9,7 @@ import {
 import { enterText, pressButton, selectOption } from '../support/interactions';
 import { launchSignedIn } from '../support/launchApp';
 import { layOutLists } from '../support/layOutLists';
-import { createDetectedTrip, waitForTrips } from './tripFixtures';
+import { createDetectedTrip, launchOnTrackDate, waitForTrips } from './tripFixtures';
 
 beforeEach(layOutLists);
 
@@ -33,9 +33,8 @@ test('lists people with unconfirmed trips first', async () => {
 
 test("shows only the times, km and driver of a private trip in a vehicle's log", async () => {
   const { foreman, operator, vehicle } = await createTrackedVehicle();
-  const times = { started_at: `${getDate()}T06:00:00Z`, ended_at: `${getDate()}T07:00:00Z` };
-  await createManualTrip(operator, vehicle.id, { ...times, type: 'private', purpose: 'Dentist' });
-  await launchSignedIn(foreman, '/trips/review');
+  await createManualTrip(operator, vehicle.id, { type: 'private', purpose: 'Dentist' });
+  await launchOnTrackDate(foreman, '/trips/review');
 
   await pressButton('By vehicle', 'radio');
   await pressButton('Van 4');
@@ -63,6 +62,16 @@ test("saves a trip's end as a known place", async () => {
   await pressButton('Save place');
 
   expect(await screen.findByText('Gravel pit')).toBeOnTheScreen();
+});
+
+test("takes the pin from a trip's coordinates when its end position does not load", async () => {
+  const { foreman, trip } = await createDetectedTrip();
+  const phone = await launchSignedIn(foreman, `/trips/${trip.id}`);
+  phone.network.dropNextResponse(/end-position/);
+
+  await pressButton('Save destination as known place');
+
+  expect(await screen.findByText('Radius 200 m')).toBeOnTheScreen();
 });
 
 test('asks for the location of a known place that has none', async () => {

@@ -10,9 +10,11 @@ import { SubmitButton } from '../../../ui/forms/SubmitButton';
 import { useDraftForm } from '../../../ui/forms/useDraftForm';
 import { Screen } from '../../../ui/Screen';
 import { useFinishScreen } from '../../../ui/useFinishScreen';
+import { useQueuedToastTitle } from '../../../ui/useQueuedToastTitle';
 import { TripSummary } from '../TripSummary';
 import { ForemanActions } from './ForemanActions';
 import { TripDetailFields } from './TripDetailFields';
+import { TripMapLink } from './TripMapLink';
 
 export function AutomaticTripForm({ trip, suggestedPurpose }: { trip: Trip; suggestedPurpose: string }): ReactNode {
   const { t } = useLingui();
@@ -22,6 +24,7 @@ export function AutomaticTripForm({ trip, suggestedPurpose }: { trip: Trip; sugg
   // The form's places belong to this version's times, which tell the server whether late positions have moved them.
   const [openedTrip] = useState(trip);
   const isConfirmed = openedTrip.state === 'confirmed';
+  const toastTitle = useQueuedToastTitle(isConfirmed ? t`Saved` : t`Trip confirmed`);
 
   const form = useDraftForm(`trip:${trip.id}`, TripDetailsSchema, {
     ...openedTrip,
@@ -31,7 +34,7 @@ export function AutomaticTripForm({ trip, suggestedPurpose }: { trip: Trip; sugg
     mutationFn: (details: TripDetails) => outbox.saveRecord('trips', { ...openedTrip, ...details, state: 'confirmed' }),
     onSuccess(): void {
       form.deleteDraft();
-      finishScreen(isConfirmed ? t`Saved` : t`Trip confirmed`);
+      finishScreen(toastTitle);
     },
   });
 
@@ -56,6 +59,7 @@ export function AutomaticTripForm({ trip, suggestedPurpose }: { trip: Trip; sugg
         typeField={form.bindField('type')}
         bindTextField={form.bindField}
       />
+      <TripMapLink trip={trip} />
       <ForemanActions trip={trip} />
     </Screen>
   );

@@ -12,6 +12,7 @@ import { useDraftForm } from '../../../ui/forms/useDraftForm';
 import { useNewRecordId } from '../../../ui/forms/useNewRecordId';
 import { Screen } from '../../../ui/Screen';
 import { useFinishScreen } from '../../../ui/useFinishScreen';
+import { useQueuedToastTitle } from '../../../ui/useQueuedToastTitle';
 import { ManualTripFields } from './ManualTripFields';
 import {
   convertToLocalTimes,
@@ -48,6 +49,7 @@ export function ManualTripForm({ trip, suggestions }: ManualTripFormProps): Reac
   const { outbox } = useSession();
   const referenceData = useReferenceData();
   const finishScreen = useFinishScreen();
+  const toastTitle = useQueuedToastTitle(t`Saved`);
   const newId = useNewRecordId();
   const id = trip?.id ?? newId;
 
@@ -61,9 +63,9 @@ export function ManualTripForm({ trip, suggestions }: ManualTripFormProps): Reac
   const mutation = useMutation({
     mutationFn: (values: ManualTripFormOutput) =>
       outbox.saveRecord('trips', createManualTrip(id, values, referenceData)),
-    onSuccess() {
+    onSuccess(): void {
       form.deleteDraft();
-      finishScreen(t`Saved`);
+      finishScreen(toastTitle);
     },
   });
 

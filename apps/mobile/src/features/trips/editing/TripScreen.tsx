@@ -2,7 +2,6 @@ import type { Trip } from '@groundworks/domain/trips/schemas';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import Handshake from 'lucide-react-native/icons/handshake';
-import History from 'lucide-react-native/icons/history';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { type ReactNode, useState } from 'react';
 import { useRecord } from '../../../database/useRecords';
@@ -10,9 +9,8 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useDependencies } from '../../../ports/Dependencies';
 import { useSession } from '../../../session/SessionContext';
 import { useToday } from '../../../session/useCurrentTime';
-import { Card, RowGroup } from '../../../ui/Card';
+import { Card } from '../../../ui/Card';
 import { IconText } from '../../../ui/IconText';
-import { LinkRow } from '../../../ui/LinkRow';
 import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
 import { Screen } from '../../../ui/Screen';
 import { TripSummary } from '../TripSummary';
@@ -21,6 +19,7 @@ import { usePurposeSuggestion } from '../usePurposeSuggestion';
 import { AutomaticTripForm } from './AutomaticTripForm';
 import { ForemanActions } from './ForemanActions';
 import { ManualTripForm } from './ManualTripForm';
+import { TripMapLink } from './TripMapLink';
 
 function NewTrip(): ReactNode {
   const { t } = useLingui();
@@ -52,15 +51,7 @@ function ReviewedTrip({ trip }: { trip: Trip }): ReactNode {
         {trip.contact_name !== null && <IconText icon={Handshake} text={trip.contact_name} />}
         {trip.source === 'manual' && <IconText icon={PencilLine} text={t`Added by the driver`} />}
       </Card>
-      {trip.source === 'auto' && trip.type === 'business' && (
-        <RowGroup>
-          <LinkRow
-            href={`/position-history?assetId=${trip.asset_id}&date=${trip.date}`}
-            icon={History}
-            title={t`Show the day on the map`}
-          />
-        </RowGroup>
-      )}
+      {trip.source === 'auto' && trip.type === 'business' && <TripMapLink trip={trip} />}
       <ForemanActions trip={trip} />
     </Screen>
   );

@@ -7,7 +7,6 @@ import { useRecord } from '../../../database/useRecords';
 import { useServerQuery } from '../../../sync/useServerQuery';
 import { LoadingState } from '../../../ui/EmptyState';
 import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
-import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { createPin, DEFAULT_RADIUS_METERS } from '../../positions/pin/Pin';
 import { KnownPlaceForm } from './KnownPlaceForm';
@@ -17,18 +16,21 @@ function PlaceFromTrip({ tripId }: { tripId: string }): ReactNode {
   const { t } = useLingui();
   const trip = useRecord('trips', tripId);
   const path = `/trips/${encodeURIComponent(tripId)}/end-position`;
-  const { data: position, error, refetch } = useServerQuery(path, TripEndSchema);
+  const { data: endPosition, isPending } = useServerQuery(path, TripEndSchema);
+  const endCoordinates = parseCoordinates(trip?.end_place ?? '');
 
   if (trip === null) return <MissingRecordScreen title={t`Add place`} />;
-  if (!trip || !position) {
+  if (!trip || (isPending && !endCoordinates)) {
     return (
       <Screen title={t`Add place`}>
-        {error ? <ErrorNotice error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+        <LoadingState />
       </Screen>
     );
   }
-  const name = parseCoordinates(trip.end_place) ? '' : trip.end_place;
-  return <KnownPlaceForm draftId={tripId} initialValues={{ name, pin: createPin(position, DEFAULT_RADIUS_METERS) }} />;
+  // The position of an old trip has expired. The user then sets the pin.
+  const location = endCoordinates ?? endPosition;
+  const pin = location ? createPin(location, DEFAULT_RADIUS_METERS) : null;
+  return <KnownPlaceForm draftId={tripId} initialValues={{ name: endCoordinates ? '' : trip.end_place, pin }} />;
 }
 
 export function KnownPlaceScreen(): ReactNode {

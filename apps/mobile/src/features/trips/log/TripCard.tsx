@@ -10,6 +10,7 @@ import { ButtonRow } from '../../../ui/ButtonRow';
 import { Card } from '../../../ui/Card';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
+import { useQueuedToastTitle } from '../../../ui/useQueuedToastTitle';
 import { AssignDriverButton } from '../AssignDriverButton';
 import { TripSummary } from '../TripSummary';
 import { privateTripHint, tripTypeLabels } from '../tripTypeLabels';
@@ -24,12 +25,13 @@ function ConfirmButtons({ trip, suggestedPurpose }: TripCardProps): ReactNode {
   const { t } = useLingui();
   const { dialogs } = useDependencies();
   const { outbox } = useSession();
+  const toastTitle = useQueuedToastTitle(t`Trip confirmed`);
   const mutation = useMutation({
     mutationFn(type: TripType): Promise<void> {
       const purpose = type === 'business' ? trip.purpose || suggestedPurpose : trip.purpose;
       return outbox.saveRecord('trips', { ...trip, type, purpose, state: 'confirmed' });
     },
-    onSuccess: () => dialogs.showToast(t`Trip confirmed`),
+    onSuccess: () => dialogs.showToast(toastTitle),
   });
 
   return (

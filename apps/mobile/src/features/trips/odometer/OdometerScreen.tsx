@@ -21,6 +21,7 @@ import { Section } from '../../../ui/Section';
 import { ShowOlderButton } from '../../../ui/ShowOlderButton';
 import { useFinishScreen } from '../../../ui/useFinishScreen';
 import { useOlderRecords } from '../../../ui/useOlderRecords';
+import { useQueuedToastTitle } from '../../../ui/useQueuedToastTitle';
 import { useOdometerReadings } from '../queries';
 import { useDefaultVehicleId } from '../useDefaultVehicleId';
 import { VehicleField } from '../VehicleField';
@@ -40,6 +41,7 @@ function ReadingForm({ assetId }: { assetId: string }): ReactNode {
   const { time_zone: timeZone } = useReferenceData().company;
   const today = useToday();
   const finishScreen = useFinishScreen();
+  const toastTitle = useQueuedToastTitle(t`Saved`);
 
   const form = useDraftForm(`odometer-reading:${assetId}`, ReadingFormSchema, {
     asset_id: assetId,
@@ -52,7 +54,7 @@ function ReadingForm({ assetId }: { assetId: string }): ReactNode {
   const readings = useOdometerReadings(asset_id, olderRecords.maxCount) ?? [];
   const { mutation, saveReading } = useSaveReading(readings, () => {
     form.deleteDraft();
-    finishScreen(t`Saved`);
+    finishScreen(toastTitle);
   });
 
   function submitReading(): void {
