@@ -1,10 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@groundworks/domain/common/dates';
 import type { Coordinates } from '@groundworks/domain/positions/schemas';
 import { getTimestamp } from '@groundworks/domain/trips/getTimestamp';
-import { sql } from 'kysely';
 import { runUnsyncedTransaction, type TenantScope } from '../../src/database/transactions';
 import { getCompany } from '../../src/features/companies/queries';
-import { createStoreCall } from '../../src/features/positions/ingest/createStoreCall';
+import { storePositions } from '../../src/features/positions/ingest/storePositions';
 import type { Fix } from '../../src/features/positions/ingest/validateRecord';
 import { queryLatestPositions } from '../../src/features/positions/queries';
 import type { DemoContext } from './DemoContext';
@@ -62,9 +61,8 @@ function createRecentTracks(nowMs: number): Track[] {
 async function storeTrack(scope: TenantScope, { asset, fixes }: Track): Promise<void> {
   const lastFix = fixes.at(-1);
   if (!lastFix) return;
-  const trackerFixes = fixes.map((fix) => ({ ...fix, tracker_id: asset.tracker_id }));
-  const storeCall = createStoreCall(scope.companyId, [asset.tracker_id], trackerFixes, new Date(lastFix.epoch_ms));
-  await sql`SELECT ${storeCall}`.execute(scope.transaction);
+  const tracker = { company_id: scope.companyId, tracker_id: asset.tracker_id, fixes };
+  await storePositions(scope.transaction, [tracker], new Date(lastFix.epoch_ms));
 }
 
 /** Adds positions only after each asset's latest one, so that the tracks of two starts never interleave. */

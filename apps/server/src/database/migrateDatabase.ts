@@ -14,6 +14,7 @@ import { createReportsSql } from './migrations/createReports';
 import { createSiteRecordsSql } from './migrations/createSiteRecords';
 import { createTenancySql } from './migrations/createTenancy';
 import { createTripsSql } from './migrations/createTrips';
+import { shareIngestCommitsSql } from './migrations/shareIngestCommits';
 
 function createMigration(statements: string): Migration {
   return {
@@ -37,6 +38,7 @@ const migrations: Record<string, Migration> = {
   '010_site_records': createMigration(createSiteRecordsSql),
   '011_reports': createMigration(createReportsSql),
   '012_ingest_functions': createMigration(createIngestFunctionsSql),
+  '013_shared_ingest_commits': createMigration(shareIngestCommitsSql),
 };
 
 async function applyMigrations({ database, pool }: DatabaseConnection): Promise<void> {

@@ -73,13 +73,13 @@ export function runUnsyncedTransaction<Caller extends Tenant, Result>(
 
 /** Writes one company's rows under the company lock, so the company's write transactions run one at a time. */
 export function runWriteTransaction<Caller extends Tenant, Result>(
-  { database, clock }: TransactionContext,
+  context: TransactionContext,
   caller: Caller,
   operation: (scope: Caller & TenantScope) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction().execute(async (transaction) => {
-    await restrictToTenant(transaction, caller.companyId);
-    await incrementSyncVersion(transaction, caller.companyId);
-    return operation({ ...caller, transaction, now: clock.getCurrentTime() });
+  return runUnsyncedTransaction(context, caller, async (scope) => {
+    await incrementSyncVersion(scope.transaction, scope.companyId);
+    // The time is read again after the wait for the lock, so that a later version never has an earlier time.
+    return operation({ ...scope, now: context.clock.getCurrentTime() });
   });
 }

@@ -74,10 +74,7 @@ export function registerAuthentication(app: App, context: ServerContext): void {
     keyGenerator: (request) => request.claims.sub,
   });
 
-  app.addHook('onRequest', async (request) => {
-    const { access = 'operator' } = request.routeOptions.config;
-    if (access === 'public' || request.is404) return;
-
+  async function authenticateRequest(request: FastifyRequest, minimumRole: Role): Promise<void> {
     request.claims = await verifyAccessToken(context, getBearerToken(request));
     // Before the first query, so that a refused request needs no database connection.
     const usage = await countRequest(request);
@@ -87,6 +84,13 @@ export function registerAuthentication(app: App, context: ServerContext): void {
 
     request.actor = await getActor(context.database, request.claims);
     request.companyId = request.actor.companyId;
-    assertRole(request.actor, access);
+    assertRole(request.actor, minimumRole);
+  }
+
+  // An async hook would cost every tracker request a promise.
+  app.addHook('onRequest', (request, _reply, done) => {
+    const { access = 'operator' } = request.routeOptions.config;
+    if (access === 'public' || request.is404) done();
+    else authenticateRequest(request, access).then(() => done(), done);
   });
 }

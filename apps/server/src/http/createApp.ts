@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
@@ -9,6 +8,7 @@ import { registerAuthentication } from './authentication';
 import { registerErrorResponses, sendError } from './errorResponses';
 import { HttpError } from './HttpError';
 import { registerOpenApi } from './openApi';
+import { registerSecurityHeaders } from './securityHeaders';
 import { registerValidation } from './validation';
 
 // Holds a check of 60 items that all have the longest note.
@@ -36,12 +36,7 @@ export async function createApp(context: ServerContext): Promise<App> {
 
   registerValidation(app);
   registerErrorResponses(app, context.errorReporter);
-  await app.register(helmet);
-  // A phone's HTTP cache is on disk, where neither sign-out nor erasure clears it.
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
+  registerSecurityHeaders(app);
   await app.register(compress, { globalDecompression: false });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
   await app.register(rateLimit, { global: false });

@@ -1,104 +1,76 @@
-import { setTimeout } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { GroupCommitQueue } from '../../src/features/positions/ingest/GroupCommitQueue';
 
-const GROUP_DELAY_MS = 1;
-const fullBatch = Array.from({ length: 100 }, (_, index) => index);
+const limits = { fullWeight: 10, maxDelayMs: 20, maxCommitCount: 2 };
 
-/** Each commit stays in progress until the test settles it. */
-function createQueue() {
+beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'setImmediate'] }));
+afterEach(() => vi.useRealTimers());
+
+/** Returns a queue that is committing the item `first`. Each commit stays in progress until the test settles it. */
+async function createBusyQueue() {
   const commits = [];
-  const limits = {
-    groupDelayMs: GROUP_DELAY_MS,
-    readyRequestCount: 4,
-    maxCommitCount: 2,
-    maxCommitCountPerToken: 1,
-    maxWeight: 200,
-    maxWeightPerToken: 100,
-  };
   const queue = new GroupCommitQueue(
     limits,
-    (token, records) => new Promise((resolve, reject) => commits.push({ token, records, resolve, reject })),
+    (items) => new Promise((resolve, reject) => commits.push({ items, resolve, reject })),
   );
-  return { queue, commits };
+  const firstResult = queue.submitItem('first', 1);
+  await vi.advanceTimersByTimeAsync(0);
+  return { queue, commits, firstResult, getGroups: () => commits.map((commit) => commit.items) };
 }
 
-test('groups the requests that arrive during a commit into the next one', async () => {
-  const { queue, commits } = createQueue();
-  queue.submitRecords('a', [1]);
-  await setTimeout(GROUP_DELAY_MS);
-  queue.submitRecords('a', [2]);
-  await setTimeout(GROUP_DELAY_MS);
-  queue.submitRecords('a', [3]);
+test('commits without a delay when idle', async () => {
+  const { commits, firstResult } = await createBusyQueue();
+
+  commits[0].resolve('committed');
+
+  expect(await firstResult).toBe('committed');
+});
+
+test('groups the items that arrive during a commit into the next one', async () => {
+  const { queue, commits, getGroups } = await createBusyQueue();
+  queue.submitItem('second', 1);
+  await vi.advanceTimersByTimeAsync(1);
+  queue.submitItem('third', 1);
 
   commits[0].resolve();
-  await setTimeout(GROUP_DELAY_MS);
+  await vi.advanceTimersByTimeAsync(0);
 
-  expect(commits.map((commit) => commit.records)).toEqual([[1], [2, 3]]);
+  expect(getGroups()).toEqual([['first'], ['second', 'third']]);
 });
 
-test('commits a full group without waiting for the delay', () => {
-  const { queue, commits } = createQueue();
+test('commits a full group beside the commit in progress', async () => {
+  const { queue, getGroups } = await createBusyQueue();
 
-  for (const record of [1, 2, 3, 4]) queue.submitRecords('a', [record]);
+  for (const item of ['second', 'third', 'fourth']) queue.submitItem(item, limits.fullWeight / 2);
 
-  expect(commits.map((commit) => commit.records)).toEqual([[1, 2, 3, 4]]);
+  expect(getGroups()).toEqual([['first'], ['second', 'third']]);
 });
 
-test('starts no empty commit when the delay of a full group ends', async () => {
-  const { queue, commits } = createQueue();
-  for (const record of [1, 2, 3, 4]) queue.submitRecords('a', [record]);
+test('commits a small group after maxDelayMs when the commit in progress is blocked', async () => {
+  const { queue, getGroups } = await createBusyQueue();
+
+  queue.submitItem('second', 1);
+  await vi.advanceTimersByTimeAsync(limits.maxDelayMs);
+
+  expect(getGroups()).toEqual([['first'], ['second']]);
+});
+
+test('runs at most maxCommitCount commits, oldest group first', async () => {
+  const { queue, commits, getGroups } = await createBusyQueue();
+  for (const item of ['second', 'third', 'fourth']) queue.submitItem(item, limits.fullWeight);
 
   commits[0].resolve();
-  await setTimeout(GROUP_DELAY_MS);
+  await vi.advanceTimersByTimeAsync(limits.maxDelayMs);
 
-  expect(commits).toHaveLength(1);
+  expect(getGroups()).toEqual([['first'], ['second'], ['third']]);
 });
 
-test('gives a free slot to the token that has waited longest', async () => {
-  const { queue, commits } = createQueue();
-  for (const token of ['a', 'b', 'c', 'a']) {
-    queue.submitRecords(token, [1]);
-    await setTimeout(GROUP_DELAY_MS);
-  }
+test('starts the next commit after a failed one', async () => {
+  const { queue, commits, firstResult, getGroups } = await createBusyQueue();
+  queue.submitItem('second', 1);
 
-  commits[0].resolve();
-  await setTimeout(GROUP_DELAY_MS);
-
-  expect(commits.map((commit) => commit.token)).toEqual(['a', 'b', 'c']);
-});
-
-test('answers 429 with Retry-After to a token over its limit', async () => {
-  const { queue } = createQueue();
-  queue.submitRecords('a', fullBatch);
-
-  await expect(queue.submitRecords('a', [1])).rejects.toMatchObject({
-    statusCode: 429,
-    headers: { 'retry-after': '2' },
-  });
-});
-
-test('answers 503 with Retry-After when the queue is full', async () => {
-  const { queue } = createQueue();
-  queue.submitRecords('a', fullBatch);
-  queue.submitRecords('b', fullBatch);
-
-  await expect(queue.submitRecords('c', [])).rejects.toMatchObject({
-    statusCode: 503,
-    headers: { 'retry-after': '2' },
-  });
-});
-
-test('frees the capacity of a failed commit', async () => {
-  const { queue, commits } = createQueue();
-  const failedRequest = queue.submitRecords('a', fullBatch);
-  await setTimeout(GROUP_DELAY_MS);
   commits[0].reject(new Error('connection lost'));
-  await expect(failedRequest).rejects.toThrow('connection lost');
+  await expect(firstResult).rejects.toThrow('connection lost');
 
-  const nextRequest = queue.submitRecords('a', fullBatch);
-  await setTimeout(GROUP_DELAY_MS);
-  commits[1].resolve('committed');
-
-  expect(await nextRequest).toBe('committed');
+  expect(getGroups()).toEqual([['first'], ['second']]);
 });

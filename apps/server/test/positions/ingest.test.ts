@@ -1,34 +1,14 @@
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
-import { createServer } from '../../src/createServer';
-import { createAsset, createCompanyAdmin, getPastTimestamp } from '../support/fixtures';
-import { createIngestToken, ingestPositions } from '../support/ingestPositions';
+import { expect, test } from 'vitest';
+import { createAsset, getPastTimestamp } from '../support/fixtures';
+import { ingestPositions } from '../support/ingestPositions';
 import { openSocket } from '../support/openSocket';
-import { createRefusal, fetchBody, sendRequest } from '../support/requests';
-import { errorReporter, server } from '../support/testServer';
+import { fetchBody } from '../support/requests';
+import { server } from '../support/testServer';
+import { createFleet, injectRecords, queryStoredPositions } from './ingestFixtures';
 import { createRecord, createTrackedVehicle, fetchLatestPositions } from './trackerFixtures';
 
 const { database } = server.context;
-
-function queryStoredPositions({ company_id }) {
-  return database
-    .selectFrom('positions')
-    .select(['at', 'lat', 'speed_kmh', 'ignition'])
-    .where('company_id', '=', company_id)
-    .orderBy('at')
-    .execute();
-}
-
-function injectRecords(app, token, body) {
-  return app.inject({ method: 'POST', url: '/ingest/positions', headers: { authorization: `Bearer ${token}` }, body });
-}
-
-async function createFleet(assetCount) {
-  const admin = await createCompanyAdmin();
-  const trackerIds = Array.from({ length: assetCount }, (_, index) => `TRK-${index}`);
-  for (const tracker_id of trackerIds) await createAsset(admin, { kind: 'vehicle', tracker_id });
-  return { admin, trackerIds, token: await createIngestToken(admin) };
-}
 
 test('commits a record before the reply', async () => {
   const { admin, vehicle, token } = await createTrackedVehicle();
@@ -135,46 +115,6 @@ test.each([{ tracker_id: 'TRK-2' }, { is_active: false }])('applies %j to the ne
   expect((await ingestPositions(token, createRecord())).rejections).toEqual([{ index: 0, code: 'unknown_tracker' }]);
 });
 
-test('stores concurrent requests in shared transactions', async () => {
-  const { vehicle, token } = await createTrackedVehicle();
-  const records = Array.from({ length: 100 }, (_, index) => createRecord({ at: getPastTimestamp(index) }));
-
-  await Promise.all(records.map((record) => injectRecords(server.app, token, record)));
-
-  const { rows } = await sql`SELECT xmin FROM positions WHERE asset_id = ${vehicle.id}`.execute(database);
-  expect(rows).toHaveLength(100);
-  expect(new Set(rows.map((row) => row.xmin)).size).toBeLessThan(10);
-});
-
-test('does not deadlock when two servers store the same records in opposite orders', async () => {
-  const { admin, trackerIds, token } = await createFleet(10);
-  const otherServer = await createServer(server.context);
-  onTestFinished(() => otherServer.close());
-
-  for (let roundIndex = 0; roundIndex < 10; roundIndex++) {
-    const timestamps = Array.from({ length: 50 }, (_, index) => getPastTimestamp(600 - roundIndex * 50 - index));
-    const records = timestamps.flatMap((at) => trackerIds.map((tracker_id) => createRecord({ tracker_id, at })));
-    const responses = await Promise.all([
-      injectRecords(server.app, token, records),
-      injectRecords(otherServer.app, token, records.toReversed()),
-    ]);
-    expect(responses.map((response) => response.statusCode)).toEqual([200, 200]);
-  }
-  expect(await queryStoredPositions(admin)).toHaveLength(5000);
-});
-
-test('answers 503 with Retry-After when the commit fails', async () => {
-  const { token } = await createTrackedVehicle();
-  await sql`ALTER TABLE positions ADD CONSTRAINT refuse_all CHECK (false) NOT VALID`.execute(database);
-  onTestFinished(() => sql`ALTER TABLE positions DROP CONSTRAINT refuse_all`.execute(database));
-
-  const response = await sendRequest({ accessToken: token }, 'POST', '/ingest/positions', createRecord());
-
-  expect(response).toMatchObject(createRefusal(503, 'unavailable'));
-  expect(response.headers.get('retry-after')).toBe('2');
-  expect(errorReporter.reports.splice(0)).toHaveLength(1);
-});
-
 test('publishes more positions than one notification holds', async () => {
   const { admin, trackerIds, token } = await createFleet(60);
   const { events } = await openSocket(admin);
@@ -233,15 +173,4 @@ test("requests no trip detection for a machine's positions", async () => {
   const { rows } =
     await sql`SELECT asset_id FROM trip_detection_requests WHERE company_id = ${admin.company_id}`.execute(database);
   expect(rows).toEqual([{ asset_id: vehicle.id }]);
-});
-
-test('stores positions under row-level security', async () => {
-  const { admin, token } = await createTrackedVehicle();
-  await sql`CREATE POLICY refuse_all ON positions AS RESTRICTIVE TO groundworks_tenant USING (false)`.execute(database);
-  onTestFinished(() => sql`DROP POLICY refuse_all ON positions`.execute(database));
-
-  await sendRequest({ accessToken: token }, 'POST', '/ingest/positions', createRecord());
-
-  expect(await queryStoredPositions(admin)).toEqual([]);
-  expect(errorReporter.reports.splice(0)).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import { mergeLatestPositions } from '@groundworks/domain/positions/mergeLatestP
 import type { Position } from '@groundworks/domain/positions/schemas';
 import { type RealtimeNotification, sendNotifications } from '../../../realtime/notifications';
 import type { ServerContext } from '../../../ServerContext';
+import type { CompanyPosition } from './storePositions';
 
 // The map draws positions once a second.
 const PUBLISH_INTERVAL_MS = 1000;
@@ -26,9 +27,11 @@ export class PositionPublisher {
   constructor(private readonly context: Pick<ServerContext, 'database' | 'logger'>) {}
 
   /** Keeps one position for each asset, which bounds the memory when the database is slow. */
-  addPositions(companyId: string, positions: Position[]): void {
-    const positionsByAssetId = this.positionsByCompanyId.get(companyId) ?? new Map<string, Position>();
-    this.positionsByCompanyId.set(companyId, mergeLatestPositions(positionsByAssetId, positions));
+  addPositions(positions: CompanyPosition[]): void {
+    for (const { company_id, ...position } of positions) {
+      const positionsByAssetId = this.positionsByCompanyId.get(company_id) ?? new Map<string, Position>();
+      this.positionsByCompanyId.set(company_id, mergeLatestPositions(positionsByAssetId, [position]));
+    }
   }
 
   async stopPublishing(): Promise<void> {

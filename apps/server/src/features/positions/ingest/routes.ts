@@ -8,10 +8,9 @@ import { IngestBodySchema, type IngestResult, IngestResultSchema } from './schem
 import { convertOsmAndRequest, convertTraccarForward } from './trackerProtocols';
 
 // The commit checks the ingest token. Log lines and browser security headers would cost more than storing the record.
-export const INGEST_ROUTE_OPTIONS = {
-  config: { access: 'public' },
+const INGEST_ROUTE_OPTIONS = {
+  config: { access: 'public', isTrackerRoute: true },
   logLevel: 'warn',
-  helmet: false,
   compress: false,
 } as const;
 const TokenParamsSchema = v.object({ token: v.pipe(v.string(), v.maxLength(100)) });

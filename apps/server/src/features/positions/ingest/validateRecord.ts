@@ -27,12 +27,8 @@ export interface Fix {
   ignition: boolean | null;
 }
 
-export interface TrackerFix extends Fix {
-  tracker_id: string;
-}
-
 export type ValidatedRecord =
-  | { trackerId: string; fix: TrackerFix; rejectionCode: null }
+  | { trackerId: string; fix: Fix; rejectionCode: null }
   | { trackerId: string | null; fix: null; rejectionCode: RejectionCode };
 
 /** Returns the epoch milliseconds of an ISO 8601 timestamp with a UTC offset, or NaN. `TimestampSchema` is slower. */
@@ -54,7 +50,7 @@ export function validateRecord(input: unknown, nowMs: number): ValidatedRecord {
   if (!result.success) return rejectRecord(null, 'invalid_record');
 
   const { at, lat, lon, speed_kmh, ignition } = result.output;
-  // PostgreSQL refuses JSON that holds half of a surrogate pair.
+  // UTF-8 can't encode half of a surrogate pair, and PostgreSQL must return the id as it was sent.
   const trackerId = result.output.tracker_id.replace(/\p{Surrogate}/gu, '\uFFFD');
   if (!v.is(LatitudeSchema, lat) || !v.is(LongitudeSchema, lon) || (lat === 0 && lon === 0)) {
     return rejectRecord(trackerId, 'invalid_coordinates');
@@ -66,6 +62,6 @@ export function validateRecord(input: unknown, nowMs: number): ValidatedRecord {
   if (epoch_ms < nowMs - MAX_AGE_MS) return rejectRecord(trackerId, 'timestamp_too_old');
 
   // A speed such as 1e-50 would underflow the column's type.
-  const fix = { tracker_id: trackerId, epoch_ms, lat, lon, speed_kmh: Math.round(speed_kmh * 1000) / 1000, ignition };
+  const fix = { epoch_ms, lat, lon, speed_kmh: Math.round(speed_kmh * 1000) / 1000, ignition };
   return { trackerId, fix, rejectionCode: null };
 }
