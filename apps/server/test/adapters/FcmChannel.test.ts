@@ -12,7 +12,7 @@ test('sends a notification with the data where expo-notifications reads it', asy
     {
       token: 'a1:b2',
       notification: { title: 'Åsa', body: 'Grus 08:30' },
-      data: { body: '{"conversation_id":"c1"}' },
+      data: { body: '{"conversation_id":"c1"}', tag: 'c1' },
       android: { priority: 'HIGH', notification: { tag: 'c1' } },
     },
   ]);

@@ -32,8 +32,9 @@ function createRequestBody(pushId: string, { title, body, data, groupId }: PushM
     message: {
       token: pushId,
       notification: { title, body },
-      // expo-notifications parses custom data from a JSON string under `body`.
-      data: { body: JSON.stringify(data) },
+      // expo-notifications parses custom data from a JSON string under `body`. In the foreground it presents the
+      // notification itself, and reads the tag only from here.
+      data: { body: JSON.stringify(data), tag: groupId },
       android: {
         priority: 'HIGH',
         ttl: `${PUSH_LIFETIME_SECONDS}s`,
