@@ -13,15 +13,7 @@ import { fetchBody } from '../../../server/test/support/requests';
 import { queryRecords } from '../../src/database/queryRecords';
 import { markMessageRead } from '../../src/features/chat/messages/queries';
 import { queueMessage } from '../support/chatInteractions';
-import { startHeadlessApp } from '../support/phones';
-
-/** Also waits for the pull that a new socket starts. */
-async function startConnectedApp(user) {
-  const app = await startHeadlessApp(user);
-  await waitFor(() => expect(app.session.sync.status.getState().isRealtimeConnected).toBe(true));
-  await app.session.sync.runner.requestFlush();
-  return app;
-}
+import { startConnectedApp } from '../support/headlessApps';
 
 async function queueReadCursor(session, message) {
   const members = await queryRecords(session.database, 'members');

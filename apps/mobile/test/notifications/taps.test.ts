@@ -23,10 +23,11 @@ test('opens a deviation that has not synced yet', async () => {
 
 test("opens a plan push's day", async () => {
   const phone = await launchSignedIn((await createCrew()).operator);
+  const date = getDate(3);
 
-  phone.pushReceiver.tapNotification({ date: getDate(3) });
+  phone.pushReceiver.tapNotification({ date });
 
-  await waitFor(() => expect(screen).toHavePathnameWithParams(`/schedule?date=${getDate(3)}`));
+  await waitFor(() => expect(screen).toHavePathnameWithParams(`/schedule?date=${date}`));
 });
 
 test('opens a conversation over another one', async () => {

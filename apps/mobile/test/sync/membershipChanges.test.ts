@@ -3,14 +3,11 @@ import { fetchBody } from '../../../server/test/support/requests';
 import { queryRecords } from '../../src/database/queryRecords';
 import { queueMute } from '../../src/sync/queuePreferences';
 import { queueMessage } from '../support/chatInteractions';
-import { createPhone, startHeadlessApp } from '../support/phones';
+import { startAppWithoutSocket } from '../support/headlessApps';
 
-/** Without a socket, nothing syncs unless the test causes it. */
 async function startMemberApp() {
   const crew = await createGroupConversation();
-  const phone = createPhone();
-  phone.network.setSocketsBlocked(true);
-  return { ...crew, ...(await startHeadlessApp(crew.operator, phone)) };
+  return { ...crew, ...(await startAppWithoutSocket(crew.operator)) };
 }
 
 async function queryOwnMembers({ database, userId }) {

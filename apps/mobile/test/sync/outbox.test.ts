@@ -3,15 +3,12 @@ import { createWorkDay, updateUser } from '../../../server/test/support/fixtures
 import { fetchBody } from '../../../server/test/support/requests';
 import { queryRecord, queryRecords } from '../../src/database/queryRecords';
 import { queueSettings } from '../../src/sync/queuePreferences';
-import { createPhone, startHeadlessApp } from '../support/phones';
+import { startAppWithoutSocket } from '../support/headlessApps';
 import { queueCheck } from '../support/queueCheck';
 
-/** Without a socket, nothing syncs unless the test causes it. */
 async function startOperatorApp() {
   const workDay = await createWorkDay();
-  const phone = createPhone();
-  phone.network.setSocketsBlocked(true);
-  return { ...workDay, ...(await startHeadlessApp(workDay.operator, phone)) };
+  return { ...workDay, ...(await startAppWithoutSocket(workDay.operator)) };
 }
 
 async function fetchCheckIds(user) {

@@ -2,24 +2,11 @@ import { waitFor } from '@testing-library/react-native';
 import { createAsset, createCrew, createJob, createWorkDay, updateUser } from '../../../server/test/support/fixtures';
 import { fetchBody } from '../../../server/test/support/requests';
 import { queryRecords } from '../../src/database/queryRecords';
-import { createPhone, startHeadlessApp } from '../support/phones';
+import { startAppWithoutSocket, startConnectedApp } from '../support/headlessApps';
 import { queueCheck } from '../support/queueCheck';
 
 async function queryIds(session, table) {
   return (await queryRecords(session.database, table)).map((record) => record.id);
-}
-
-async function startConnectedApp(user) {
-  const app = await startHeadlessApp(user);
-  await waitFor(() => expect(app.session.sync.status.getState().isRealtimeConnected).toBe(true));
-  await app.session.sync.runner.requestFlush();
-  return app;
-}
-
-function startAppWithoutSocket(user) {
-  const phone = createPhone();
-  phone.network.setSocketsBlocked(true);
-  return startHeadlessApp(user, phone);
 }
 
 test('pulls a change when the socket announces it', async () => {

@@ -1,8 +1,6 @@
 import { getErasureDate } from '@groundworks/domain/account/getErasureDate';
-import { hasRole } from '@groundworks/domain/users/hasRole';
 import type { User } from '@groundworks/domain/users/schemas';
 import { useLingui } from '@lingui/react/macro';
-import { Redirect } from 'expo-router';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -65,12 +63,11 @@ function ErasureCard({ user }: { user: User }): ReactNode {
 
 export function DeletionRequestsScreen(): ReactNode {
   const { t } = useLingui();
-  const { currentUser, users } = useReferenceData();
+  const { users } = useReferenceData();
   const erasableUsers = users.filter((user) => !user.is_active && !user.is_erased);
   const requesters = erasableUsers.filter((user) => user.deletion_requested_at);
   const deactivatedUsers = erasableUsers.filter((user) => !user.deletion_requested_at);
 
-  if (!hasRole(currentUser, 'admin')) return <Redirect href="/" />;
   return (
     <Screen title={t`Deletion requests`} isRefreshable>
       {requesters.map((user) => (
