@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps, BadgeRow } from './Badge';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { spacing, TOUCH_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -36,22 +37,24 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
-        {subtitle ? (
-          <Text variant="detail" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-        {children}
-        {badges.length > 0 && (
-          <BadgeRow>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </BadgeRow>
-        )}
+        <SplitRow trailing={trailing}>
+          <Text variant="label">{title}</Text>
+          {subtitle ? (
+            <Text variant="detail" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+          {badges.length > 0 && (
+            <BadgeRow>
+              {badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </BadgeRow>
+          )}
+        </SplitRow>
       </View>
-      {trailing ?? (onPress && <ChevronRight size={22} color={colors.textMuted} />)}
+      {trailing === undefined && onPress && <ChevronRight size={22} color={colors.textMuted} />}
     </>
   );
 

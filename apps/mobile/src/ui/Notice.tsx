@@ -5,9 +5,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../api/errorMessages';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { radius, spacing, type Tone, toneColors, TOUCH_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './Touchable';
+
+interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
 
 interface NoticeProps {
   message: string;
@@ -15,7 +21,17 @@ interface NoticeProps {
   icon?: LucideIcon;
   /** Square corners, for a notice that spans a screen or a card. */
   isFullWidth?: boolean;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+}
+
+function ActionLink({ label, onPress }: NoticeAction): ReactNode {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.action}>
+      <Text variant="detailLabel" style={styles.actionLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 export function Notice({
@@ -30,22 +46,19 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, !isFullWidth && styles.rounded]}>
       <Icon size={20} color={colors[foreground]} />
-      <Text
-        role="alert"
-        accessibilityLiveRegion="polite"
-        variant="detailLabel"
-        color={foreground}
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="detailLabel" style={styles.actionLabel}>
-            {action.label}
+      <View style={styles.content}>
+        <SplitRow trailing={action && <ActionLink {...action} />}>
+          <Text
+            role="alert"
+            accessibilityLiveRegion="polite"
+            variant="detailLabel"
+            color={foreground}
+            style={styles.message}
+          >
+            {message}
           </Text>
-        </Touchable>
-      )}
+        </SplitRow>
+      </View>
     </View>
   );
 }
@@ -67,11 +80,12 @@ export function ErrorNotice({ error, onRetry }: { error: Error | null; onRetry?:
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   rounded: { borderRadius: radius.control },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  content: { flex: 1 },
+  message: { paddingVertical: spacing.sm },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
-    maxWidth: '40%',
+    maxWidth: '100%',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

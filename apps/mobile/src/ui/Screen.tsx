@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '../session/SessionContext';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { type ScreenHeaderProps, StackHeader, TabHeader } from './ScreenHeader';
 import { SyncBanner } from './SyncBanner';
 import { SyncRefreshControl } from './SyncRefreshControl';
@@ -48,8 +49,10 @@ export function Screen({
 
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
-      {isTabRoot ? <TabHeader {...header} /> : <StackHeader {...header} />}
-      {subheader}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        {isTabRoot ? <TabHeader {...header} /> : <StackHeader {...header} />}
+        {subheader}
+      </MaxFontScaleContext>
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollViewRef}
@@ -69,8 +72,10 @@ export function Screen({
           style={{ paddingBottom: bottomInset, backgroundColor: colors.background }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          {isSignedIn && <SyncBanner />}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            {isSignedIn && <SyncBanner />}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </MaxFontScaleContext>
         </View>
       </KeyboardStickyView>
     </View>

@@ -48,7 +48,7 @@ export function TabHeader({ title, subtitle, headerAction }: ScreenHeaderProps):
             {subtitle}
           </Text>
         ) : null}
-        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="largeTitle">
           {title}
         </Text>
       </View>

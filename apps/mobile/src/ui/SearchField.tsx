@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from './fontScale';
 import { IconButton } from './IconButton';
 import { radius, spacing, TOUCH_TARGET_SIZE, typography, useColors } from './theme';
 
@@ -21,6 +22,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { color: colors.text }]}
       />
       {value !== '' && <IconButton label={t`Clear search`} icon={X} onPress={() => onChange('')} />}

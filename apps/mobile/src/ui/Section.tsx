@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { spacing } from './theme';
 
@@ -13,12 +14,11 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
-      <View style={styles.header}>
+      <SplitRow trailing={action}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {action}
-      </View>
+      </SplitRow>
       {children}
     </View>
   );
@@ -26,5 +26,4 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
 });

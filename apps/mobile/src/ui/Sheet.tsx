@@ -4,6 +4,7 @@ import { createContext, type ReactNode, use } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { contentWidth, radius, spacing, useColors } from './theme';
@@ -23,7 +24,7 @@ function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>):
   const { t } = useLingui();
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {title}
       </Text>
       <IconButton label={t`Close`} icon={X} onPress={onClose} />
@@ -57,7 +58,10 @@ export function Sheet({ title, isVisible, onClose, onDismiss, children }: SheetP
         <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
           <SheetHeader title={title} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" bounces={false}>
-            <IsInSheetContext value>{children}</IsInSheetContext>
+            {/* A sheet that opens from a screen's footer must not inherit the footer's limit. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </MaxFontScaleContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
@@ -82,7 +86,7 @@ export function PageSheet({ title, isVisible, onClose, onDismiss, children }: Sh
       <SafeAreaProvider>
         <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
           <SheetHeader title={title} onClose={onClose} />
-          {children}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
         </SafeAreaView>
       </SafeAreaProvider>
     </Modal>

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { type ColorName, typography, useColors } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -9,9 +10,11 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
   const colors = useColors();
-  // Android scales a line height past maxFontSizeMultiplier, so such text gets its font's own.
+  const maxFontScale = props.maxFontSizeMultiplier ?? use(MaxFontScaleContext);
+  // Android scales a line height past maxFontSizeMultiplier, so text with a lower limit gets its font's own.
   const { lineHeight, ...font } = typography[variant];
-  const variantStyle = props.maxFontSizeMultiplier === undefined ? { ...font, lineHeight } : font;
+  const variantStyle = maxFontScale < MAX_FONT_SCALE ? font : { ...font, lineHeight };
   // flexShrink makes long text wrap inside a row.
-  return <NativeText {...props} style={[variantStyle, { color: colors[color], flexShrink: 1 }, style]} />;
+  const textStyle = [variantStyle, { color: colors[color], flexShrink: 1 }, style];
+  return <NativeText {...props} maxFontSizeMultiplier={maxFontScale} style={textStyle} />;
 }

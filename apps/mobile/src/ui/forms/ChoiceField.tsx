@@ -8,7 +8,8 @@ import { Touchable } from '../Touchable';
 import { Field, type FieldProps } from './Field';
 
 const ICON_SIZE = 16;
-const ICON_GAP = 2;
+const ICON_GAP = 6;
+const PADDING = 6;
 
 export interface Choice<Value> {
   value: Value;
@@ -74,10 +75,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: ICON_GAP,
-    paddingHorizontal: spacing.sm,
+    padding: PADDING,
     borderWidth: 1,
     borderRadius: radius.control,
   },
   // Reserves the icon's width, so that the buttons don't move under the user's thumb.
-  unselectedChoice: { paddingHorizontal: spacing.sm + (ICON_SIZE + ICON_GAP) / 2 },
+  unselectedChoice: { paddingHorizontal: PADDING + (ICON_SIZE + ICON_GAP) / 2 },
 });

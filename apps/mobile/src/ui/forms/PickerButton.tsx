@@ -56,7 +56,7 @@ export function PickerButton({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   control: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../fontScale';
 import { spacing, typography, useColors } from '../theme';
 import { Field, type FieldProps, useControlStyle } from './Field';
 
@@ -33,6 +34,7 @@ export function TextField({
           value={value ?? ''}
           onChangeText={onChange}
           placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             controlStyle,
             styles.input,
@@ -52,7 +54,7 @@ export function EmailField(props: TextFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   input: { flex: 1, minWidth: 0, fontSize: typography.body.fontSize },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 });
