@@ -3,6 +3,7 @@ import { addDaysToDate, getLocalDate } from '@groundworks/domain/common/dates';
 import { callControlRoute, fetchBody } from './requests';
 
 export const TEST_PASSWORD = 'correct horse battery';
+export const TEST_TIME_ZONE = 'Europe/Stockholm';
 
 export interface TestUser {
   id: string;
@@ -17,7 +18,7 @@ export interface TestUser {
 
 /** Returns the date `dayOffset` days from today in a test company's time zone. */
 export function getDate(dayOffset = 0) {
-  return addDaysToDate(getLocalDate(new Date(), 'Europe/Stockholm'), dayOffset);
+  return addDaysToDate(getLocalDate(new Date(), TEST_TIME_ZONE), dayOffset);
 }
 
 export function getPastTimestamp(minuteCount: number) {

@@ -1,5 +1,8 @@
 import { runOnce } from 'graphile-worker';
 import { startTestServer } from './startTestServer';
+import { waitForStableDate } from './waitForStableDate';
+
+await waitForStableDate();
 
 // Vitest evaluates this module once for each test file, so each file has its own server and database.
 export const testServer = await startTestServer();
