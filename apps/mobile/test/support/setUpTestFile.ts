@@ -7,6 +7,9 @@ for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// React Native's preset makes this a mock, which would record each of React's calls for every component render.
+performance.now = Date.now;
+
 watermelonLogger.silence();
 configure({ asyncUtilTimeout: 20_000 });
 
