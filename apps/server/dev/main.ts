@@ -13,7 +13,6 @@ import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './databases'
 import { CompanySizeSchema } from './demo/CompanySize';
 import { DEMO_PASSWORD, demoEmails } from './demo/demoAccounts';
 import { seedDemoCompany } from './demo/seedDemoCompany';
-import { FakeErrorReporter } from './FakeErrorReporter';
 import { FakeMailer } from './FakeMailer';
 import { FakePushSender } from './FakePushSender';
 import { FakeWeatherProvider } from './FakeWeatherProvider';
@@ -37,7 +36,7 @@ const server = await createServer({
     mapStyleUrl: DEFAULT_MAP_STYLE_URL,
   },
   clock: new SystemClock(),
-  errorReporter: new FakeErrorReporter(),
+  errorReporter: { reportError: (error) => console.error(error) },
   fileStore: new DiskFileStore(fileURLToPath(new URL('../../../.data/files', import.meta.url))),
   weatherProvider: new FakeWeatherProvider(),
   mailer: new FakeMailer((mail) => console.log(`E-mail to ${mail.to}: ${mail.subject}\n${mail.text}\n`)),
