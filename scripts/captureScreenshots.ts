@@ -1,5 +1,5 @@
 // npm run capture-screenshots -- [name prefix...] [--sizes 360x640,820x1180] [--variants en-light,sv-dark]
-//   [--company empty|minimal|normal|large] [--preview-url http://localhost:8081]
+//   [--company empty|minimal|normal|large] [--preview-url http://localhost:8082]
 import { resolve } from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
 import which from 'which';
@@ -12,6 +12,7 @@ import type { Scenario } from './screenshots/Scenario';
 import { type Service, startService } from './screenshots/startService';
 
 const options = parseCaptureOptions();
+const selectedScenarios = await loadScenarios(options.namePrefixes);
 
 /** Scenarios share a signed-in page until one has run `prepareScreen`, which may leave drafts and sheets behind. */
 async function captureRoleScenarios(browser: Browser, scenarios: Scenario[], urls: ServiceUrls): Promise<void> {
@@ -34,13 +35,9 @@ async function captureRoleScenarios(browser: Browser, scenarios: Scenario[], url
 }
 
 async function captureScenarios(urls: ServiceUrls): Promise<void> {
-  const { namePrefixes } = options;
-  const scenarios = (await loadScenarios()).filter(
-    ({ name }) => namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix)),
-  );
   const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')) });
-  for (const role of new Set(scenarios.map((scenario) => scenario.role))) {
-    const roleScenarios = scenarios.filter((scenario) => scenario.role === role);
+  for (const role of new Set(selectedScenarios.map((scenario) => scenario.role))) {
+    const roleScenarios = selectedScenarios.filter((scenario) => scenario.role === role);
     await captureRoleScenarios(browser, roleScenarios, urls);
   }
   await browser.close();
