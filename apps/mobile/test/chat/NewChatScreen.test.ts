@@ -37,3 +37,13 @@ test('creates a named group with two colleagues', async () => {
 
   expect(await screen.findByText('3 members')).toBeOnTheScreen();
 });
+
+test('names the selected colleagues in the header', async () => {
+  const { admin, foreman, operator } = await createCrew();
+  await launchSignedIn(operator, '/conversations/new');
+
+  await pressButton(admin.name, 'checkbox');
+  await pressButton(foreman.name, 'checkbox');
+
+  expect(await screen.findByText('2 selected: Anna, Karin')).toBeOnTheScreen();
+});

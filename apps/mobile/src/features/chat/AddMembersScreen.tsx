@@ -9,11 +9,13 @@ import { useFinishScreen } from '../../ui/useFinishScreen';
 import { ColleaguePicker } from './ColleaguePicker';
 import { ConversationLoader } from './ConversationLoader';
 import type { ConversationDetails } from './queries';
+import { useSelectionSummary } from './useSelectionSummary';
 
 function AddMembersContent({ details }: { details: ConversationDetails }): ReactNode {
   const { t } = useLingui();
   const finishScreen = useFinishScreen();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const selectionSummary = useSelectionSummary(selectedIds);
   const path = `/conversations/${details.id}/members`;
   const mutation = useServerMutation(
     (api) => api.fetchJson({ method: 'POST', path, body: { user_ids: selectedIds } }, ConversationSchema),
@@ -23,7 +25,7 @@ function AddMembersContent({ details }: { details: ConversationDetails }): React
   return (
     <Screen
       title={t`Add people`}
-      subtitle={details.conversation.name ?? undefined}
+      subtitle={selectionSummary ?? details.conversation.name ?? undefined}
       isScrollable={false}
       footer={
         <>

@@ -18,6 +18,7 @@ import { OutboxBadge } from '../../ui/OutboxBadge';
 import { Text } from '../../ui/Text';
 import { spacing, useColors } from '../../ui/theme';
 import { getConversationTitle } from './getConversationTitle';
+import { getFirstName } from './getFirstName';
 import { isDraftEmpty, useMessageDraft } from './messages/useMessageDraft';
 import type { ConversationSummary } from './queries';
 import { UnreadBadge } from './UnreadBadge';
@@ -47,7 +48,7 @@ function usePreviewText({ summary, lastMessage }: ConversationRowProps): string 
   if (lastMessage.sender_id === currentUser.id) return `${t`You`}: ${content}`;
   const sender = usersById.get(lastMessage.sender_id);
   if (summary.conversation.kind === 'direct' || !sender) return content;
-  return `${sender.is_erased ? sender.name : sender.name.split(' ')[0]}: ${content}`;
+  return `${getFirstName(sender)}: ${content}`;
 }
 
 function MessageTime({ message }: { message: Message }): ReactNode {

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { ColleaguePicker } from './ColleaguePicker';
 import { useDirectConversationId } from './queries';
 import { useCreateConversation } from './useCreateConversation';
+import { useSelectionSummary } from './useSelectionSummary';
 
 export function NewChatScreen(): ReactNode {
   const { t } = useLingui();
@@ -21,6 +22,7 @@ export function NewChatScreen(): ReactNode {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const nameForm = useDraftForm('group-name:new', GroupNameInputSchema, { name: '' });
   const selectedCount = selectedIds.length;
+  const selectionSummary = useSelectionSummary(selectedIds);
   const directConversationId = useDirectConversationId(selectedIds[0]);
 
   function openConversation(conversationId: string): void {
@@ -60,7 +62,7 @@ export function NewChatScreen(): ReactNode {
   return (
     <Screen
       title={t`New chat`}
-      subtitle={selectedCount === 0 ? t`Choose one or more people` : t`${selectedCount} selected`}
+      subtitle={selectionSummary ?? t`Choose one or more people`}
       isScrollable={false}
       footer={renderFooter()}
     >
