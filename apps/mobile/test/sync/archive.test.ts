@@ -82,3 +82,11 @@ test('offers an archived project in the work book export', async () => {
 
   expect(await screen.findByRole('button', { name: project.name })).toBeOnTheScreen();
 });
+
+test("opens an archived project's chat from a link", async () => {
+  const { operator, project } = await createArchivedProject();
+
+  await launchSignedIn(operator, `/projects/${project.id}?tab=chat`);
+
+  expect(await screen.findByText('Write the first one below.')).toBeOnTheScreen();
+});

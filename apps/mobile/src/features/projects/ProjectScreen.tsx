@@ -7,6 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useReferenceData } from '../../session/ReferenceData';
+import { useArchive } from '../../sync/useArchive';
 import { Button } from '../../ui/Button';
 import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Screen } from '../../ui/Screen';
@@ -70,6 +71,7 @@ export function ProjectScreen(): ReactNode {
   const { t } = useLingui();
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const project = useReferenceData().projectsById.get(id);
+  useArchive({ isEnabled: !project });
   if (!project) return <MissingRecordScreen title={t`Project`} />;
   return <ProjectTabs key={id} project={project} tab={PROJECT_TABS.find((name) => name === tab) ?? 'overview'} />;
 }
