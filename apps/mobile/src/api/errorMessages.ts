@@ -17,7 +17,7 @@ const messagesByCode: Record<string, MessageDescriptor> = {
   payload_too_large: msg`This is too large to send.`,
   email_in_use: msg`Another user already has this e-mail address.`,
   email_locked: msg`The e-mail address can't be changed after the person has signed in.`,
-  last_admin: msg`The company needs an admin. Make someone who has signed in an admin first.`,
+  last_admin: msg`The company needs an admin. First give that role to someone who has signed in.`,
   deletion_requested: msg`This person has asked for their data to be deleted, and can't be changed.`,
   invitation_not_pending: msg`This person has already signed in, or is deactivated.`,
   too_many_tokens: msg`The company has too many tracker keys. Revoke one first.`,

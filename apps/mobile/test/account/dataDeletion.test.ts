@@ -91,7 +91,7 @@ test('the last admin is told to appoint another first', async () => {
   await launchSignedIn(await createCompanyAdmin(), '/data-deletion');
 
   expect(
-    await screen.findByText('The company needs an admin. Make someone who has signed in an admin first.'),
+    await screen.findByText('The company needs an admin. First give that role to someone who has signed in.'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
 });

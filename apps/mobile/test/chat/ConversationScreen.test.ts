@@ -11,7 +11,7 @@ import { createPdf } from '../../../server/test/support/uploadAttachment';
 import { chooseFile, chooseSource, takePhoto } from '../support/attachmentInteractions';
 import { launchConversation, submitMessage } from '../support/chatInteractions';
 import { enterText, pressButton } from '../support/interactions';
-import { launchApp } from '../support/launchApp';
+import { launchApp, navigateTo } from '../support/launchApp';
 import { waitForStoredDraft } from '../support/waitForStoredDraft';
 
 /** The list is transparent, and ignores touches, until it has reached its start position. */
@@ -127,6 +127,20 @@ test('leads from a rejected message to the unsent items', async () => {
   await pressButton('Unsent items');
 
   await waitFor(() => expect(screen).toHavePathname('/outbox'));
+});
+
+test('names the file of a message among the unsent items', async () => {
+  const { sender, conversation } = await createDirectConversation();
+  const phone = await launchConversation(sender, conversation);
+  phone.network.setOnline(false);
+  await pressButton('Attach a photo or file');
+  await chooseFile(phone, 'VA-plan rev C.pdf', createPdf());
+  await pressButton(/^Send$/);
+  await screen.findByText('Pending');
+
+  navigateTo('/outbox');
+
+  expect(await screen.findByLabelText(/^Message, VA-plan rev C\.pdf/)).toBeOnTheScreen();
 });
 
 test('names the readers on a tap on "Read by"', async () => {

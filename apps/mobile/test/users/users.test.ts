@@ -32,7 +32,7 @@ test('explains why the last admin cannot be deactivated', async () => {
   await pressButton('Deactivate');
 
   expect(
-    await screen.findByText('The company needs an admin. Make someone who has signed in an admin first.'),
+    await screen.findByText('The company needs an admin. First give that role to someone who has signed in.'),
   ).toBeOnTheScreen();
 });
 

@@ -25,7 +25,7 @@ export function getImportErrorMessage({ reason, value }: ImportError, choiceList
     email_in_use: msg`“${value}” is used in another company.`,
     tracker_in_use: msg`Another machine or vehicle already has this tracker ID.`,
     deletion_requested: msg`This person has asked for their data to be deleted, and can't be changed.`,
-    last_admin: msg`The company needs an admin. Make someone who has signed in an admin first.`,
+    last_admin: msg`The company needs an admin. First give that role to someone who has signed in.`,
   };
   return messagesByReason[reason];
 }

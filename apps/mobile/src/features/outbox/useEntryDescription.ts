@@ -54,8 +54,9 @@ const describers: { [Table in QueuedTable]: (record: LocalRecords[Table], data: 
     href: `/work-lines/${id}`,
   }),
   members: ({ conversation_id }) => ({ title: msg`Read status and mute`, href: `/conversations/${conversation_id}` }),
-  messages: ({ conversation_id, body }) => ({
+  messages: ({ conversation_id, body, attachment }) => ({
     title: msg`Message`,
+    subject: attachment?.file_name,
     text: body,
     href: `/conversations/${conversation_id}`,
   }),
