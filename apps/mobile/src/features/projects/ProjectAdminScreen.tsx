@@ -8,7 +8,6 @@ import { useReferenceData } from '../../session/ReferenceData';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
-import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ImportEmptyState } from '../imports/ImportEmptyState';
@@ -22,7 +21,6 @@ function ProjectAdminRow({ project }: { project: Project }): ReactNode {
     <ListRow
       title={project.name}
       subtitle={project.customer_name}
-      leading={<IconTile icon={HardHat} />}
       trailing={statusLabel && <Badge label={statusLabel} />}
       statusLabel={statusLabel}
       onPress={() => router.navigate(`/administration/projects/${project.id}`)}
