@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describePhoto } from '../../sync/files/LocalFiles';
-import { radius, spacing, useColors } from '../../ui/theme';
+import { radius, spacing, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useConfirmation } from '../../ui/useConfirmation';
 import { PhotoViewer } from './PhotoViewer';
@@ -20,8 +20,8 @@ function RemoveButton({ photoNumber, onRemove }: { photoNumber: number; onRemove
       onPress={() => confirmAction(confirmation, onRemove)}
       style={styles.removeButton}
     >
-      <View style={[styles.removeIcon, { backgroundColor: colors.surface }]}>
-        <X size={18} color={colors.text} />
+      <View style={[styles.removeIcon, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+        <X size={20} color={colors.text} />
       </View>
     </Touchable>
   );
@@ -45,7 +45,7 @@ export function PhotoStrip({ photoIds, onRemove }: PhotoStripProps): ReactNode {
       {photoIds.map((id, index) => {
         const photoNumber = index + 1;
         return (
-          <View key={id}>
+          <View key={id} style={onRemove && styles.removablePhoto}>
             <Thumbnail
               attachmentId={id}
               label={t`Photo ${photoNumber} of ${photoCount}`}
@@ -72,7 +72,15 @@ const styles = StyleSheet.create({
   // Three fit in a card on a 360 dp screen.
   thumbnail: { width: 92, height: 92 },
   removableThumbnail: { width: 102, height: 102 },
-  // Smaller than other targets, so that the middle of the thumbnail still opens the photo.
-  removeButton: { position: 'absolute', right: 0, width: 48, height: 48, alignItems: 'flex-end', padding: spacing.xs },
-  removeIcon: { padding: 6, borderRadius: radius.pill },
+  // The button extends above the thumbnail, so that the thumbnail's middle still opens the photo.
+  removablePhoto: { paddingTop: spacing.md },
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'flex-end',
+  },
+  removeIcon: { padding: spacing.sm, borderWidth: 1, borderRadius: radius.pill },
 });
