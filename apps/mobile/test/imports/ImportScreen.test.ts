@@ -77,6 +77,15 @@ test('offers no import while a row has an error', async () => {
   expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
 });
 
+test('promises no addition while a row has an error', async () => {
+  const phone = await launchSignedIn(await createCompanyAdmin(), ASSET_IMPORT_PATH);
+
+  await chooseFile(phone, ['Namn;Typ', 'Bil 4;Fordon', 'Släp 1;Släp']);
+
+  await screen.findByText('To correct (1)');
+  expect(screen.queryByText(/^Will be added/)).toBeNull();
+});
+
 test('shows a conflict that arose after the preview', async () => {
   const admin = await createCompanyAdmin();
   const phone = await launchSignedIn(admin, ASSET_IMPORT_PATH);

@@ -77,7 +77,7 @@ function PreviewNotices({ kind, result }: ImportPreviewProps): ReactNode {
   );
 }
 
-export function ImportPreview({ kind, result }: ImportPreviewProps): ReactNode {
+function ChangeSections({ kind, result }: ImportPreviewProps): ReactNode {
   const { t } = useLingui();
   const { getColumnName } = useColumnTexts(kind);
   const unchangedCount = result.unchanged_count;
@@ -93,12 +93,6 @@ export function ImportPreview({ kind, result }: ImportPreviewProps): ReactNode {
 
   return (
     <>
-      <PreviewNotices kind={kind} result={result} />
-      <CountedSection title={t`To correct`} totalCount={result.error_count}>
-        {result.errors.map((error) => (
-          <ErrorRow key={`${error.row}:${error.field}`} kind={kind} error={error} />
-        ))}
-      </CountedSection>
       <CountedSection title={t`Will be updated`} totalCount={result.updated_count}>
         {renderChanges('update')}
       </CountedSection>
@@ -110,6 +104,21 @@ export function ImportPreview({ kind, result }: ImportPreviewProps): ReactNode {
           {t`${plural(unchangedCount, { one: '# row is already up to date.', other: '# rows are already up to date.' })}`}
         </Text>
       )}
+    </>
+  );
+}
+
+export function ImportPreview({ kind, result }: ImportPreviewProps): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      <PreviewNotices kind={kind} result={result} />
+      <CountedSection title={t`To correct`} totalCount={result.error_count}>
+        {result.errors.map((error) => (
+          <ErrorRow key={`${error.row}:${error.field}`} kind={kind} error={error} />
+        ))}
+      </CountedSection>
+      {result.error_count === 0 && <ChangeSections kind={kind} result={result} />}
     </>
   );
 }
