@@ -55,6 +55,7 @@ function UserForm({ user }: { user?: User }): ReactNode {
       <ChoiceField
         {...form.bindField('role')}
         label={t`Role`}
+        hint={t`A foreman plans the work. An admin also manages people, machines and projects.`}
         choices={ROLES.map((role) => ({ value: role, label: t(roleLabels[role]) }))}
       />
       {!isAccepted && <ChoiceField {...form.bindField('language')} label={t`Language`} choices={languageChoices} />}
