@@ -130,7 +130,7 @@ test.each([
   expect(await waitForDeliveredPhotos(app)).toEqual([[photo.toString('base64')]]);
 });
 
-test('gives up a stalled chunk and sends it again', async () => {
+test('aborts a stalled chunk and sends it again', async () => {
   const app = await startOperatorApp();
   app.phone.network.interceptRequests(/^PATCH/, createPendingResponse, 1);
   await queueDeviation(app, [await pickFile(app)]);

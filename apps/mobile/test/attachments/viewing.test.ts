@@ -5,6 +5,7 @@ import { createAsset, createCompanyAdmin } from '../../../server/test/support/fi
 import { reportDeviation } from '../../../server/test/support/reportDeviation';
 import { fetchBody } from '../../../server/test/support/requests';
 import { createJpeg, createPdf, uploadAttachment } from '../../../server/test/support/uploadAttachment';
+import { chooseFile } from '../support/attachmentInteractions';
 import { pressButton } from '../support/interactions';
 import { launchSignedIn, navigateTo } from '../support/launchApp';
 
@@ -94,4 +95,16 @@ test('hands a drawing to another app under its own name', async () => {
   await waitFor(() => {
     expect(phone.fileSharer.sharedFiles).toEqual([{ fileName: 'VA-plan åäö 50%.dwg', mime: 'image/vnd.dwg', content }]);
   });
+});
+
+test('deletes the file of a document that was added and removed on this phone', async () => {
+  const admin = await createCompanyAdmin();
+  const phone = await launchSignedIn(admin, `/fleet/${(await createAsset(admin)).id}`);
+  await pressButton('Add document');
+  await chooseFile(phone, 'Certificate.pdf', createPdf());
+  await waitFor(() => expect(phone.dialogs.toasts).toHaveLength(1));
+
+  await pressButton('Remove Certificate.pdf');
+
+  await waitFor(() => expect(phone.fileStorage.listPaths()).toEqual([]));
 });

@@ -1,10 +1,9 @@
+import { DAY_MS } from '@groundworks/domain/common/dates';
 import { expect, test } from 'vitest';
 import { deleteExpiredCredentialsTask } from '../../src/features/auth/deleteExpiredCredentials';
 import { createCompanyAdmin, startUserSession } from '../support/fixtures';
 import { anonymous, createRefusal, fetchBody, sendRequest } from '../support/requests';
 import { clock, server } from '../support/testServer';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 function refreshTokens(refreshToken) {
   return sendRequest(anonymous, 'POST', '/auth/refresh', { refresh_token: refreshToken });

@@ -25,6 +25,7 @@ export async function countAttempts(database: Database, now: Date, limit: RateLi
 /** Counts the attempts, and answers 429 past the limit. */
 export async function enforceRateLimit(database: Database, now: Date, limit: RateLimit, addedCount = 1): Promise<void> {
   const retryAfterSeconds = await countAttempts(database, now, limit, addedCount);
-  if (retryAfterSeconds > 0)
+  if (retryAfterSeconds > 0) {
     throw new RateLimitError(`${limit.maxAttemptCount} ${limit.description}`, retryAfterSeconds);
+  }
 }

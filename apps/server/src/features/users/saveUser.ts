@@ -1,3 +1,4 @@
+import { canAdministerCompany } from '@groundworks/domain/users/canAdministerCompany';
 import type { UserInput } from '@groundworks/domain/users/schemas';
 import { getUpdatedAt, isStaleWrite } from '../../database/conflicts';
 import type { ActorScope, TenantScope } from '../../database/transactions';
@@ -59,8 +60,7 @@ async function updateUser(scope: ActorScope, storedUser: UserRow, input: UserInp
     updated_at: getUpdatedAt(input, storedUser, scope.now),
   });
 
-  if (storedUser.role === 'admin' && (user.role !== 'admin' || !user.is_active))
-    await assertOtherAdminExists(scope, id);
+  if (canAdministerCompany(storedUser) && !canAdministerCompany(user)) await assertOtherAdminExists(scope, id);
   if (!user.is_active) await revokeUserTokens(scope, id);
   else if (user.role !== storedUser.role) await disconnectUser(scope, id);
   if (user.is_active && !isAccepted && (isEmailChanged || !storedUser.is_active)) {
