@@ -1,4 +1,5 @@
-// Lets one ingest transaction store the positions of several companies.
+// Lets one ingest transaction store the positions of several companies. The single-company overloads of
+// store_positions and request_trip_detection are not dropped, because old processes keep serving during an upgrade.
 export const shareIngestCommitsSql = `
 -- For the tables that ingest uses, app.company_id may be a comma-separated list. Every other policy fails on a list.
 DO $$ DECLARE table_name text; BEGIN
@@ -10,8 +11,6 @@ DO $$ DECLARE table_name text; BEGIN
       )$policy$, table_name);
   END LOOP;
 END $$;
-
-DROP FUNCTION store_positions, request_trip_detection;
 
 -- asset_id is null when no active asset has the tracker.
 CREATE TYPE ingest_tracker AS (company_id uuid, tracker_id text, asset_id uuid, is_vehicle boolean);
