@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createCrew, createProject, createWorkDay, getDate } from '../../../server/test/support/fixtures';
 import { createDiaryEntry, fetchDiaryEntries } from '../../../server/test/support/siteFixtures';
@@ -88,6 +88,28 @@ test('keeps typed text after leaving the screen', async () => {
   await pressButton('New diary entry');
 
   expect(await screen.findByDisplayValue('Laid pipe.')).toBeOnTheScreen();
+});
+
+test('leaves no draft when the keyboard commits an autocorrection after the save', async () => {
+  const { phone } = await openDiary();
+  await startEntry();
+  // The toast is shown after the draft is deleted, and before the form unmounts.
+  jest.spyOn(phone.dialogs, 'showToast').mockImplementation(() => {
+    fireEvent.changeText(screen.getByLabelText('What was done?'), 'Laid pipes.');
+  });
+
+  await pressButton('Save');
+  await pressButton('New diary entry');
+
+  expect(await screen.findByLabelText('What was done?')).toHaveDisplayValue('');
+});
+
+test('says that the diary is empty when the server has no older entries', async () => {
+  await openDiary();
+
+  await pressButton('Show older');
+
+  expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
 });
 
 test("lets a foreman delete an operator's entry", async () => {

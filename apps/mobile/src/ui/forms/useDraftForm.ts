@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import * as v from 'valibot';
 import { useSession } from '../../session/SessionContext';
@@ -9,7 +9,7 @@ const StoredFieldsSchema = v.optional(v.record(v.string(), v.unknown()));
 export interface DraftForm<Input extends FieldValues, Output> extends ValidatedForm<Input, Output> {
   /** True when the form opened with input from an earlier visit. */
   isDraftRestored: boolean;
-  /** Call it after a successful submit. */
+  /** Call it after a successful submit. Later input, such as an autocorrection as the keyboard closes, is not stored. */
   deleteDraft: () => void;
   /** Deletes the draft and returns to the default values. */
   discardDraft: () => void;
@@ -25,6 +25,7 @@ export function useDraftForm<Input extends FieldValues, Output>(
   const [restoredFields, setRestoredFields] = useState(() => v.parse(StoredFieldsSchema, drafts.getDraft(draftKey)));
   const form = useValidatedForm(schema, { ...defaultValues, ...restoredFields });
   const { subscribe, reset } = form.controller;
+  const isFinished = useRef(false);
 
   // Only edited fields are stored, so an old draft doesn't undo a colleague's change to another field.
   useEffect(
@@ -33,7 +34,7 @@ export function useDraftForm<Input extends FieldValues, Output>(
         formState: { values: true },
         callback({ name, values }) {
           const field = name?.split('.')[0];
-          if (field === undefined) return;
+          if (field === undefined || isFinished.current) return;
           const value: unknown = values[field];
           drafts.saveDraft(draftKey, { ...v.parse(StoredFieldsSchema, drafts.getDraft(draftKey)), [field]: value });
         },
@@ -44,7 +45,10 @@ export function useDraftForm<Input extends FieldValues, Output>(
   return {
     ...form,
     isDraftRestored: restoredFields !== undefined,
-    deleteDraft: () => drafts.deleteDraft(draftKey),
+    deleteDraft(): void {
+      isFinished.current = true;
+      drafts.deleteDraft(draftKey);
+    },
     discardDraft(): void {
       reset(defaultValues);
       setRestoredFields(undefined);
