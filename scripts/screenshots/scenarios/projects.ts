@@ -1,4 +1,4 @@
-import type { Route } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 import { demoProjects } from '../../../apps/server/dev/demo/demoRecords';
 import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../Scenario';
@@ -13,6 +13,14 @@ async function markSendsFailed(route: Route): Promise<void> {
     .replaceAll('"status":"sent"', '"status":"failed"')
     .replaceAll('"failure_reason":null', '"failure_reason":"recipient_rejected"');
   await route.fulfill({ response, body });
+}
+
+async function openPdf(page: Page, buttonName: string | RegExp): Promise<void> {
+  const response = page.waitForResponse((candidate) => candidate.headers()['content-type'] === 'application/pdf');
+  await pressButtons(page, buttonName);
+  await response;
+  // The browser's PDF viewer gives no signal when it has drawn the pages.
+  await page.waitForTimeout(3000);
 }
 
 export const scenarios: Scenario[] = [
@@ -53,15 +61,15 @@ export const scenarios: Scenario[] = [
     name: 'site-report-preview',
     role: 'foreman',
     path: `/send-report?${projectQuery}`,
-    async prepareScreen(page) {
-      const response = page.waitForResponse((candidate) => candidate.headers()['content-type'] === 'application/pdf');
-      await pressButtons(page, 'Preview');
-      await response;
-      // The browser's PDF viewer gives no signal when it has drawn the pages.
-      await page.waitForTimeout(3000);
-    },
+    prepareScreen: (page) => openPdf(page, 'Preview'),
   },
   { name: 'site-report-sends', role: 'foreman', path: `/report-sends?${projectQuery}` },
+  {
+    name: 'site-report-sent',
+    role: 'foreman',
+    path: `/report-sends?${projectQuery}`,
+    prepareScreen: (page) => openPdf(page, /, Sent$/),
+  },
   {
     name: 'site-report-failed',
     role: 'foreman',

@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../ui/EmptyState';
 import { spacing } from '../../ui/theme';
+import { EmptyHistoryState } from '../projects/EmptyHistoryState';
 import { ProjectDayList } from '../projects/ProjectDayList';
 import { useProjectDays } from '../projects/useProjectDays';
 import { DiaryEntryCard } from './DiaryEntryCard';
@@ -23,9 +23,9 @@ export function DiaryTab({ projectId }: { projectId: string }): ReactNode {
         </View>
       )}
       emptyState={
-        <EmptyState
+        <EmptyHistoryState
+          olderRecords={olderRecords}
           icon={NotebookPen}
-          title={t`Nothing in the last two weeks`}
           message={t`Write a sentence about each day's work, and add photos.`}
         />
       }

@@ -10,7 +10,8 @@ export function ProjectStatusButton({ project }: { project: Project }): ReactNod
   const { t } = useLingui();
   const confirmAction = useConfirmation();
   const finishScreen = useFinishScreen();
-  const mutation = useSaveMutation<ProjectInput>('projects', project, () => finishScreen(t`Saved`));
+  const closeMutation = useSaveMutation<ProjectInput>('projects', project, () => finishScreen(t`Project closed`));
+  const reopenMutation = useSaveMutation<ProjectInput>('projects', project, () => finishScreen(t`Project reopened`));
   const projectName = project.name;
 
   function confirmClosing(): void {
@@ -21,21 +22,26 @@ export function ProjectStatusButton({ project }: { project: Project }): ReactNod
         confirmLabel: t`Close project`,
         isDestructive: true,
       },
-      () => mutation.mutate({ ...project, status: 'closed' }),
+      () => closeMutation.mutate({ ...project, status: 'closed' }),
     );
   }
 
   if (project.status === 'active') {
     return (
-      <OnlineSubmitButton variant="destructive" label={t`Close project`} mutation={mutation} onPress={confirmClosing} />
+      <OnlineSubmitButton
+        variant="destructive"
+        label={t`Close project`}
+        mutation={closeMutation}
+        onPress={confirmClosing}
+      />
     );
   }
   return (
     <OnlineSubmitButton
       variant="secondary"
       label={t`Reopen project`}
-      mutation={mutation}
-      onPress={() => mutation.mutate({ ...project, status: 'active' })}
+      mutation={reopenMutation}
+      onPress={() => reopenMutation.mutate({ ...project, status: 'active' })}
     />
   );
 }

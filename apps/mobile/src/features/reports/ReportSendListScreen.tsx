@@ -8,11 +8,11 @@ import type { ReactNode } from 'react';
 import { useCurrentTime } from '../../session/useCurrentTime';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
-import { EmptyState } from '../../ui/EmptyState';
 import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { Screen } from '../../ui/Screen';
 import { ShowOlderButton } from '../../ui/ShowOlderButton';
 import { useOlderRecords } from '../../ui/useOlderRecords';
+import { EmptyHistoryState } from '../projects/EmptyHistoryState';
 import { useProjectParameter } from '../projects/useProjectParameter';
 import { useReportSends } from './queries';
 import { ReportSendRow } from './ReportSendRow';
@@ -29,9 +29,9 @@ function ReportSendList({ project }: { project: Project }): ReactNode {
       renderItem={(send) => <ReportSendRow send={send} now={now} />}
       footer={<ShowOlderButton olderRecords={olderRecords} />}
       emptyState={
-        <EmptyState
+        <EmptyHistoryState
+          olderRecords={olderRecords}
           icon={FileText}
-          title={t`Nothing in the last two weeks`}
           message={t`Each report that you send is kept here.`}
         />
       }

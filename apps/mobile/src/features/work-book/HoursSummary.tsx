@@ -42,7 +42,7 @@ export function HoursSummary({ projectId }: { projectId: string }): ReactNode {
         <View style={styles.figures}>
           {figures.map(({ label, text }) => (
             <View key={label}>
-              <Text variant="title">{text}</Text>
+              <Text variant="heading">{text}</Text>
               <Text variant="detail" color="textMuted">
                 {label}
               </Text>
@@ -56,6 +56,6 @@ export function HoursSummary({ projectId }: { projectId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
 });

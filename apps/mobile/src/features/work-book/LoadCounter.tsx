@@ -37,7 +37,7 @@ function LoadControls({ projectId, work }: { projectId: string; work: RecentWork
         isLabelHidden
         label={t`Material of the loads`}
         valueText={material ?? undefined}
-        placeholder={t`Choose material`}
+        placeholder={t`What are you hauling?`}
         icon={ChevronDown}
         onPress={() => setIsChoosingMaterial(true)}
         action={

@@ -11,6 +11,7 @@ import { OnlineSubmitButton } from '../../ui/forms/SubmitButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useShareServerFile } from '../attachments/useShareServerFile';
+import { useAllProjects } from '../projects/useAllProjects';
 import { useProjectParameter } from '../projects/useProjectParameter';
 import { PeriodFields } from '../reports/PeriodFields';
 import { UnsentRecordsNotice } from '../reports/UnsentRecordsNotice';
@@ -18,7 +19,8 @@ import { UnsentRecordsNotice } from '../reports/UnsentRecordsNotice';
 export function WorkBookExportScreen(): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
-  const { company, projects, projectsById } = useReferenceData();
+  const { company, projectsById } = useReferenceData();
+  const projects = useAllProjects();
   const today = useToday();
   const initialProject = useProjectParameter();
   const [projectId, setProjectId] = useState(initialProject?.id ?? null);

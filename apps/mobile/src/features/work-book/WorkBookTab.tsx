@@ -10,8 +10,8 @@ import { useReferenceData } from '../../session/ReferenceData';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { CardRow } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
+import { EmptyHistoryState } from '../projects/EmptyHistoryState';
 import { ProjectDayList } from '../projects/ProjectDayList';
 import { useProjectDays } from '../projects/useProjectDays';
 import { HoursSummary } from './HoursSummary';
@@ -67,9 +67,9 @@ export function WorkBookTab({ projectId, canAddLines }: { projectId: string; can
         </>
       }
       emptyState={
-        <EmptyState
+        <EmptyHistoryState
+          olderRecords={olderRecords}
           icon={Timer}
-          title={t`Nothing in the last two weeks`}
           message={t`Hours, materials and loads show here, day by day.`}
         />
       }
