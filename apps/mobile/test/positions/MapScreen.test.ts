@@ -94,6 +94,27 @@ test('uses a plain background from a style error until the next sync', async () 
   await waitFor(() => expect(getMapProps().styleUrl).toBe(STYLE_URL));
 });
 
+test('fits the fleet again when the size of the map changes', async () => {
+  await launchSignedIn(await createVanAndLoader(59.5), '/map');
+  await screen.findByText('Loader 1');
+  const initialZoom = getMapProps().camera.zoom;
+
+  fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { width: 800, height: 300 } } });
+
+  expect(getMapProps().camera.zoom).toBeLessThan(initialZoom);
+});
+
+test('shows the whole fleet again after the map was moved', async () => {
+  await launchSignedIn(await createVanAndLoader(59.5), '/map');
+  await screen.findByText('Loader 1');
+  const initialCamera = getMapProps().camera;
+  fireEvent(screen.getByTestId('map'), 'cameraChange', { center: { lat: 57, lon: 12 }, zoom: 14 });
+
+  await pressButton('Show the whole fleet');
+
+  expect(getMapProps().camera).toEqual(initialCamera);
+});
+
 test('a cluster zooms in until its markers separate', async () => {
   await launchSignedIn(await createVanAndLoader(59.35), '/map');
   await screen.findByText('Loader 1');

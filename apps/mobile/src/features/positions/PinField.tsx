@@ -18,10 +18,12 @@ import { RadiusStepper } from './pin/RadiusStepper';
 interface PinFieldProps extends FieldProps {
   value: Pin | null | undefined;
   onChange: (pin: Pin | null) => void;
+  /** A required pin can be moved, but not removed. */
+  isRequired?: boolean;
 }
 
 /** Sets a point and its radius, on the map or from the phone's location. */
-export function PinField({ value = null, onChange, ...field }: PinFieldProps): ReactNode {
+export function PinField({ value = null, onChange, isRequired, ...field }: PinFieldProps): ReactNode {
   const { t } = useLingui();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -48,7 +50,7 @@ export function PinField({ value = null, onChange, ...field }: PinFieldProps): R
         )}
         <ButtonRow>
           <Button icon={MapPin} label={value ? t`Move pin` : t`Choose on map`} onPress={openPicker} />
-          {value && <Button icon={MapPinOff} label={t`Remove pin`} onPress={() => onChange(null)} />}
+          {value && !isRequired && <Button icon={MapPinOff} label={t`Remove pin`} onPress={() => onChange(null)} />}
         </ButtonRow>
         <MyLocationButton
           onLocate={(location) => onChange(createPin(location, value?.radius_m ?? DEFAULT_RADIUS_METERS))}

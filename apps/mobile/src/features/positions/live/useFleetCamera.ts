@@ -1,3 +1,4 @@
+import type { Coordinates } from '@groundworks/domain/positions/schemas';
 import { useState } from 'react';
 import type { MapCamera } from '../../../ports/MapView';
 import { useReferenceData } from '../../../session/ReferenceData';
@@ -17,25 +18,32 @@ interface FleetCamera {
 /** Starts on the company's sites, and fits the fleet when its first positions arrive. */
 export function useFleetCamera(items: LocatedFleetItem[], mapSize: Size): FleetCamera {
   const { projects } = useReferenceData();
-  const [fixedCamera, setFixedCamera] = useState<MapCamera | null>(null);
+  // Later positions don't move the camera, but a change of the map's size does.
+  const [fittedPositions, setFittedPositions] = useState<Coordinates[]>([]);
+  const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
   const [target, setTarget] = useState<{ assetId: string; zoom: number } | null>(null);
+  const positions = items.map((item) => item.position);
+  if (fittedPositions.length === 0 && positions.length > 0) setFittedPositions(positions);
 
-  function getFleetCamera(): MapCamera {
-    return fitCamera(items.length > 0 ? items.map((item) => item.position) : getActiveSitePins(projects), mapSize);
+  function getCamera(): MapCamera {
+    const targetItem = target && items.find((item) => item.id === target.assetId);
+    if (targetItem) return { center: targetItem.position, zoom: target.zoom };
+    if (movedCamera) return movedCamera;
+    return fitCamera(fittedPositions.length > 0 ? fittedPositions : getActiveSitePins(projects), mapSize);
   }
-  function moveCamera(nextCamera: MapCamera): void {
-    setFixedCamera(nextCamera);
-    setTarget(null);
-  }
 
-  if (!fixedCamera && items.length > 0) setFixedCamera(getFleetCamera());
-  const targetItem = target && items.find((item) => item.id === target.assetId);
-  const camera = targetItem ? { center: targetItem.position, zoom: target.zoom } : (fixedCamera ?? getFleetCamera());
-
+  const camera = getCamera();
   return {
     camera,
-    moveCamera,
+    moveCamera(nextCamera): void {
+      setMovedCamera(nextCamera);
+      setTarget(null);
+    },
     followAsset: (assetId, minimumZoom) => setTarget({ assetId, zoom: Math.max(camera.zoom, minimumZoom) }),
-    fitFleet: () => moveCamera(getFleetCamera()),
+    fitFleet(): void {
+      setFittedPositions(positions);
+      setMovedCamera(null);
+      setTarget(null);
+    },
   };
 }

@@ -86,7 +86,7 @@ export function KnownPlaceForm({ draftId, initialValues, place }: KnownPlaceForm
     >
       <DraftNotice form={form} />
       <TextField {...form.bindField('name')} label={t`Name`} />
-      <PinField {...form.bindField('pin', t`Choose where the place is.`)} label={t`Location`} />
+      <PinField {...form.bindField('pin', t`Choose where the place is.`)} label={t`Location`} isRequired />
       {place && <DeletePlaceButton place={place} onDeleted={() => closeForm(t`Place deleted`)} />}
     </Screen>
   );
