@@ -9,7 +9,10 @@ import { selectVisibleTrips } from './queries';
 export const tripSyncSource: SyncSource<Trip> = {
   selectVisible: selectVisibleTrips,
   redactRecord: redactTrip,
-  getInitialFilter: (windowStartDate) => sql`(state = 'unconfirmed' OR date >= ${windowStartDate})`,
+  // Under row-level security the planner has no statistics for an enum, so a plain OR on state reads the whole history.
+  getInitialFilter: (windowStartDate, { companyId }) => sql`(date >= ${windowStartDate} OR id = ANY(ARRAY(
+    SELECT id FROM trips WHERE company_id = ${companyId} AND state = 'unconfirmed'
+  )))`,
 };
 
 export const odometerReadingSyncSource: SyncSource<OdometerReading> = {
