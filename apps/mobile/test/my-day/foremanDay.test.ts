@@ -61,7 +61,7 @@ test("removes the day's checks once all have passed", async () => {
 test("leads a foreman without a job to the crew's plan for today", async () => {
   await launchSignedIn((await createWorkDay()).foreman);
 
-  await pressButton("Show today's plan");
+  await pressButton("Show the crew's jobs");
 
   expect(await screen.findByLabelText('Erik Operator, 07:00–16:00 · Excavator 22 t, Published')).toBeOnTheScreen();
 });

@@ -7,7 +7,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../session/useCurrentTime';
 import { Notice } from '../../ui/Notice';
 import { OpenDeviationsNotice } from '../deviations/OpenDeviationsNotice';
-import { OutOfServiceBanner } from './OutOfServiceBanner';
 
 function InspectionNotice({ asset }: { asset: Asset }): ReactNode {
   const { t } = useLingui();
@@ -19,11 +18,10 @@ function InspectionNotice({ asset }: { asset: Asset }): ReactNode {
   return <Notice icon={CalendarX} message={t`Inspection overdue since ${dueDate}`} />;
 }
 
-/** What someone must know before starting `asset`. Renders nothing when all is well. */
+/** An overdue inspection and the open deviations. Renders nothing when `asset` has neither. */
 export function AssetWarnings({ asset }: { asset: Asset }): ReactNode {
   return (
     <>
-      <OutOfServiceBanner asset={asset} />
       <InspectionNotice asset={asset} />
       <OpenDeviationsNotice key={asset.id} assetId={asset.id} />
     </>

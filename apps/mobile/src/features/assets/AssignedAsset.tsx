@@ -36,5 +36,5 @@ export function AssignedAsset({ asset }: { asset: Asset }): ReactNode {
 const styles = StyleSheet.create({
   // The target extends into the card's gaps.
   link: { minHeight: TOUCH_TARGET_SIZE, marginVertical: -spacing.sm, flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: spacing.md },
 });

@@ -17,6 +17,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { AssetWarnings } from '../assets/AssetWarnings';
+import { OutOfServiceBanner } from '../assets/OutOfServiceBanner';
 import { CheckItemCard } from './CheckItemCard';
 import { CheckProgressBar, CheckProgressCount } from './CheckProgressBar';
 import { useUserCheck } from './queries';
@@ -86,6 +87,7 @@ function CheckForm({ asset, items }: { asset: Asset; items: ChecklistItem[] }): 
         />
       }
     >
+      <OutOfServiceBanner asset={asset} />
       <AssetWarnings asset={asset} />
       {mutation.isIdle && <AlreadyCheckedNotice assetId={asset.id} />}
       {items.map((item, index) => (

@@ -1,7 +1,9 @@
 import type { Job } from '@groundworks/domain/planning/schemas';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReferenceData } from '../../session/ReferenceData';
+import { useToday } from '../../session/useCurrentTime';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { spacing } from '../../ui/theme';
@@ -12,6 +14,8 @@ import { DirectionsButton } from '../positions/DirectionsButton';
 import { SiteMapPreview } from '../positions/SiteMapPreview';
 
 export function JobCard({ job }: { job: Job }): ReactNode {
+  const { t } = useLingui();
+  const isFromLastNight = job.date < useToday();
   const project = useReferenceData().projectsById.get(job.project_id);
   if (!project) return null;
 
@@ -20,7 +24,11 @@ export function JobCard({ job }: { job: Job }): ReactNode {
     <Card style={styles.card}>
       <SiteMapPreview project={project} />
       <View style={styles.details}>
-        <JobDetails job={job} renderAsset={(asset) => <AssignedAsset asset={asset} />} />
+        <JobDetails
+          job={job}
+          dayName={isFromLastNight ? t`Yesterday` : undefined}
+          renderAsset={(asset) => <AssignedAsset asset={asset} />}
+        />
         <ButtonRow>
           {hasSite && <DirectionsButton project={project} />}
           <ProjectChatButton projectId={project.id} />

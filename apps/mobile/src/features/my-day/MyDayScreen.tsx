@@ -11,6 +11,7 @@ import { LinkRow } from '../../ui/LinkRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { spacing } from '../../ui/theme';
+import { OutOfServiceBanner } from '../assets/OutOfServiceBanner';
 import { ReportDeviationButton } from '../deviations/ReportDeviationButton';
 import { UpcomingJobsSection } from '../planning/UpcomingJobsSection';
 import { GettingStartedSection } from './GettingStartedSection';
@@ -20,6 +21,21 @@ import { OfficeCard } from './OfficeCard';
 import { TodoCountButton } from './TodoCountButton';
 import { TodoRow } from './TodoRow';
 import { type MyDay, useMyDay } from './useMyDay';
+
+function PreStartAlerts({ assignedAssets, checkTodos }: MyDay): ReactNode {
+  return (
+    <>
+      {assignedAssets.map((asset) => (
+        <OutOfServiceBanner key={asset.id} asset={asset} />
+      ))}
+      {checkTodos.map((todo) => (
+        <RowGroup key={todo.id}>
+          <TodoRow todo={todo} />
+        </RowGroup>
+      ))}
+    </>
+  );
+}
 
 function TodoSection({ deviationTodos, reportingTodos }: MyDay): ReactNode {
   const { t } = useLingui();
@@ -37,7 +53,7 @@ function TodoSection({ deviationTodos, reportingTodos }: MyDay): ReactNode {
   );
 }
 
-/** A job's card can fill a small screen, so a missing check stands above it, and the header counts the other to-dos. */
+/** A job's card can fill a small screen, so the alerts stand above it, and the header counts the to-dos below it. */
 export function MyDayScreen(): ReactNode {
   const { t } = useLingui();
   const { formatDatePattern } = useFormatters();
@@ -63,11 +79,7 @@ export function MyDayScreen(): ReactNode {
       scrollViewRef={scrollViewRef}
       footer={<ReportDeviationButton variant="primary" />}
     >
-      {day?.checkTodos.map((todo) => (
-        <RowGroup key={todo.id}>
-          <TodoRow todo={todo} />
-        </RowGroup>
-      ))}
+      {day && <PreStartAlerts {...day} />}
       {hasRole(currentUser, 'admin') && <GettingStartedSection />}
       {hasRole(currentUser, 'foreman') && <OfficeCard />}
       {day?.jobs.map((job) => (

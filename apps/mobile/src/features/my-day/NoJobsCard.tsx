@@ -1,14 +1,13 @@
 import { hasRole } from '@groundworks/domain/users/hasRole';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactNode } from 'react';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useToday } from '../../session/useCurrentTime';
 import { useSyncStatus } from '../../sync/useSyncStatus';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Card, RowGroup } from '../../ui/Card';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { LinkRow } from '../../ui/LinkRow';
 
 export function NoJobsCard(): ReactNode {
   const { t } = useLingui();
@@ -17,15 +16,18 @@ export function NoJobsCard(): ReactNode {
   const hasSynced = useSyncStatus((status) => status.lastSyncedAt !== null);
   if (!hasSynced) return <LoadingState message={t`Getting your day…`} />;
 
+  const title = t`No work planned today.`;
+  // A day without a job of one's own is a foreman's normal day.
+  if (isForeman) {
+    return (
+      <RowGroup>
+        <LinkRow href={`/plan?date=${today}`} icon={Coffee} title={title} subtitle={t`Show the crew's jobs`} />
+      </RowGroup>
+    );
+  }
   return (
     <Card>
-      <EmptyState
-        icon={Coffee}
-        title={t`No work planned today.`}
-        message={isForeman ? t`Only your own jobs show here.` : t`Your jobs show here when the plan is published.`}
-      >
-        {isForeman && <Button label={t`Show today's plan`} onPress={() => router.navigate(`/plan?date=${today}`)} />}
-      </EmptyState>
+      <EmptyState icon={Coffee} title={title} message={t`Your jobs show here when the plan is published.`} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import type { Asset } from '@groundworks/domain/assets/schemas';
 import { getLocalTime, MINUTE_MS } from '@groundworks/domain/common/dates';
 import { getCurrentJobs } from '@groundworks/domain/my-day/getCurrentJobs';
 import { getTodos, type Todo } from '@groundworks/domain/my-day/getTodos';
@@ -10,6 +11,7 @@ import { useDayRecords } from './queries';
 
 export interface MyDay {
   jobs: Job[];
+  assignedAssets: Asset[];
   /** Due before the work starts. */
   checkTodos: Todo[];
   deviationTodos: DeviationTodo[];
@@ -31,6 +33,7 @@ export function useMyDay(): MyDay | undefined {
   const todos = getTodos({ ...records, jobs }, assets, earlierJobs);
   return {
     jobs,
+    assignedAssets: assets.filter((asset) => jobs.some((job) => job.asset_id === asset.id)),
     checkTodos: todos.filter((todo) => todo.kind === 'check_missing'),
     deviationTodos,
     reportingTodos: todos.filter((todo) => todo.kind !== 'check_missing'),

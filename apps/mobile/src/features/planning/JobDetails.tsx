@@ -12,6 +12,8 @@ import { UtilityMarkingNotice } from '../projects/UtilityMarkingNotice';
 
 interface JobDetailsProps {
   job: Job;
+  /** Shown before the hours. */
+  dayName?: string;
   renderAsset?: (asset: Asset) => ReactNode;
 }
 
@@ -20,7 +22,7 @@ function renderAssetName(asset: Asset): ReactNode {
 }
 
 /** What a person needs to know about their job, as the content of a card. */
-export function JobDetails({ job, renderAsset = renderAssetName }: JobDetailsProps): ReactNode {
+export function JobDetails({ job, dayName, renderAsset = renderAssetName }: JobDetailsProps): ReactNode {
   const { projectsById, assetsById } = useReferenceData();
   const project = projectsById.get(job.project_id);
   const asset = assetsById.get(job.asset_id);
@@ -30,7 +32,7 @@ export function JobDetails({ job, renderAsset = renderAssetName }: JobDetailsPro
     <>
       <View>
         <Text variant="detail" color="textMuted">
-          {formatShiftTimes(job)}
+          {[dayName, formatShiftTimes(job)].filter(Boolean).join(' ')}
         </Text>
         <Text variant="title">{project.name}</Text>
         {project.site_address !== '' && (
