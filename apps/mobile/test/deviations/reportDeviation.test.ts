@@ -79,7 +79,7 @@ test('reports once on a double tap', async () => {
   fireEvent.press(sendButton);
   fireEvent.press(sendButton);
 
-  await screen.findByLabelText(/Unmarked cable, Medium, Open$/);
+  await screen.findByLabelText(/^Unmarked cable, .*, Medium, Open$/);
   expect(screen.getAllByText('Unmarked cable').length).toBe(1);
   expect(await fetchDeviations(foreman)).toHaveLength(1);
 });

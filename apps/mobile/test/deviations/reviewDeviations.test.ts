@@ -77,7 +77,7 @@ test('shows the reporter who changed the status, and why', async () => {
   await changeDeviationStatus(foreman, id, 'in_progress', 'Glass ordered');
 
   expect(await screen.findByText('Glass ordered')).toBeOnTheScreen();
-  expect(screen.getByText(/^Karin Foreman · /)).toBeOnTheScreen();
+  expect(screen.getByText(/ · Karin Foreman$/)).toBeOnTheScreen();
 });
 
 test("offers an operator no action on a colleague's deviation", async () => {

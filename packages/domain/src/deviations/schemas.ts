@@ -11,7 +11,7 @@ import {
   TimestampSchema,
 } from '../common/fields';
 
-export const DEVIATION_CATEGORIES = ['damage', 'safety', 'environment', 'delay', 'other'] as const;
+export const DEVIATION_CATEGORIES = ['damage', 'safety', 'delay', 'environment', 'other'] as const;
 const DeviationCategorySchema = v.picklist(DEVIATION_CATEGORIES);
 export type DeviationCategory = v.InferOutput<typeof DeviationCategorySchema>;
 

@@ -21,18 +21,24 @@ export function DeviationRow({ deviation }: { deviation: Deviation }): ReactNode
   const severity = severityLabels[deviation.severity];
   const subject = assetsById.get(deviation.asset_id) ?? projectsById.get(deviation.project_id);
   const reporter = usersById.get(deviation.reporter_id);
-  const excerpt = getDeviationExcerpt(deviation.text);
+  const detailLines = [
+    subject ? `${t(category.message)} · ${subject.name}` : t(category.message),
+    `${formatTimestamp(deviation.created_at)} · ${reporter?.name ?? ''}`,
+  ];
   const status = isUnsent ? t`Not sent` : t(statusLabels[deviation.status].message);
 
   return (
     <ListRow
-      title={subject ? `${t(category.message)} · ${subject.name}` : t(category.message)}
-      subtitle={`${formatTimestamp(deviation.created_at)} · ${reporter?.name ?? ''}`}
+      title={getDeviationExcerpt(deviation.text)}
       leading={<IconTile icon={category.icon} tone={deviation.status === 'closed' ? 'neutral' : severity.tone} />}
-      statusLabel={[excerpt, t(severity.message), status].join(', ')}
+      statusLabel={[...detailLines, t(severity.message), status].join(', ')}
       onPress={() => router.navigate(`/deviations/${deviation.id}`)}
     >
-      <Text numberOfLines={2}>{excerpt}</Text>
+      {detailLines.map((line) => (
+        <Text key={line} variant="detail" color="textMuted" numberOfLines={1}>
+          {line}
+        </Text>
+      ))}
       <DeviationBadges deviation={deviation} />
     </ListRow>
   );

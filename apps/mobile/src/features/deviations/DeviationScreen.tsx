@@ -6,6 +6,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useRecord } from '../../database/useRecords';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useReferenceData } from '../../session/ReferenceData';
 import { useOutboxEntry } from '../../sync/OutboxEntriesContext';
 import { Button } from '../../ui/Button';
@@ -78,7 +79,8 @@ function DeviationDetails({ deviation }: { deviation: Deviation }): ReactNode {
 export function DeviationScreen(): ReactNode {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { currentUser } = useReferenceData();
+  const { currentUser, usersById } = useReferenceData();
+  const { formatTimestamp } = useFormatters();
   const deviation = useRecord('deviations', id);
   const isUnsent = useOutboxEntry(id) !== undefined;
   const [isChangingStatus, setIsChangingStatus] = useState(false);
@@ -100,6 +102,7 @@ export function DeviationScreen(): ReactNode {
   return (
     <Screen
       title={t`Deviation`}
+      subtitle={`${formatTimestamp(deviation.created_at)} · ${usersById.get(deviation.reporter_id)?.name ?? ''}`}
       isRefreshable
       headerAction={canEdit && editButton}
       footer={

@@ -17,7 +17,7 @@ export function StatusHistory({ deviation }: { deviation: Deviation }): ReactNod
   const { formatTimestamp } = useFormatters();
 
   function formatAuthor(userId: string, timestamp: string): string {
-    return `${usersById.get(userId)?.name ?? ''} · ${formatTimestamp(timestamp)}`;
+    return `${formatTimestamp(timestamp)} · ${usersById.get(userId)?.name ?? ''}`;
   }
 
   return (

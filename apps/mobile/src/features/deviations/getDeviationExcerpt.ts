@@ -1,4 +1,4 @@
-const MAX_EXCERPT_LENGTH = 90;
+const MAX_EXCERPT_LENGTH = 60;
 
 /** Shortens a deviation's text to a single paragraph for a list row. */
 export function getDeviationExcerpt(text: string): string {
