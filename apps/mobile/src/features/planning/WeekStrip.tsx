@@ -1,7 +1,7 @@
-import { getWeekDates, isWorkWeekday } from '@groundworks/domain/planning/calendar';
+import { getWeekDates } from '@groundworks/domain/planning/calendar';
 import type { Job } from '@groundworks/domain/planning/schemas';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { contentWidth, spacing } from '../../ui/theme';
 import { WeekStepper } from './WeekStepper';
 import { WeekStripDay } from './WeekStripDay';
@@ -12,28 +12,14 @@ interface WeekStripProps {
   onSelect: (date: string) => void;
 }
 
-/** Seven full-size touch targets are wider than a small phone, where the days scroll to reveal the weekend. */
+/** The days share the full width, so that a small phone shows the whole week without scrolling. */
 export function WeekStrip({ selectedDate, weekJobs, onSelect }: WeekStripProps): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [weekWidth, setWeekWidth] = useState(0);
-  const scrollOffset = isWorkWeekday(selectedDate) ? 0 : weekWidth;
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
-
   return (
     <View style={styles.strip}>
       <View style={styles.stepper}>
         <WeekStepper value={selectedDate} onChange={onSelect} />
       </View>
-      <ScrollView
-        ref={scrollViewRef}
-        role="radiogroup"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.days}
-        onContentSizeChange={(width) => setWeekWidth(width)}
-      >
+      <View role="radiogroup" style={styles.days}>
         {getWeekDates(selectedDate).map((date) => (
           <WeekStripDay
             key={date}
@@ -43,7 +29,7 @@ export function WeekStrip({ selectedDate, weekJobs, onSelect }: WeekStripProps):
             onPress={() => onSelect(date)}
           />
         ))}
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -51,5 +37,5 @@ export function WeekStrip({ selectedDate, weekJobs, onSelect }: WeekStripProps):
 const styles = StyleSheet.create({
   strip: { ...contentWidth, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   stepper: { paddingHorizontal: spacing.lg },
-  days: { flexGrow: 1 },
+  days: { flexDirection: 'row' },
 });

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../session/useCurrentTime';
 import { Text } from '../../ui/Text';
-import { radius, spacing, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme';
+import { radius, spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const STATUS_ICON_SIZE = 12;
@@ -63,7 +63,7 @@ export function WeekStripDay({ date, jobs, isSelected, onPress }: WeekStripDayPr
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xs },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
   day: {
     alignItems: 'center',
     paddingVertical: spacing.xs,
