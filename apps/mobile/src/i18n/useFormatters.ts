@@ -18,7 +18,7 @@ export interface Formatters {
   formatDate: (date: string) => string;
   /** "Tuesday 12 May", with the year when it is not this year. */
   formatLongDate: (date: string) => string;
-  /** "Yesterday", "Today", "Tomorrow", or the long date. */
+  /** "Yesterday", "Today", "Tomorrow", or the long date with a capital initial. */
   formatRelativeDate: (date: string) => string;
   /** "06:35" */
   formatTime: (timestamp: string) => string;
@@ -54,7 +54,8 @@ function createFormatters(i18n: I18n, language: string, timeZone: string, today:
     formatLongDate,
     formatRelativeDate(date): string {
       const name = namesByDayOffset.get(countDaysBetween(today, date));
-      return name ? i18n._(name) : formatLongDate(date);
+      // Swedish weekdays are in lower case.
+      return name ? i18n._(name) : formatLongDate(date).replace(/^./, (initial) => initial.toUpperCase());
     },
     formatTime: (timestamp) => getLocalTime(timestamp, timeZone),
     formatTimestamp(timestamp): string {

@@ -18,7 +18,7 @@ interface SourceDayListProps {
 
 function SourceDayList({ targetDate, onClose }: SourceDayListProps): ReactNode {
   const { t } = useLingui();
-  const { formatLongDate } = useFormatters();
+  const { formatRelativeDate } = useFormatters();
   const { sourceDays = [], mutation } = usePlanCopy(targetDate);
   if (mutation.isPending) return <LoadingState />;
 
@@ -37,7 +37,7 @@ function SourceDayList({ targetDate, onClose }: SourceDayListProps): ReactNode {
           {sourceDays.map(({ date, jobCount }) => (
             <ListRow
               key={date}
-              title={formatLongDate(date)}
+              title={formatRelativeDate(date)}
               subtitle={t`${plural(jobCount, { one: '# job', other: '# jobs' })}`}
               onPress={() => copyDay(date)}
             />
