@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useOutboxEntry } from '../../sync/OutboxEntriesContext';
 import { Badge, BadgeRow } from '../../ui/Badge';
-import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { OutboxBadge } from '../../ui/OutboxBadge';
 import { Text } from '../../ui/Text';
@@ -23,8 +22,7 @@ export function CheckRow({ check, title, subtitle }: { check: Check; title: stri
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile icon={icon} tone={tone} />}
-      trailing={<Badge label={t(message)} tone={tone} />}
+      trailing={<Badge label={t(message)} icon={icon} tone={tone} />}
       statusLabel={[t(message), ...failedLabels, ...(isUnsent ? [t`Not sent`] : [])].join(', ')}
       onPress={() => router.navigate(`/checks/${check.id}`)}
     >

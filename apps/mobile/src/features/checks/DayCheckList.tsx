@@ -12,7 +12,6 @@ import { useReferenceData } from '../../session/ReferenceData';
 import { Badge } from '../../ui/Badge';
 import { CardList } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { CheckRow } from './CheckRow';
 
@@ -37,8 +36,7 @@ export function DayCheckList({ failedChecks, uncheckedJobs, passedChecks }: DayC
       <ListRow
         title={assetName}
         subtitle={userName}
-        leading={<IconTile icon={ClipboardX} tone="warning" />}
-        trailing={<Badge label={missingLabel} tone="warning" />}
+        trailing={<Badge label={missingLabel} icon={ClipboardX} tone="warning" />}
         statusLabel={missingLabel}
         onPress={() => router.navigate(`/fleet/${record.asset_id}`)}
       />

@@ -19,7 +19,7 @@ import { spacing } from '../../ui/theme';
 import { useConfirmation } from '../../ui/useConfirmation';
 import { useEntryDescription } from './useEntryDescription';
 
-function RejectionActions({ entryId, onOpen }: { entryId: string; onOpen?: () => void }): ReactNode {
+function RejectionActions({ entryId }: { entryId: string }): ReactNode {
   const { t } = useLingui();
   const { outbox } = useSession();
   const confirmAction = useConfirmation();
@@ -42,7 +42,6 @@ function RejectionActions({ entryId, onOpen }: { entryId: string; onOpen?: () =>
     <>
       <ErrorNotice error={retryMutation.error ?? discardMutation.error} />
       <ButtonRow>
-        {onOpen && <Button label={t`Show`} onPress={onOpen} />}
         <Button label={t`Retry`} onPress={retryMutation.mutate} />
         <Button variant="destructive" label={t`Discard`} onPress={confirmDiscard} />
       </ButtonRow>
@@ -83,7 +82,7 @@ export function OutboxEntryRow({ entry }: { entry: OutboxEntry }): ReactNode {
       {rejectionCode !== null && (
         <View style={styles.details}>
           <Notice tone="danger" icon={CircleAlert} message={t(getErrorCodeMessage(rejectionCode))} />
-          <RejectionActions entryId={entry.id} onOpen={openRecord} />
+          <RejectionActions entryId={entry.id} />
         </View>
       )}
     </>
