@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which Lingui's plurals need.
-import 'intl-pluralrules';
 import { BlobUtilFileTransfer } from './src/adapters/BlobUtilFileTransfer';
 import { ExpoClipboard } from './src/adapters/ExpoClipboard';
 import { ExpoFilePicker } from './src/adapters/ExpoFilePicker';
@@ -23,7 +21,10 @@ import { NativePdfView } from './src/adapters/NativePdfView';
 import { SentryErrorReporter } from './src/adapters/SentryErrorReporter';
 import { SqliteDatabaseDriver } from './src/adapters/SqliteDatabaseDriver';
 import { SystemClock } from './src/adapters/SystemClock';
+import { PluralRules } from './src/i18n/PluralRules';
 import { registerApp } from './src/registerApp';
+
+Object.assign(Intl, { PluralRules });
 
 registerApp({
   serverUrl: String(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000'),
