@@ -46,5 +46,5 @@ export function WorkLineRow({ line }: { line: WorkLine }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  amount: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  amount: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
