@@ -21,7 +21,7 @@ export function MyLocationButton({ onLocate }: { onLocate: (location: Coordinate
     <>
       {locateMutation.data === null && (
         <Notice
-          message={t`Your location wasn't found. Check that the app may use it.`}
+          message={t`Your location wasn't found. Check that the app may use your precise location.`}
           action={{ label: t`Settings`, onPress: () => void linkOpener.openSystemSettings() }}
         />
       )}
