@@ -1,3 +1,4 @@
+import { DAY_MS } from '@groundworks/domain/common/dates';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createCrew, createProject, createWorkDay, getDate } from '../../../server/test/support/fixtures';
@@ -88,6 +89,18 @@ test('keeps typed text after leaving the screen', async () => {
   await pressButton('New diary entry');
 
   expect(await screen.findByDisplayValue('Laid pipe.')).toBeOnTheScreen();
+});
+
+test('keeps the date of a draft that is saved days later', async () => {
+  const { operator, phone } = await openDiary();
+  await startEntry();
+  act(() => router.back());
+  phone.clock.setTime(new Date(Date.now() + 2 * DAY_MS).toISOString());
+
+  await pressButton('New diary entry');
+  await pressButton('Save');
+
+  await waitFor(async () => expect(await fetchDiaryEntries(operator)).toMatchObject([{ date: getDate() }]));
 });
 
 test('leaves no draft when the keyboard commits an autocorrection after the save', async () => {

@@ -36,7 +36,7 @@ function DiaryEntryForm({ project, entry }: { project: Project; entry: DiaryEntr
   const newFields = { ...useNewRecordFields(project), author_id: userId };
   const draftKey = `diary-entry:${entry?.id ?? project.id}:${requestedDate ?? ''}`;
   const emptyValues = { date: requestedDate ?? today, weather: null, text: '', photo_ids: [] };
-  const form = useDraftForm(draftKey, DiaryEntryFormSchema, entry ?? emptyValues);
+  const form = useDraftForm(draftKey, DiaryEntryFormSchema, entry ?? emptyValues, { isNewRecord: !entry });
   const forecast = useSiteWeather(project, form.values.date);
 
   const mutation = useMutation({

@@ -42,7 +42,9 @@ function WorkLineForm({ project, line, isMaterial, work }: WorkLineProps & { wor
   const newFields = useNewRecordFields(project);
   const { defaultValues, getPrefill } = useWorkLineDefaults(line, work, isMaterial);
   const newLineKey = `${project.id}:${isMaterial ? 'material' : 'hours'}`;
-  const form = useDraftForm(`work-line:${line?.id ?? newLineKey}`, WorkLineFormSchema, defaultValues);
+  const form = useDraftForm(`work-line:${line?.id ?? newLineKey}`, WorkLineFormSchema, defaultValues, {
+    isNewRecord: !line,
+  });
   const mutation = useMutation({
     mutationFn: (values: WorkLineFormOutput) => outbox.saveRecord('work_lines', { ...(line ?? newFields), ...values }),
     onSuccess() {

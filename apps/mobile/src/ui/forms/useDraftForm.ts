@@ -15,11 +15,17 @@ export interface DraftForm<Input extends FieldValues, Output> extends ValidatedF
   discardDraft: () => void;
 }
 
+interface DraftOptions {
+  /** Stores the prefilled fields too, so that a draft finished on another day keeps its date. */
+  isNewRecord?: boolean;
+}
+
 /** A validated form whose input survives leaving the screen and restarting the app. */
 export function useDraftForm<Input extends FieldValues, Output>(
   draftKey: string,
   schema: v.GenericSchema<Input, Output>,
   defaultValues: NoInfer<DefaultValues<Input>>,
+  { isNewRecord = false }: DraftOptions = {},
 ): DraftForm<Input, Output> {
   const { drafts } = useSession();
   const [restoredFields, setRestoredFields] = useState(() => v.parse(StoredFieldsSchema, drafts.getDraft(draftKey)));
@@ -27,7 +33,7 @@ export function useDraftForm<Input extends FieldValues, Output>(
   const { subscribe, reset } = form.controller;
   const isFinished = useRef(false);
 
-  // Only edited fields are stored, so an old draft doesn't undo a colleague's change to another field.
+  // Of an existing record only edited fields are stored, so a draft doesn't undo a colleague's other change.
   useEffect(
     () =>
       subscribe({
@@ -36,10 +42,11 @@ export function useDraftForm<Input extends FieldValues, Output>(
           const field = name?.split('.')[0];
           if (field === undefined || isFinished.current) return;
           const value: unknown = values[field];
-          drafts.saveDraft(draftKey, { ...v.parse(StoredFieldsSchema, drafts.getDraft(draftKey)), [field]: value });
+          const otherFields = isNewRecord ? values : v.parse(StoredFieldsSchema, drafts.getDraft(draftKey));
+          drafts.saveDraft(draftKey, { ...otherFields, [field]: value });
         },
       }),
-    [subscribe, drafts, draftKey],
+    [subscribe, drafts, draftKey, isNewRecord],
   );
 
   return {
