@@ -59,6 +59,7 @@ export function ManualTripForm({ trip, suggestions }: ManualTripFormProps): Reac
     trip
       ? { ...trip, ...convertToLocalTimes(trip, referenceData.company.time_zone), km: formatNumber(trip.km) }
       : { ...suggestions, type: 'business', km: '' },
+    { isNewRecord: !trip },
   );
   const mutation = useMutation({
     mutationFn: (values: ManualTripFormOutput) =>

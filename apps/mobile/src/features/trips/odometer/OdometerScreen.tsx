@@ -43,12 +43,13 @@ function ReadingForm({ assetId }: { assetId: string }): ReactNode {
   const finishScreen = useFinishScreen();
   const toastTitle = useQueuedToastTitle(t`Saved`);
 
-  const form = useDraftForm(`odometer-reading:${assetId}`, ReadingFormSchema, {
+  const defaultValues = {
     asset_id: assetId,
     odometer_km: '',
     date: today,
     time: getLocalTime(clock.getCurrentTime(), timeZone),
-  });
+  };
+  const form = useDraftForm(`odometer-reading:${assetId}`, ReadingFormSchema, defaultValues, { isNewRecord: true });
   const { asset_id } = form.values;
   const olderRecords = useOlderRecords('odometer_readings', '/odometer-readings', { asset_id });
   const readings = useOdometerReadings(asset_id, olderRecords.maxCount) ?? [];
