@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startApnsServer } from '../support/pushServers';
 
 const message = { title: 'Åsa', body: 'Grus 08:30', data: { conversation_id: 'c1' }, groupId: 'c1' };
@@ -47,4 +47,35 @@ test.each([
   apns.response = { status, body: { reason } };
 
   await expect(apns.channel.deliverMessage('a1b2', message)).rejects.toThrow(`status ${status}`);
+});
+
+test('keeps its connection after an error response', async () => {
+  const apns = await startApnsServer();
+  apns.response = { status: 400, body: { reason: 'BadDeviceToken' } };
+  await apns.channel.deliverMessage('a1b2', message);
+
+  await apns.channel.deliverMessage('a1b2', message);
+
+  expect(apns.sessions).toHaveLength(1);
+});
+
+describe('after a timeout on a silent connection', () => {
+  async function causeTimeout() {
+    const apns = await startApnsServer({ isFirstSessionSilent: true, requestTimeout: 1000 });
+    await expect(apns.channel.deliverMessage('a1b2', message)).rejects.toThrow('timeout');
+    return apns;
+  }
+
+  test('delivers on a new connection', async () => {
+    const apns = await causeTimeout();
+
+    // On a slow machine, the short timeout can also end a request that the server answers.
+    await expect.poll(() => apns.channel.deliverMessage('a1b2', message)).toEqual({ status: 'accepted' });
+  });
+
+  test('closes that connection', async () => {
+    const apns = await causeTimeout();
+
+    await expect.poll(() => apns.sessions[0].destroyed).toBe(true);
+  });
 });

@@ -40,14 +40,18 @@ async function startListening(server, handleRequest) {
   return server.address().port;
 }
 
-/** Starts a server that checks the provider token and the payload size as APNs does. Set `response` to make it fail. */
-export async function startApnsServer() {
+/**
+ * Starts a server that checks the provider token and the payload size as APNs does. Set `response` to make it fail.
+ * With `isFirstSessionSilent`, it answers no request on the first connection.
+ */
+export async function startApnsServer({ isFirstSessionSilent = false, ...providerOptions } = {}) {
   const certificate = createCertificate();
-  const apns = { requests: [], response: { status: 200 } };
+  const apns = { requests: [], sessions: [], response: { status: 200 } };
 
   const port = await startListening(
-    createSecureServer({ key: rsaKeyPem, cert: certificate }),
+    createSecureServer({ key: rsaKeyPem, cert: certificate }).on('session', (session) => apns.sessions.push(session)),
     async (request, body) => {
+      if (isFirstSessionSilent && request.stream.session === apns.sessions[0]) return new Promise(() => undefined);
       const providerToken = request.headers.authorization.replace('bearer ', '');
       const { protectedHeader } = await jwtVerify(providerToken, ellipticKeys.publicKey, {
         issuer: 'TEAM',
@@ -61,7 +65,10 @@ export async function startApnsServer() {
   );
 
   const token = { key: apnsKeyPem, keyId: 'KEY', teamId: 'TEAM' };
-  const channel = new ApnsChannel({ token, address: 'localhost', port, ca: [certificate] }, 'app.example');
+  const channel = new ApnsChannel(
+    { ...providerOptions, token, address: 'localhost', port, ca: [certificate] },
+    'app.example',
+  );
   onTestFinished(() => channel.close());
   return Object.assign(apns, { channel });
 }

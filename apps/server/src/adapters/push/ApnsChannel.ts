@@ -7,16 +7,20 @@ import {
   type PushMessage,
 } from './PushChannel';
 
+function createProvider(options: apn.ProviderOptions): apn.Provider {
+  // The library retries without a delay. One retry covers an expired provider token, and the task backs off.
+  return new apn.Provider({ requestTimeout: PUSH_TIMEOUT_MS, connectionRetryLimit: 1, ...options });
+}
+
 export class ApnsChannel implements PushChannel {
-  private readonly provider: apn.Provider;
+  private provider: apn.Provider;
 
   /** `topic` is the app's bundle identifier. */
   constructor(
-    options: apn.ProviderOptions,
+    private readonly options: apn.ProviderOptions,
     private readonly topic: string,
   ) {
-    // The library retries without a delay. One retry covers an expired provider token, and the task backs off.
-    this.provider = new apn.Provider({ ...options, requestTimeout: PUSH_TIMEOUT_MS, connectionRetryLimit: 1 });
+    this.provider = createProvider(options);
   }
 
   async deliverMessage(pushId: string, { title, body, data, groupId }: PushMessage): Promise<DeliveryResult> {
@@ -27,10 +31,12 @@ export class ApnsChannel implements PushChannel {
       // expo-notifications reads custom data only from an object under `body`.
       rawPayload: { aps: { alert: { title, body }, sound: 'default', 'thread-id': groupId }, body: data },
     });
-    const { failed } = await this.provider.send(notification, encodeURIComponent(pushId));
+    const { provider } = this;
+    const { failed } = await provider.send(notification, encodeURIComponent(pushId));
     const [failure] = failed;
     if (!failure) return { status: 'accepted' };
     if (failure.status === 410) return { status: 'unregistered' };
+    if (failure.status === undefined) await this.replaceProvider(provider);
 
     const { status = 0, response, error } = failure;
     const reason = `APNs request failed with status ${status}: ${response?.reason ?? error?.message}`;
@@ -40,5 +46,13 @@ export class ApnsChannel implements PushChannel {
 
   close(): Promise<void> {
     return this.provider.shutdown();
+  }
+
+  /** A provider keeps its HTTP/2 session after a request without a response, even when the connection is dead. */
+  private async replaceProvider(failedProvider: apn.Provider): Promise<void> {
+    // Concurrent requests fail together, and only the first one replaces their provider.
+    if (this.provider !== failedProvider) return;
+    this.provider = createProvider(this.options);
+    await failedProvider.shutdown();
   }
 }
