@@ -3,7 +3,7 @@ import { QUEUED_SEND_TIMEOUT_MS } from '@groundworks/domain/reports/canRetryRepo
 import { afterEach, expect, test, vi } from 'vitest';
 import { sendReportTask } from '../../src/features/reports/sendReport';
 import { downloadFile } from '../support/downloadFile';
-import { createCompanyAdmin, createWorkDay, startUserSession, type TestUser } from '../support/fixtures';
+import { createCompanyAdmin, createWorkDay, startUserSession } from '../support/fixtures';
 import { createRefusal, fetchBody, sendRequest } from '../support/requests';
 import { createDiaryEntry, createReportSend, createSendInput } from '../support/siteFixtures';
 import { clock, errorReporter, mailer, runPendingTasks, server } from '../support/testServer';
