@@ -83,6 +83,17 @@ test('deletes the positions of a private trip and of the stop after it', async (
   expect(await queryTimestamps('positions', van)).toEqual([...timestamps.slice(0, 20), ...timestamps.slice(40)]);
 });
 
+test("keeps the positions of a colleague's private trip in the same van", async () => {
+  const { admin, driver, van, timestamps } = await createTrips();
+  const [, , { id }] = await queryTrips(van);
+  await fetchBody(admin, 'PUT', `/trips/${id}`, { user_id: admin.id });
+  await fetchBody(admin, 'PUT', `/trips/${id}`, { type: 'private', state: 'confirmed' });
+
+  await eraseUser(admin, driver);
+
+  expect(await queryTimestamps('positions', van)).toEqual(expect.arrayContaining(timestamps.slice(40)));
+});
+
 test('deletes the latest position of a van that is parked after a private trip', async () => {
   const { admin, driver, van } = await createTrips(2);
 

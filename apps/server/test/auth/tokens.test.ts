@@ -38,6 +38,16 @@ test('refuses a refresh token after 30 days', async () => {
   expect(await refreshTokens(admin.refreshToken)).toMatchObject(createRefusal(401, 'invalid_refresh_token'));
 });
 
+test("counts a refresh token's 30 days from its own issue, not from the sign-in", async () => {
+  const admin = await createCompanyAdmin();
+  clock.advanceTime(29 * DAY_MS);
+  const { body } = await refreshTokens(admin.refreshToken);
+
+  clock.advanceTime(29 * DAY_MS);
+
+  expect(await refreshTokens(body.refresh_token)).toMatchObject({ status: 200 });
+});
+
 test('keeps the session when a refresh response is lost', async () => {
   const admin = await createCompanyAdmin();
   await refreshTokens(admin.refreshToken);

@@ -1,5 +1,13 @@
 import { expect, test } from 'vitest';
-import { createCrew, createJob, createProject, createUser, getDate, publishPlan } from '../support/fixtures';
+import {
+  createAsset,
+  createCrew,
+  createJob,
+  createProject,
+  createUser,
+  getDate,
+  publishPlan,
+} from '../support/fixtures';
 import { fetchBody } from '../support/requests';
 import { pushSender, runPendingTasks } from '../support/testServer';
 
@@ -25,13 +33,29 @@ async function createPublishedPlan() {
         .map(() => user.name),
     );
   }
-  return { foreman, lina, eriksJob, getNotifiedNames };
+  return { admin, foreman, lina, eriksJob, getNotifiedNames };
 }
 
-test('notifies only the person whose published job is edited', async () => {
+test.each([
+  ['start_time', '06:00'],
+  ['end_time', '18:00'],
+  ['notes', 'Bring the pump'],
+])('notifies only the person whose published job has its %s edited', async (field, value) => {
   const { foreman, eriksJob, getNotifiedNames } = await createPublishedPlan();
 
-  await fetchBody(foreman, 'PUT', `/jobs/${eriksJob.id}`, { ...eriksJob, start_time: '06:00' });
+  await fetchBody(foreman, 'PUT', `/jobs/${eriksJob.id}`, { ...eriksJob, [field]: value });
+
+  expect(await getNotifiedNames()).toEqual(['Erik Operator']);
+});
+
+test.each([
+  ['asset_id', createAsset],
+  ['project_id', createProject],
+])('notifies only the person whose published job gets another %s', async (field, createRecord) => {
+  const { admin, foreman, eriksJob, getNotifiedNames } = await createPublishedPlan();
+  const { id } = await createRecord(admin);
+
+  await fetchBody(foreman, 'PUT', `/jobs/${eriksJob.id}`, { ...eriksJob, [field]: id });
 
   expect(await getNotifiedNames()).toEqual(['Erik Operator']);
 });
