@@ -72,18 +72,18 @@ function pickFiles(accept: string, multiple: boolean): Promise<PickedFile[]> {
   });
 }
 
-async function convertToJpeg(uri: string, maxEdgePixels: number): Promise<string> {
+async function convertImage(uri: string, outputMime: string, maxEdgePixels: number): Promise<string> {
   const image = Object.assign(new Image(), { src: uri });
   await image.decode();
   const scale = Math.min(1, maxEdgePixels / Math.max(image.width, image.height));
   const canvas = new OffscreenCanvas(image.width * scale, image.height * scale);
   canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return storeBlob(await canvas.convertToBlob({ type: 'image/jpeg' }));
+  return storeBlob(await canvas.convertToBlob({ type: outputMime }));
 }
 
 function BrowserCameraView({ ref, onReady }: CameraViewProps): ReactNode {
   useEffect(() => onReady({ hasTorch: true }), [onReady]);
-  useImperativeHandle(ref, () => ({ takePhoto: () => convertToJpeg(CAMERA_PICTURE_URI, Infinity) }));
+  useImperativeHandle(ref, () => ({ takePhoto: () => convertImage(CAMERA_PICTURE_URI, 'image/jpeg', Infinity) }));
   return (
     <img
       src={CAMERA_PICTURE_URI}
@@ -108,6 +108,6 @@ export const browserFilePorts: Pick<Dependencies, FilePortName> = {
       sendRequest(method, request, getBlob(uri).slice(startOffset, endOffset)),
     downloadFile: (request) => sendRequest('GET', request),
   },
-  imageConverter: { convertToJpeg },
+  imageConverter: { convertImage },
   PdfView: ({ uri }) => <iframe title="PDF" src={`${uri}#toolbar=0&view=FitH`} style={{ flex: 1, border: 0 }} />,
 };

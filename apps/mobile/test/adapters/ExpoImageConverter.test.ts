@@ -3,7 +3,7 @@ import { ExpoImageConverter } from '../../src/adapters/ExpoImageConverter';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 
 function mockImage(width: number, height: number) {
@@ -18,12 +18,15 @@ function mockImage(width: number, height: number) {
   return context;
 }
 
-const convertImage = () => new ExpoImageConverter().convertToJpeg('file:///a.heic', 2048);
+const convertImage = (mime = 'image/jpeg') => new ExpoImageConverter().convertImage('file:///a.heic', mime, 2048);
 
-test('saves a JPEG', async () => {
+test.each([
+  ['image/jpeg', 'file:///a.jpeg'],
+  ['image/webp', 'file:///a.webp'],
+])('saves as %s', async (mime, expectedUri) => {
   mockImage(800, 600);
 
-  expect(await convertImage()).toBe('file:///a.jpeg');
+  expect(await convertImage(mime)).toBe(expectedUri);
 });
 
 test.each([

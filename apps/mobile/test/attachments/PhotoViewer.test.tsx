@@ -21,6 +21,11 @@ const frame = { x: 0, y: 0, width: 400, height: 600 };
 // The Expo preset's stub of the image loader still takes callbacks, and React Native now expects a promise.
 jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(8, 6));
 
+/** The gallery resets its zoom in the animation frames that follow a render. */
+async function waitForFrames() {
+  for (let frameIndex = 0; frameIndex < 5; frameIndex++) await act(() => new Promise(requestAnimationFrame));
+}
+
 async function renderViewer() {
   const app = await startOperatorApp();
   app.phone.network.setOnline(false);
@@ -39,8 +44,7 @@ async function renderViewer() {
       </SessionContext>
     </DependenciesContext>,
   );
-  // The gallery resets its zoom during its first animation frames.
-  for (let frameIndex = 0; frameIndex < 5; frameIndex++) await act(() => new Promise(requestAnimationFrame));
+  await waitForFrames();
 }
 
 /** The gallery holds the viewer's ref in its `reference` prop. */
@@ -60,12 +64,32 @@ test('fits a photo of 8 by 6 pixels to the width', async () => {
   expect(screen.getAllByLabelText('Enlarged photo')[0]).toHaveStyle({ width: 400, height: 300 });
 });
 
+test("shows an image's transparent pixels as white", async () => {
+  await renderViewer();
+  const [image] = screen.getAllByLabelText('Enlarged photo');
+
+  fireEvent(image, 'load');
+
+  expect(image).toHaveStyle({ backgroundColor: '#FFFFFF' });
+});
+
 test('zooms in on a double tap', async () => {
   await renderViewer();
 
   await fireDoubleTap();
 
   await waitFor(() => expect(getScale()).toBe(4));
+});
+
+test('keeps the zoom when the viewer renders again', async () => {
+  await renderViewer();
+  await fireDoubleTap();
+  await waitFor(() => expect(getScale()).toBe(4));
+
+  act(() => activateLanguage('sv'));
+  await waitForFrames();
+
+  expect(getScale()).toBe(4);
 });
 
 test('resets the zoom for the next photo', async () => {

@@ -116,7 +116,7 @@ test('takes ten of eleven photos, and names the one left out', async () => {
 test('keeps the other photos when one is damaged', async () => {
   const phone = await openPhotoSheet();
   phone.dialogs.isConfirmed = false;
-  phone.imageConverter.convertToJpeg.mockRejectedValueOnce(new Error('decoding failed'));
+  phone.imageConverter.convertImage.mockRejectedValueOnce(new Error('decoding failed'));
   phone.filePicker.selectFile('damaged.jpg');
   phone.filePicker.selectFile('whole.jpg');
 
@@ -128,7 +128,7 @@ test('keeps the other photos when one is damaged', async () => {
 test("can't submit the form until a photo is converted", async () => {
   const phone = await openPhotoSheet();
   let finishConversion;
-  phone.imageConverter.convertToJpeg.mockImplementation(
+  phone.imageConverter.convertImage.mockImplementation(
     (uri) => new Promise((resolve) => (finishConversion = () => resolve(uri))),
   );
 
@@ -162,4 +162,20 @@ test.each([
   await pressButton('Send');
 
   await waitFor(async () => expect(await fetchAttachments()).toMatchObject([expectedAttachment]));
+});
+
+test.each([
+  ['trench.jpg', 'trench.jpg', 'image/jpeg', '\xFF\xD8\xFF'],
+  ['trench.heic', 'trench.jpg', 'image/jpeg', '\0\0\0\x18ftypheic'],
+  ['drawing.png', 'drawing.webp', 'image/webp', '\x89PNG'],
+  ['misnamed-png.jpg', 'misnamed-png.webp', 'image/webp', '\x89PNG'],
+])('converts %s to %s', async (fileName, expectedFileName, expectedMime, signature) => {
+  const { phone } = await openChatSheet();
+  phone.network.setOnline(false);
+
+  await chooseFile(phone, fileName, Buffer.from(signature, 'latin1'));
+  await pressButton('Send');
+
+  await screen.findByRole('button', { name: `Photo ${expectedFileName}, Waiting to upload` });
+  expect(phone.imageConverter.convertImage).toHaveBeenCalledWith(expect.any(String), expectedMime, 2048);
 });

@@ -4,7 +4,12 @@ import { Image, Modal } from 'react-native';
 import { createAsset, createCompanyAdmin } from '../../../server/test/support/fixtures';
 import { reportDeviation } from '../../../server/test/support/reportDeviation';
 import { fetchBody } from '../../../server/test/support/requests';
-import { createJpeg, createPdf, uploadAttachment } from '../../../server/test/support/uploadAttachment';
+import {
+  createJpeg,
+  createPdf,
+  createTransparentWebp,
+  uploadAttachment,
+} from '../../../server/test/support/uploadAttachment';
 import { chooseFile } from '../support/attachmentInteractions';
 import { pressButton } from '../support/interactions';
 import { launchSignedIn, navigateTo } from '../support/launchApp';
@@ -50,6 +55,19 @@ test('shares the photo that the viewer shows', async () => {
   for (const name of ['Photo 1 of 2', 'Next photo', 'Share or open in another app']) await pressButton(name);
 
   await waitFor(() => expect(phone.fileSharer.sharedFiles.map(({ content }) => content)).toEqual([photos[1]]));
+});
+
+test.each([
+  ['image/jpeg', /^IMG_\w+\.jpg$/, createJpeg()],
+  ['image/webp', /^IMG_\w+\.webp$/, createTransparentWebp()],
+])("shares a record's %s with that type and its extension", async (mime, fileNamePattern, content) => {
+  const { phone, href } = await launchWithPhotos([content]);
+  navigateTo(href);
+
+  for (const name of ['Photo 1 of 1', 'Share or open in another app']) await pressButton(name);
+
+  const expectedFile = { mime, fileName: expect.stringMatching(fileNamePattern) };
+  await waitFor(() => expect(phone.fileSharer.sharedFiles).toMatchObject([expectedFile]));
 });
 
 test('says that a photo which was never opened needs coverage', async () => {

@@ -65,7 +65,7 @@ export function createFakeFilePorts(rootDirectory: string, network: FakeNetwork)
       },
     },
     /** Leaves the bytes as they are. */
-    imageConverter: { convertToJpeg: jest.fn(async (uri) => fileStorage.writeTemporaryFile(readFileSync(uri))) },
+    imageConverter: { convertImage: jest.fn(async (uri) => fileStorage.writeTemporaryFile(readFileSync(uri))) },
     PdfView: (props) => <View testID="pdf-view" {...props} />,
   };
 }

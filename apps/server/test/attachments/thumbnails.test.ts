@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 import { createCompanyAdmin } from '../support/fixtures';
 import { createRefusal, sendRequest } from '../support/requests';
 import { testServer } from '../support/testServer';
-import { createJpeg, createPdf, downloadAttachment, uploadAttachment } from '../support/uploadAttachment';
+import {
+  createJpeg,
+  createPdf,
+  createTransparentWebp,
+  downloadAttachment,
+  uploadAttachment,
+} from '../support/uploadAttachment';
 
 /** Returns a small JPEG whose frame header declares 60,000 by 60,000 pixels. */
 function createOversizedJpeg() {
@@ -22,6 +28,15 @@ test('makes an upright JPEG with a long edge of 512 pixels', async () => {
   const { content } = await downloadAttachment(user, `${id}/thumbnail`);
 
   expect(await sharp(content).metadata()).toMatchObject({ format: 'jpeg', width: 384, height: 512 });
+});
+
+test('makes transparent pixels white', async () => {
+  const user = await createCompanyAdmin();
+  const id = await uploadAttachment(user, { content: createTransparentWebp() });
+
+  const { content } = await downloadAttachment(user, `${id}/thumbnail`);
+
+  expect(new Set(await sharp(content).raw().toBuffer())).toEqual(new Set([255]));
 });
 
 test('serves a second request without the original', async () => {

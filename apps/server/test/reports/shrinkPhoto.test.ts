@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { shrinkPhoto } from '../../src/features/reports/loadReportPhotos';
+import { createTransparentWebp } from '../support/uploadAttachment';
 
 test('fits a full-size photo of pure noise into its share of a 120-photo report', async () => {
   const maxBytes = 54_000;
@@ -13,4 +14,10 @@ test('fits a full-size photo of pure noise into its share of a 120-photo report'
   const jpeg = await shrinkPhoto(photo, maxBytes);
 
   expect(jpeg.length).toBeLessThanOrEqual(maxBytes);
+});
+
+test('makes transparent pixels white', async () => {
+  const jpeg = await shrinkPhoto(createTransparentWebp(), 1_000_000);
+
+  expect(new Set(await sharp(jpeg).raw().toBuffer())).toEqual(new Set([255]));
 });

@@ -19,6 +19,14 @@ export function createJpeg(sizeBytes = 1000) {
   return padContent(SMALL_JPEG, sizeBytes);
 }
 
+/** Returns a valid 8 by 6 pixel WebP in which every pixel is transparent. */
+export function createTransparentWebp() {
+  return Buffer.from(
+    'UklGRk4AAABXRUJQVlA4WAoAAAAQAAAABwAABQAAQUxQSA8AAAABBxAREQAIwv+2iYj+hwAAVlA4IBgAAAAwAQCdASoIAAYAAUAmJaQAA3AA/v02aAA=',
+    'base64',
+  );
+}
+
 /** Returns random bytes that start with the signature of a PDF. */
 export function createPdf(sizeBytes = 1000) {
   return padContent(Buffer.from('%PDF-1.7\n'), sizeBytes);

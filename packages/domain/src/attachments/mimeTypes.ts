@@ -1,4 +1,6 @@
 export const JPEG_MIME = 'image/jpeg';
+export const WEBP_MIME = 'image/webp';
+export const HEIC_MIME = 'image/heic';
 export const DWG_MIME = 'image/vnd.dwg';
 export const DXF_MIME = 'image/vnd.dxf';
 
@@ -7,8 +9,8 @@ const IMAGE_MIMES = [
   'image/png',
   'image/apng',
   'image/gif',
-  'image/webp',
-  'image/heic',
+  WEBP_MIME,
+  HEIC_MIME,
   'image/heif',
   'image/avif',
   'image/tiff',

@@ -3,10 +3,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '../../ui/Text';
 import { radius, spacing, toneColors, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { OpaqueImage } from './OpaqueImage';
 import { useThumbnail } from './useLocalFile';
 import { useUploadStatus } from './useUploadStatus';
 
@@ -50,16 +51,27 @@ export function Thumbnail({ attachmentId, label, style, onPress, onLongPress }: 
       aria-label={uploadStatus ? `${label}, ${uploadStatus.label}` : label}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={[styles.thumbnail, { backgroundColor: colors.border }, style]}
+      style={[styles.thumbnail, { backgroundColor: colors.border, borderColor: colors.border }, style]}
     >
-      {uri === null ? placeholder : <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
+      {uri === null ? (
+        placeholder
+      ) : (
+        <OpaqueImage source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      )}
       {uploadStatus && <UploadBadge {...uploadStatus} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, overflow: 'hidden' },
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Outlines a white drawing on a white card.
+    borderWidth: 1,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
   badge: {
     position: 'absolute',
     left: spacing.xs,

@@ -1,13 +1,16 @@
 import { detectDocumentMime, FILE_HEADER_BYTES } from '@groundworks/domain/attachments/detectDocumentMime';
-import { JPEG_MIME } from '@groundworks/domain/attachments/mimeTypes';
+import { detectImageMime } from '@groundworks/domain/attachments/detectImageMime';
+import { getFileExtension } from '@groundworks/domain/attachments/fileNames';
+import { HEIC_MIME, JPEG_MIME, WEBP_MIME } from '@groundworks/domain/attachments/mimeTypes';
 import { type Attachment, MAX_ATTACHMENT_BYTES } from '@groundworks/domain/attachments/schemas';
 import type { Dependencies } from '../../ports/Dependencies';
 import type { PickedFile } from '../../ports/FilePicker';
+import type { OutputImageMime } from '../../ports/ImageConverter';
 import type { UploadQueue } from '../../sync/files/UploadQueue';
 
 const MAX_IMAGE_EDGE_PIXELS = 2048;
 
-// Whatever else the phone can decode, such as HEIC or a raw format, becomes a JPEG.
+// Every image that the phone can decode is converted, even one of a raw format.
 const CONVERTIBLE_MIME_PATTERN = /^image\/(?!svg|.*dwg|.*dxf)/;
 
 export type AcceptedFiles = 'images' | 'all';
@@ -24,14 +27,23 @@ interface ImportContext extends Pick<Dependencies, 'errorReporter' | 'fileStorag
 
 type PreparedFile = Pick<Attachment, 'mime' | 'file_name'> & { uri: string };
 
+/** Only a camera's formats become JPEG, in which Android makes transparent pixels black. WebP keeps them, and is as small. */
+function getOutputMime(header: Uint8Array): OutputImageMime {
+  const mime = detectImageMime(header);
+  return mime === JPEG_MIME || mime === HEIC_MIME ? JPEG_MIME : WEBP_MIME;
+}
+
 async function prepareFile(context: ImportContext, file: PickedFile): Promise<PreparedFile | FileRefusal> {
   const { uri, fileName } = file;
-  const documentMime = detectDocumentMime(await context.fileStorage.readHeader(uri, FILE_HEADER_BYTES));
+  const header = await context.fileStorage.readHeader(uri, FILE_HEADER_BYTES);
+  const documentMime = detectDocumentMime(header);
   if (documentMime !== null && context.accepts === 'all') return { uri, mime: documentMime, file_name: fileName };
   if (!CONVERTIBLE_MIME_PATTERN.test(file.mime ?? '')) return { fileName, reason: 'wrong_type' };
 
-  return context.imageConverter.convertToJpeg(uri, MAX_IMAGE_EDGE_PIXELS).then(
-    (jpegUri) => ({ uri: jpegUri, mime: JPEG_MIME, file_name: `${fileName.replace(/\.\w+$/, '')}.jpg` }),
+  const mime = getOutputMime(header);
+  const outputFileName = `${fileName.replace(/\.\w+$/, '')}.${getFileExtension(mime)}`;
+  return context.imageConverter.convertImage(uri, mime, MAX_IMAGE_EDGE_PIXELS).then(
+    (outputUri) => ({ uri: outputUri, mime, file_name: outputFileName }),
     () => ({ fileName, reason: 'unreadable_image' }),
   );
 }

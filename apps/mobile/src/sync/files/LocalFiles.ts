@@ -11,9 +11,9 @@ const CONCURRENT_THUMBNAIL_COUNT = 3;
 
 export type AttachmentFile = Omit<Attachment, 'size_bytes'>;
 
-/** A record names its photos by id alone. */
+/** A record names its photos by id alone. Every image type has the same path on the phone, so JPEG stands for any. */
 export function describePhoto(id: string): AttachmentFile {
-  return { id, mime: JPEG_MIME, file_name: `IMG_${id.slice(0, 8)}.jpg` };
+  return { id, mime: JPEG_MIME, file_name: `IMG_${id.slice(0, 8)}` };
 }
 
 /** One user's files on the phone: attachments that they picked or opened, thumbnails, and copies for other apps. */
