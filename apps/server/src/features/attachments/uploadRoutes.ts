@@ -10,6 +10,7 @@ import { parseUploadMetadata, UploadStore } from './UploadStore';
 
 // A phone that loses coverage never closes its connection.
 const IDLE_TIMEOUT_MS = 120_000;
+const CHUNK_MIME = 'application/offset+octet-stream';
 
 const ByteCountSchema = v.pipe(v.string(), v.maxLength(15), v.regex(/^(0|[1-9]\d*)$/));
 
@@ -34,18 +35,22 @@ function rethrowError(_request: Request, error: Error | { status_code: number; b
   throw new HttpError(error.status_code, codesByStatus[error.status_code] ?? 'invalid_request', error.body.trim());
 }
 
+function assertProtocolHeaders({ method, headers }: FastifyRequest): void {
+  if (method !== 'OPTIONS' && headers['tus-resumable'] !== TUS_RESUMABLE) {
+    const message = `tus-resumable header must be ${TUS_RESUMABLE}`;
+    throw new HttpError(412, 'invalid_request', message, { 'tus-version': TUS_RESUMABLE });
+  }
+  if (method === 'PATCH' && headers['content-type'] !== CHUNK_MIME) {
+    throw new HttpError(415, 'unsupported_media_type', `content-type header must be ${CHUNK_MIME}`);
+  }
+}
+
 async function handleTusRequest(
   context: ServerContext,
   request: FastifyRequest,
   reply: FastifyReply,
   uploadId?: string,
 ): Promise<void> {
-  reply.header('tus-resumable', TUS_RESUMABLE);
-  if (request.method !== 'OPTIONS' && request.headers['tus-resumable'] !== TUS_RESUMABLE) {
-    const message = `tus-resumable header must be ${TUS_RESUMABLE}`;
-    throw new HttpError(412, 'invalid_request', message, { 'tus-version': TUS_RESUMABLE });
-  }
-
   request.raw.setTimeout(IDLE_TIMEOUT_MS);
   const tusServer = new TusServer({
     path: '/uploads',
@@ -65,6 +70,12 @@ async function handleTusRequest(
 export function registerUploadRoutes(app: App, context: ServerContext): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _payload, done) => done(null));
+  // tus requires its version header on refusals too, and its own statuses where validation would answer 400.
+  app.addHook('preValidation', (request, reply, done) => {
+    reply.header('tus-resumable', TUS_RESUMABLE);
+    assertProtocolHeaders(request);
+    done();
+  });
 
   app.options(
     '/uploads',
@@ -93,12 +104,9 @@ export function registerUploadRoutes(app: App, context: ServerContext): void {
     '/uploads/:id',
     {
       schema: {
-        summary: 'Append bytes to a tus upload',
+        summary: `Append bytes of the type ${CHUNK_MIME} to a tus upload`,
         params: IdParamsSchema,
-        headers: v.looseObject({
-          'upload-offset': ByteCountSchema,
-          'content-type': v.literal('application/offset+octet-stream'),
-        }),
+        headers: v.looseObject({ 'upload-offset': ByteCountSchema }),
       },
     },
     (request, reply) => handleTusRequest(context, request, reply, request.params.id),
