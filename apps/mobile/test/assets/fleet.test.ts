@@ -43,6 +43,22 @@ test("shows today's user of an asset", async () => {
   expect(screen.getByText('Today 07:00–16:00 · Storängen sewer')).toBeOnTheScreen();
 });
 
+test("shows the latest three of an asset's ten checks on one date", async () => {
+  const { foreman, operator, asset } = await createWorkDay();
+  const date = getDate(-1);
+  for (const minute of [11, 12, 13, 18, 19, 17, 14, 15, 16, 10]) {
+    await submitCheck(operator, asset.id, { date, submitted_at: `${date}T08:${minute}:00Z` });
+  }
+
+  await launchSignedIn(foreman, `/fleet/${asset.id}`);
+
+  const rows = await screen.findAllByText(/^Erik Operator · \d\d:\d\d$/);
+  expect(rows).toHaveLength(3);
+  expect(rows[0]).toHaveTextContent(/:19$/);
+  expect(rows[1]).toHaveTextContent(/:18$/);
+  expect(rows[2]).toHaveTextContent(/:17$/);
+});
+
 test("loads an asset's old checks on demand", async () => {
   const { foreman, operator, asset } = await createWorkDay();
   await submitCheck(operator, asset.id, { date: getDate(-40) });

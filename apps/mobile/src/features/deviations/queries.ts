@@ -1,6 +1,7 @@
 import type { Deviation, DeviationFilter } from '@groundworks/domain/deviations/schemas';
 import { Q } from '@nozbe/watermelondb';
 import { useRecords } from '../../database/useRecords';
+import { useRecordsByDate } from '../../database/useRecordsByDate';
 
 /** Leaves out the fields whose value is undefined. */
 export function getFilterEntries(filter: DeviationFilter): [string, string][] {
@@ -18,11 +19,8 @@ export function useUnclosedDeviations(filter: DeviationFilter): Deviation[] | un
   });
 }
 
-/** Returns the latest `maxCount` that the phone holds. */
-export function useClosedDeviations(filter: DeviationFilter, maxCount: number): Deviation[] | undefined {
-  return useRecords(
-    'deviations',
-    [Q.where('status', 'closed'), ...getFilterClauses(filter), Q.sortBy('date', Q.desc), Q.take(maxCount)],
-    { keepsPreviousResult: true },
-  );
+/** Returns the latest `targetCount` that the phone holds, and the rest of the oldest one's date. */
+export function useClosedDeviations(filter: DeviationFilter, targetCount: number): Deviation[] | undefined {
+  const clauses = [Q.where('status', 'closed'), ...getFilterClauses(filter)];
+  return useRecordsByDate('deviations', { clauses, order: Q.desc, targetCount });
 }

@@ -4,10 +4,11 @@ import type { Job } from '@groundworks/domain/planning/schemas';
 import { sortByShiftStart } from '@groundworks/domain/planning/shifts';
 import { Q } from '@nozbe/watermelondb';
 import { useRecords } from '../../database/useRecords';
+import { useRecordsByDate } from '../../database/useRecordsByDate';
 
 // From a Friday to the Monday after it.
 const MAX_DAYS_TO_NEXT_WORK_DATE = 3;
-const MAX_SCHEDULED_JOB_COUNT = 200;
+const SCHEDULED_JOB_COUNT = 200;
 
 /** Both dates are inclusive. */
 export function useJobsBetween(fromDate: string, toDate: string): Job[] | undefined {
@@ -24,13 +25,8 @@ export function useNextWorkDay(today: string): { date: string; jobs: Job[] } | u
 
 /** Returns one user's published jobs from `fromDate` on, in order. */
 export function useScheduledJobs(userId: string, fromDate: string): Job[] | undefined {
-  const jobs = useRecords('jobs', [
-    Q.where('user_id', userId),
-    Q.where('date', Q.gte(fromDate)),
-    Q.where('published', true),
-    Q.sortBy('date'),
-    Q.take(MAX_SCHEDULED_JOB_COUNT),
-  ]);
+  const clauses = [Q.where('user_id', userId), Q.where('date', Q.gte(fromDate)), Q.where('published', true)];
+  const jobs = useRecordsByDate('jobs', { clauses, order: Q.asc, targetCount: SCHEDULED_JOB_COUNT });
   return jobs && sortByShiftStart(jobs);
 }
 
