@@ -4,6 +4,10 @@ import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { type FileStore, MissingFileError } from '../ports/FileStore';
 
+function isMissingPath(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ENOENT';
+}
+
 export class DiskFileStore implements FileStore {
   constructor(private readonly rootDirectory: string) {}
 
@@ -12,8 +16,7 @@ export class DiskFileStore implements FileStore {
       const file = await open(join(this.rootDirectory, key));
       return file.createReadStream();
     } catch (error) {
-      const isMissing = error instanceof Error && 'code' in error && error.code === 'ENOENT';
-      throw isMissing ? new MissingFileError(key) : error;
+      throw isMissingPath(error) ? new MissingFileError(key) : error;
     }
   }
 
@@ -24,6 +27,8 @@ export class DiskFileStore implements FileStore {
     try {
       await writeFile(temporaryPath, content, { flush: true });
       await rename(temporaryPath, path);
+    } catch (error) {
+      throw isMissingPath(error) ? new MissingFileError(key) : error;
     } finally {
       await rm(temporaryPath, { force: true });
     }
@@ -34,6 +39,7 @@ export class DiskFileStore implements FileStore {
   }
 
   deleteDirectory(directory: string): Promise<void> {
-    return rm(join(this.rootDirectory, directory), { recursive: true, force: true });
+    // A write that ends during the deletion fails an attempt with ENOTEMPTY.
+    return rm(join(this.rootDirectory, directory), { recursive: true, force: true, maxRetries: 3 });
   }
 }

@@ -10,7 +10,10 @@ export class MissingFileError extends Error {
 export interface FileStore {
   /** Rejects with `MissingFileError` when the key holds no file. */
   readFile(key: string): Promise<Readable>;
-  /** Creates or replaces the file atomically. When `content` fails, the key is left as it was. */
+  /**
+   * Creates or replaces the file atomically. When `content` fails, the key is left as it was. May reject with
+   * `MissingFileError` when the key's directory is deleted during the write.
+   */
   writeFile(key: string, content: Buffer | AsyncIterable<Uint8Array>): Promise<void>;
   /** Succeeds when the key holds no file. */
   deleteFile(key: string): Promise<void>;

@@ -11,6 +11,7 @@ import {
 } from '../../database/transactions';
 import { HttpError, NotFoundError } from '../../http/HttpError';
 import { createValidationError } from '../../http/validation';
+import { MissingFileError } from '../../ports/FileStore';
 import type { ServerContext } from '../../ServerContext';
 import { finishUpload } from './finishUpload';
 import { findAttachment } from './queries';
@@ -67,7 +68,10 @@ export class UploadStore extends DataStore {
 
     const chunkId = randomUUID();
     const chunkKey = getChunkKey(upload, chunkId);
-    const sizeBytes = await this.writeChunk(chunkKey, body);
+    const sizeBytes = await this.writeChunk(chunkKey, body).catch((error: unknown) => {
+      // While this request stalled, a retry finished or restarted the upload, which deleted the chunk directory.
+      throw error instanceof MissingFileError ? createOffsetError(id, offset) : error;
+    });
     const advancedUpload = await runUnsyncedTransaction(this.context, this.actor, (scope) =>
       appendChunk(scope, upload, { id: chunkId, sizeBytes }),
     );
