@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createDirectConversation } from '../../../server/test/support/chatFixtures';
 import { createCompanyAdmin } from '../../../server/test/support/fixtures';
 import { pressButton } from '../support/interactions';
 import { launchApp, launchSignedIn, navigateTo } from '../support/launchApp';
@@ -42,6 +43,20 @@ test('leaves a failed screen', async () => {
   await pressButton('Go back');
 
   await waitFor(() => expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen());
+});
+
+test("removes a failed screen's header button", async () => {
+  const { sender, conversation } = await createDirectConversation();
+  const phone = await launchSignedIn(sender);
+  jest.spyOn(phone.pushReceiver, 'suppressConversation').mockImplementation(() => {
+    throw error;
+  });
+
+  navigateTo(`/conversations/${conversation.id}`);
+  await screen.findByText('Something went wrong');
+
+  expect(screen.queryByRole('button', { name: 'Chat menu' })).not.toBeOnTheScreen();
+  phone.errorReporter.reportError.mockClear();
 });
 
 test('recovers from a failed start', async () => {

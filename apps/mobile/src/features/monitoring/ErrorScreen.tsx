@@ -1,7 +1,7 @@
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { useLingui } from '@lingui/react/macro';
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import { type ErrorBoundaryProps, router, Stack } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -12,6 +12,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { navigateBack } from '../../ui/navigateBack';
 import { contentWidth, spacing, useColors } from '../../ui/theme';
 import { useHiddenSplashScreen } from '../../ui/useHiddenSplashScreen';
+
+// The header outlives a failed screen, whose action button would then do nothing.
+const HEADER_OPTIONS = { headerRight: undefined };
 
 function ErrorState({ canGoBack, onRetry }: { canGoBack: boolean; onRetry: () => void }): ReactNode {
   const { t } = useLingui();
@@ -49,7 +52,12 @@ export function AppErrorScreen({
 
 /** Replaces one screen. The other screens and the sync keep running. */
 export function RouteErrorScreen(props: ErrorBoundaryProps): ReactNode {
-  return <AppErrorScreen {...props} canGoBack={router.canGoBack()} />;
+  return (
+    <>
+      <Stack.Screen options={HEADER_OPTIONS} />
+      <AppErrorScreen {...props} canGoBack={router.canGoBack()} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
