@@ -55,7 +55,12 @@ export function Sheet({ title, isVisible, onClose, onDismiss, children }: SheetP
         style={[styles.fill, { backgroundColor: colors.scrim }]}
       >
         <Pressable accessible={false} onPress={onClose} style={[styles.fill, { minHeight: insets.top + spacing.xl }]} />
-        <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.background, borderColor: colors.border, paddingBottom: insets.bottom },
+          ]}
+        >
           <SheetHeader title={title} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" bounces={false}>
             {/* A sheet that opens from a screen's footer must not inherit the footer's limit. */}
@@ -95,7 +100,14 @@ export function PageSheet({ title, isVisible, onClose, onDismiss, children }: Sh
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sheet: { ...contentWidth, flexShrink: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  sheet: {
+    ...contentWidth,
+    flexShrink: 1,
+    // In the dark theme, the scrim alone doesn't show where the sheet begins.
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   header: {
     ...contentWidth,
     flexDirection: 'row',

@@ -38,7 +38,7 @@ function DeletionSteps(): ReactNode {
       <ListRow
         leading={<IconTile icon={Archive} />}
         title={t`What the company keeps`}
-        subtitle={t`Your messages, photos, hours and other records stay under "Deleted user". Reports already sent stay as they are.`}
+        subtitle={t`Your messages, photos, hours and other records stay under “Deleted user”. Reports already sent stay as they are.`}
       />
     </RowGroup>
   );

@@ -35,7 +35,7 @@ function ErasureCard({ user }: { user: User }): ReactNode {
     confirmAction(
       {
         title: t`Erase the personal data of ${name}?`,
-        message: t`This can't be undone. Their records stay under "Deleted user".`,
+        message: t`This can't be undone. Their records stay under “Deleted user”.`,
         confirmLabel: t`Erase now`,
         isDestructive: true,
       },
@@ -52,7 +52,7 @@ function ErasureCard({ user }: { user: User }): ReactNode {
         </Text>
         {erasureDate !== '' && (
           <BadgeRow>
-            <Badge tone="warning" label={t`Erased automatically on ${erasureDate}`} />
+            <Badge tone="warning" label={t`Will be erased on ${erasureDate}`} />
           </BadgeRow>
         )}
       </View>

@@ -27,7 +27,7 @@ interface ImportContext extends Pick<Dependencies, 'errorReporter' | 'fileStorag
 
 type PreparedFile = Pick<Attachment, 'mime' | 'file_name'> & { uri: string };
 
-/** Only a camera's formats become JPEG, in which Android makes transparent pixels black. WebP keeps them, and is as small. */
+/** Android's JPEG encoder makes transparent pixels black, so only a camera's formats become JPEG. */
 function getOutputMime(header: Uint8Array): OutputImageMime {
   const mime = detectImageMime(header);
   return mime === JPEG_MIME || mime === HEIC_MIME ? JPEG_MIME : WEBP_MIME;

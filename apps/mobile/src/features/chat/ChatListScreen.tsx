@@ -63,7 +63,7 @@ export function ChatListScreen(): ReactNode {
             <EmptyState
               icon={MessageCircle}
               title={t`No chats yet`}
-              message={t`Start one with a colleague. A project's chat shows here when you have a job on it.`}
+              message={t`Start one with a colleague. When you get a job on a project, that project's chat shows here too.`}
             />
           }
         />

@@ -9,6 +9,8 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useColumnTexts } from './useColumnTexts';
 
+const NAME_PART_FIELDS = ['first_name', 'last_name'];
+
 export function ColumnGuide({ kind }: { kind: ImportKind }): ReactNode {
   const { t } = useLingui();
   const { getColumnName, getChoiceList } = useColumnTexts(kind);
@@ -22,7 +24,9 @@ export function ColumnGuide({ kind }: { kind: ImportKind }): ReactNode {
           <ListRow
             key={field}
             title={getColumnName(field)}
-            subtitle={getChoiceList(field)}
+            subtitle={
+              NAME_PART_FIELDS.includes(field) ? t`If the name is split over two columns` : getChoiceList(field)
+            }
             trailing={isRequired && <Badge tone="warning" label={t`Required`} />}
           />
         ))}
