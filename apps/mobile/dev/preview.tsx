@@ -22,6 +22,9 @@ const pushReceiver = new FakePushReceiver(crypto.randomUUID());
 // For the screenshot script.
 Object.assign(window, { preview: { router, pushReceiver, activateLanguage } });
 
+// A multiline input grows with its text on a phone.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 registerApp({
   ...browserFilePorts,
   serverUrl: localStorage.getItem('serverUrl') ?? String(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000'),
