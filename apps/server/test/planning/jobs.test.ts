@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDaysToDate } from '@groundworks/domain/common/dates';
 import { expect, test } from 'vitest';
-import { createJob, createWorkDay, publishPlan, updateUser } from '../support/fixtures';
+import { createJob, createProject, createWorkDay, publishPlan, updateUser } from '../support/fixtures';
 import { createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
 
 function putNewJob(caller, job, changes = {}) {
@@ -47,6 +47,15 @@ test('refuses a new job on a closed project', async () => {
   await fetchBody(admin, 'PUT', `/projects/${project.id}`, { ...project, status: 'closed' });
 
   expect(await putNewJob(admin, job)).toMatchObject(createRefusal(409, 'project_closed'));
+});
+
+test('refuses to move a job to a closed project', async () => {
+  const { admin, job } = await createWorkDay();
+  const closedProject = await createProject(admin, { status: 'closed' });
+
+  const response = await sendRequest(admin, 'PUT', `/jobs/${job.id}`, { ...job, project_id: closedProject.id });
+
+  expect(response).toMatchObject(createRefusal(409, 'project_closed'));
 });
 
 test("keeps a closed project's job editable", async () => {

@@ -1,14 +1,31 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createAsset, createCompanyAdmin, createWorkDay } from '../support/fixtures';
+import { createAsset, createCompanyAdmin, createWorkDay, generateEmail, getPastTimestamp } from '../support/fixtures';
 import { createRefusal, fetchBody, sendRequest } from '../support/requests';
 
-test('answers a late retry with the correction that followed it', async () => {
-  const admin = await createCompanyAdmin();
-  const original = await createAsset(admin);
-  const correction = await fetchBody(admin, 'PUT', `/assets/${original.id}`, { kind: 'machine', name: 'Corrected' });
+const checklistItem = { id: 'brakes', label: { en: 'Brakes', sv: 'Bromsar' } };
 
-  expect(await fetchBody(admin, 'PUT', `/assets/${original.id}`, original)).toEqual(correction);
-});
+test.each([
+  ['assets', ({ asset }) => asset, { name: 'Corrected' }],
+  ['checklist-templates', () => ({ name: 'Roller', asset_kind: 'machine', items: [checklistItem] }), { name: 'Paver' }],
+  ['diary-entries', ({ job }) => ({ project_id: job.project_id, date: job.date, text: 'Typo' }), { text: 'Corrected' }],
+  ['gazetteer-entries', () => ({ name: 'Typo', lat: 59.2, lon: 18 }), { name: 'Corrected' }],
+  ['jobs', ({ job }) => job, { notes: 'Corrected' }],
+  ['projects', ({ project }) => project, { name: 'Corrected' }],
+  ['users', () => ({ name: 'Typo', email: generateEmail(), role: 'operator' }), { name: 'Corrected' }],
+  ['work-lines', ({ job }) => ({ project_id: job.project_id, date: job.date, hours: 8 }), { hours: 6 }],
+])(
+  'answers a late retry of PUT /%s/:id with the correction that followed it',
+  async (resource, createInput, changes) => {
+    const workDay = await createWorkDay();
+    const path = `/${resource}/${randomUUID()}`;
+    const input = { ...createInput(workDay), updated_at: getPastTimestamp(1) };
+    await fetchBody(workDay.admin, 'PUT', path, input);
+    await fetchBody(workDay.admin, 'PUT', path, { ...input, ...changes, updated_at: undefined });
+
+    expect(await fetchBody(workDay.admin, 'PUT', path, input)).toMatchObject(changes);
+  },
+);
 
 test('lets a write without updated_at beat a version from a fast clock', async () => {
   const admin = await createCompanyAdmin();

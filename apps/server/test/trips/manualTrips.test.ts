@@ -28,6 +28,13 @@ test("changes a manual trip's km", async () => {
   expect(await saveTrip(operator, trip, { km: 32.4 })).toMatchObject({ km: 32.4 });
 });
 
+test('keeps a manual trip confirmed when an edit sends it as unconfirmed', async () => {
+  const { operator, vehicle } = await createTrackedVehicle();
+  const trip = await createManualTrip(operator, vehicle.id);
+
+  expect(await saveTrip(operator, trip, { state: 'unconfirmed' })).toMatchObject({ state: 'confirmed' });
+});
+
 test.each([
   ['no km', { km: undefined }],
   ['negative km', { km: -4 }],
