@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { createCompanyAdmin, createUser } from '../support/fixtures';
+import { createAsset, createCompanyAdmin, createUser, startUserSession } from '../support/fixtures';
 import { ingestPositions } from '../support/ingestPositions';
 import { createRefusal, fetchBody, sendRequest } from '../support/requests';
 import { clock, server } from '../support/testServer';
+import { createManualTrip } from '../support/tripFixtures';
 import { createRecord, createTrackedVehicle } from './trackerFixtures';
 
 /** Sets the clock to the last of `timestamps`. */
@@ -95,4 +96,28 @@ test('sends a winding day of 8,640 positions, from first to last, in at most 40 
   const { items } = JSON.parse(gunzipSync(rawPayload).toString());
   expect([items[0].at, items.at(-1).at]).toEqual([records[0].at, records.at(-1).at]);
   expect(rawPayload.length).toBeLessThanOrEqual(40_000);
+});
+
+test('hides the stop after a private trip on the next day too', async () => {
+  const { admin, vehicle } = await createTrack(['2026-05-13T03:00:00Z']);
+  const times = { started_at: '2026-05-12T16:00:00Z', ended_at: '2026-05-12T16:30:00Z' };
+
+  await createManualTrip(await createUser(admin), vehicle.id, { ...times, type: 'private' });
+
+  expect(await fetchTimestamps(admin, vehicle, '2026-05-13')).toEqual([]);
+});
+
+test('leaves out a position that is over 90 days old and not yet deleted', async () => {
+  const timestamps = ['2026-05-12T06:59:00Z', '2026-05-12T07:30:00Z'];
+  const { admin, vehicle } = await createTrack(timestamps);
+
+  clock.setTime('2026-08-10T07:00:00Z');
+
+  expect(await fetchTimestamps(await startUserSession(admin.email), vehicle, '2026-05-12')).toEqual([timestamps[1]]);
+});
+
+test("leaves out another asset's positions", async () => {
+  const { admin } = await createTrack(['2026-05-12T07:00:00Z']);
+
+  expect(await fetchTimestamps(admin, await createAsset(admin), '2026-05-12')).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createAsset, createCompanyAdmin, createCrew } from '../support/fixtures';
-import { ingestPositions } from '../support/ingestPositions';
+import { createIngestToken, ingestPositions } from '../support/ingestPositions';
 import { anonymous, createRefusal, fetchBody, sendRequest } from '../support/requests';
 import { server, testServer } from '../support/testServer';
 import { createRecord, createTrackedVehicle } from './trackerFixtures';
@@ -83,4 +83,14 @@ test('lists the last contact of known, silent and unknown trackers', async () =>
     { tracker_id: 'TRK-2', asset_id: silentAsset.id, last_contact_at: null },
     { tracker_id: 'TRK-9', asset_id: null, last_contact_at: expect.any(String) },
   ]);
+});
+
+test('lists only the other tokens after one is revoked', async () => {
+  const admin = await createCompanyAdmin();
+  await createIngestToken(admin);
+  const { id } = await fetchBody(admin, 'POST', '/ingest-tokens', { name: 'Former supplier' });
+
+  await fetchBody(admin, 'DELETE', `/ingest-tokens/${id}`);
+
+  expect((await fetchBody(admin, 'GET', '/ingest-tokens')).items).toMatchObject([{ name: 'Test trackers' }]);
 });

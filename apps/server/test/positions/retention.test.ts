@@ -3,6 +3,7 @@ import { shiftTimestamp } from '@groundworks/domain/trips/timeRanges';
 import { expect, test } from 'vitest';
 import { deleteExpiredPositionsTask } from '../../src/features/positions/deleteExpiredPositions';
 import { startUserSession } from '../support/fixtures';
+import { fetchBody } from '../support/requests';
 import { clock, server } from '../support/testServer';
 import { createStop, createTrackRecords, fetchTrips, TRACK_START } from '../support/tripFixtures';
 import { createDetectedTrip, detectRecords } from '../trips/detectRecords';
@@ -30,4 +31,16 @@ test('keeps a trip whose positions have expired', async () => {
   await expirePositions(60);
 
   expect(await fetchTrips(await startUserSession(operator.email))).toEqual([trip]);
+});
+
+test.each([
+  ['keeps a latest position that is under', 0, 1],
+  ['deletes a latest position that is over', 60, 0],
+])('%s 90 days old', async (_description, minuteCount, expectedCount) => {
+  const { operator } = await createDetectedTrip();
+
+  await expirePositions(minuteCount);
+
+  const { items } = await fetchBody(await startUserSession(operator.email), 'GET', '/positions/latest');
+  expect(items).toHaveLength(expectedCount);
 });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createAsset } from '../support/fixtures';
 import { createRefusal, sendRequest } from '../support/requests';
 import { createManualTrip, createOdometerReading, createTrackedVehicle } from '../support/tripFixtures';
 import { createDetectedTrip } from './detectRecords';
@@ -88,4 +89,38 @@ test('refuses a period that is neither a month nor a year', async () => {
   const response = await sendRequest(foreman, 'GET', `/assets/${vehicle.id}/drivers-log.pdf?period=2026-13`);
 
   expect(response).toMatchObject(createRefusal(400, 'invalid_request'));
+});
+
+test.each([
+  ['2026-04', 0],
+  ['2026-05', 7],
+])("totals %s as %d km for a trip on 1 May at 00:30 in the company's time zone", async (period, expectedKm) => {
+  const { operator, vehicle } = await createTrackedVehicle();
+  const times = { started_at: '2026-04-30T22:30:00Z', ended_at: '2026-04-30T23:00:00Z' };
+  await createManualTrip(operator, vehicle.id, { ...times, km: 7 });
+
+  const sheets = await downloadLogSheets(operator, vehicle.id, `period=${period}`);
+
+  expect(Object.fromEntries(sheets.Totals).Total).toBe(expectedKm);
+});
+
+test("computes the odometer back from the next month's reading", async () => {
+  const { operator, vehicle } = await createTrackedVehicle();
+  await createManualTrip(operator, vehicle.id, { ...createTimes('2026-05-12'), km: 20 });
+  await createManualTrip(operator, vehicle.id, { ...createTimes('2026-06-02'), km: 30 });
+  await createOdometerReading(operator, vehicle.id, '2026-06-03T04:00:00Z', 1000);
+
+  const sheets = await downloadLogSheets(operator, vehicle.id, 'period=2026-05');
+
+  expect(sheets.Trips[0].slice(4, 8)).toEqual([950, 'Computed', 970, 'Computed']);
+});
+
+test("ignores another vehicle's odometer readings", async () => {
+  const { admin, vehicle } = await createLoggedMonth();
+  const truck = await createAsset(admin, { kind: 'vehicle' });
+  await createOdometerReading(admin, truck.id, '2026-04-25T04:00:00Z', 500);
+
+  const sheets = await downloadLogSheets(admin, vehicle.id, 'period=2026-05');
+
+  expect(Object.fromEntries(sheets.Totals).Unexplained).toBe(14.5);
 });

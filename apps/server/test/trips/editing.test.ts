@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createUser, getPastTimestamp } from '../support/fixtures';
+import { createUser, getPastTimestamp, updateUser } from '../support/fixtures';
 import { createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
 import { confirmTrip, fetchTrips, saveTrip } from '../support/tripFixtures';
 import { createDetectedTrip } from './detectRecords';
@@ -85,4 +85,20 @@ test("ignores an operator's change of driver", async () => {
   const { foreman, operator, trip } = await createDetectedTrip();
 
   expect(await saveTrip(operator, trip, { user_id: foreman.id })).toMatchObject({ user_id: operator.id });
+});
+
+test('refuses to assign a trip to a deactivated user', async () => {
+  const { admin, operator, trip } = await createDetectedTrip({ default_driver_id: null });
+  await updateUser(admin, operator, { is_active: false });
+
+  const response = await sendRequest(admin, 'PUT', `/trips/${trip.id}`, { user_id: operator.id });
+
+  expect(response).toMatchObject(createRefusal(409, 'user_inactive'));
+});
+
+test("keeps the driver's edit when an assignment is repeated", async () => {
+  const { foreman, operator, trip } = await createDetectedTrip();
+  const editedTrip = await saveTrip(operator, trip, { purpose: 'Fetch pipes' });
+
+  expect(await fetchBody(foreman, 'PUT', `/trips/${trip.id}`, { user_id: operator.id })).toEqual(editedTrip);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createRefusal, pullChanges, sendRequest } from '../support/requests';
+import { createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
 import {
   confirmTrip,
   createDrive,
@@ -15,11 +15,11 @@ import { detectRecords } from './detectRecords';
 
 /** Detects the first 5 km of a 10 km drive. */
 async function createPartialTrip() {
-  const { operator, token } = await createTrackedVehicle();
+  const { admin, operator, vehicle, token } = await createTrackedVehicle();
   const records = createTrackRecords([createDrive(10), createStop(6)]);
   await detectRecords(token, records.slice(0, 11));
   const [trip] = await fetchTrips(operator);
-  return { operator, trip, detectLateRecords: () => detectRecords(token, records.slice(11)) };
+  return { admin, operator, vehicle, trip, detectLateRecords: () => detectRecords(token, records.slice(11)) };
 }
 
 /** Detects one drive of 16 km as two trips, because the positions of an 8-minute loop are missing. */
@@ -139,4 +139,53 @@ test('splits a trip when late positions show a stop in it', async () => {
     [0, 5, 5],
     [12, 17, 5],
   ]);
+});
+
+test('keeps the assigned driver of a trip that is extended', async () => {
+  const { admin, trip, detectLateRecords } = await createPartialTrip();
+  await saveTrip(admin, trip, { user_id: admin.id });
+
+  await detectLateRecords();
+
+  expect(await fetchTrips(admin)).toMatchObject([{ km: 10, user_id: admin.id }]);
+});
+
+test('keeps an edited trip with its driver after the default driver has changed', async () => {
+  const { admin, operator, vehicle, trip, detectLateRecords } = await createPartialTrip();
+  await saveTrip(operator, trip, { purpose: 'Fetch pipes' });
+  await fetchBody(admin, 'PUT', `/assets/${vehicle.id}`, { ...vehicle, default_driver_id: admin.id });
+
+  await detectLateRecords();
+
+  expect(await fetchTrips(operator)).toMatchObject([{ km: 10, purpose: 'Fetch pipes' }]);
+});
+
+test("removes a trip from the former driver's phone when detection finds another driver", async () => {
+  const { admin, operator, vehicle, trip, detectLateRecords } = await createPartialTrip();
+  await fetchBody(admin, 'PUT', `/assets/${vehicle.id}`, { ...vehicle, default_driver_id: admin.id });
+  const { cursor } = await pullChanges(operator);
+
+  await detectLateRecords();
+
+  expect((await pullChanges(operator, cursor)).getDeletedIds('trips')).toEqual([trip.id]);
+});
+
+test('makes a merged trip private when one of its parts was', async () => {
+  const { foreman, operator, firstTrip, secondTrip, detectLateRecords } = await createSplitTrip();
+  await saveTrip(operator, firstTrip, { purpose: 'Fetch pipes' });
+  await saveTrip(operator, secondTrip, { type: 'private' });
+
+  await detectLateRecords();
+
+  expect(await fetchTrips(foreman)).toMatchObject([{ km: 16, type: 'private', end_place: '' }]);
+});
+
+test("answers 410 to a queued edit of a trip that was merged into a colleague's", async () => {
+  const { foreman, operator, firstTrip, secondTrip, detectLateRecords } = await createSplitTrip();
+  await saveTrip(foreman, firstTrip, { user_id: foreman.id });
+  await detectLateRecords();
+
+  const response = await sendRequest(operator, 'PUT', `/trips/${secondTrip.id}`, { ...secondTrip, purpose: 'Dentist' });
+
+  expect(response).toMatchObject(createRefusal(410, 'record_deleted'));
 });

@@ -36,3 +36,12 @@ test.each([-1, 10_000_000])('refuses an odometer_km of %d', async (odometer_km) 
 
   expect(response).toMatchObject(createRefusal(400, 'invalid_request'));
 });
+
+test('answers a late retry with the correction that followed it', async () => {
+  const { operator, vehicle } = await createTrackedVehicle();
+  const reading = await createOdometerReading(operator, vehicle.id, TRACK_START, 420_000);
+  const path = `/odometer-readings/${reading.id}`;
+  await fetchBody(operator, 'PUT', path, { ...reading, odometer_km: 42_000, updated_at: undefined });
+
+  expect(await fetchBody(operator, 'PUT', path, reading)).toMatchObject({ odometer_km: 42_000 });
+});

@@ -138,3 +138,28 @@ test("answers 404 to a foreman who asks for a private trip's end position", asyn
 
   expect(response).toMatchObject(createRefusal(404, 'not_found'));
 });
+
+test("hides the next trip's named start while that trip is unconfirmed", async () => {
+  const { foreman, operator, nextTrip } = await createPrivateTrip();
+
+  await saveTrip(operator, nextTrip, { start_place: 'Dental clinic' });
+
+  expect((await fetchTrips(foreman))[1].start_place).toBe('');
+});
+
+test('hides the start of a trip when a private manual trip is added before it', async () => {
+  const { foreman, operator, vehicle } = await createDetectedTrip();
+  const times = { started_at: `${TRACK_DATE}T05:00:00Z`, ended_at: `${TRACK_DATE}T05:30:00Z` };
+
+  await createManualTrip(operator, vehicle.id, { ...times, type: 'private' });
+
+  expect((await fetchTrips(foreman))[1]).toMatchObject({ source: 'auto', start_place: '' });
+});
+
+test("keeps the next trip's start hidden when a colleague adds a manual trip before it", async () => {
+  const { foreman, vehicle, nextTrip } = await createPrivateTrip();
+
+  await createManualTrip(foreman, vehicle.id, { started_at: records[30].at, ended_at: records[40].at });
+
+  expect((await fetchTrips(foreman))[2]).toMatchObject({ id: nextTrip.id, start_place: '' });
+});

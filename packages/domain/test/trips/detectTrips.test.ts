@@ -19,6 +19,8 @@ test.each<[string, Leg[], number[][]]>([
   ['ends a trip when the ignition stays off', [createDrive(3), createDrive(10, { ignition: false })], [[0, 3, 3]]],
   ['decides on speed alone without an ignition', [createDrive(3, { ignition: null }), finalStop], [[0, 3, 3]]],
   ['discards a trip under 0.5 km', [createDrive(1, { speedKmh: 29 }), finalStop], []],
+  ['keeps a trip just over 0.5 km', [createDrive(1, { speedKmh: 31 }), finalStop], [[0, 1, 0.52]]],
+  ['keeps a trip at 6 km/h', [createDrive(10, { speedKmh: 6 }), finalStop], [[0, 10, 1]]],
   ['discards drift within 100 m', [...driftLegs, finalStop], []],
   ['keeps a round trip', [createDrive(1), createDrive(1, { speedKmh: -60 }), finalStop], [[0, 2, 2]]],
   ['treats silence in one place as a stop', [createDrive(3), createStop(20, { isSilent: true, reportedSpeedKmh: 9 }), createDrive(2), finalStop], [[0, 3, 3], [23, 25, 2]]],
