@@ -67,3 +67,19 @@ test('refuses a document beyond the limit', async () => {
 
   expect(response).toMatchObject(createRefusal(409, 'too_many_documents'));
 });
+
+test('does not restore a removed document when its PUT arrives again', async () => {
+  const { foreman, path, body } = await createDocumentedAsset();
+  await fetchBody(foreman, 'DELETE', path);
+
+  expect(await sendRequest(foreman, 'PUT', path, body)).toMatchObject(createRefusal(410, 'record_deleted'));
+});
+
+test("keeps an asset's other documents when one is removed", async () => {
+  const { foreman, asset, path } = await createDocumentedAsset();
+  const otherDocument = await addAssetDocument(foreman, asset.id);
+
+  await fetchBody(foreman, 'DELETE', path);
+
+  expect((await pullChanges(foreman)).getRecords('asset_documents')).toEqual([otherDocument]);
+});

@@ -104,3 +104,10 @@ test('refuses a photo that the author cannot read', async () => {
 
   expect(response).toMatchObject(createRefusal(404, 'attachment_not_found'));
 });
+
+test('keeps the time at which a queued check was made', async () => {
+  const { operator, asset } = await createWorkDay();
+  const times = { date: '2026-05-12', submitted_at: '2026-05-12T04:50:00.000Z' };
+
+  expect(await submitCheck(operator, asset.id, times)).toMatchObject(times);
+});

@@ -61,3 +61,11 @@ test('applies an edit made before the closing without reopening the deviation', 
 
   expect(storedDeviation).toMatchObject({ text: 'Cracked windscreen', status: 'closed', close_comment: 'Replaced' });
 });
+
+test('closes a reopened deviation with the same comment as before', async () => {
+  const { foreman, deviation } = await createReportedDeviation();
+  await changeDeviationStatus(foreman, deviation.id, 'closed', 'Replaced');
+  await changeDeviationStatus(foreman, deviation.id, 'open', 'It leaks');
+
+  expect(await changeDeviationStatus(foreman, deviation.id, 'closed', 'Replaced')).toMatchObject({ status: 'closed' });
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createCompanyAdmin, createProject, createWorkDay, getDate } from '../support/fixtures';
 import { createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
-import { createDiaryEntry } from '../support/siteFixtures';
+import { createDiaryEntry, fetchDiaryEntries } from '../support/siteFixtures';
 import { downloadAttachment, uploadAttachment } from '../support/uploadAttachment';
 
 test('makes the caller the author, whatever the body says', async () => {
@@ -108,4 +108,24 @@ test("lists one project's entries within the dates", async () => {
   const { items } = await fetchBody(operator, 'GET', `/diary-entries?project_id=${project.id}&to=${getDate(-30)}`);
 
   expect(items).toEqual([oldEntry]);
+});
+
+test("ends colleagues' access to a deleted entry's photos", async () => {
+  const { operator, foreman, project } = await createWorkDay();
+  const photoId = await uploadAttachment(operator);
+  const entry = await createDiaryEntry(operator, project, { photo_ids: [photoId] });
+
+  await fetchBody(operator, 'DELETE', `/diary-entries/${entry.id}`);
+
+  expect((await downloadAttachment(foreman, photoId)).status).toBe(404);
+});
+
+test('keeps the other entries when one is deleted', async () => {
+  const { operator, project } = await createWorkDay();
+  const entry = await createDiaryEntry(operator, project);
+  const otherEntry = await createDiaryEntry(operator, project);
+
+  await fetchBody(operator, 'DELETE', `/diary-entries/${entry.id}`);
+
+  expect(await fetchDiaryEntries(operator)).toEqual([otherEntry]);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createAsset, createCompanyAdmin, createCrew } from '../support/fixtures';
+import { createAsset, createCompanyAdmin, createCrew, inviteUser, updateUser } from '../support/fixtures';
 import { pullChanges } from '../support/requests';
 import { fetchImportErrors, fetchRecords, importFile } from './importRequests';
 
@@ -108,4 +108,29 @@ test.each([
   const lines = ['Namn;Typ;IMEI;Besiktning;Förare', line];
 
   expect(await fetchImportErrors(await createCompanyAdmin(), 'assets', lines)).toEqual([[2, column, reason]]);
+});
+
+test('creates a second asset when the stored one of that name has another registration', async () => {
+  const admin = await createCompanyAdmin();
+  await createAsset(admin, { name: 'Volvo', reg_no: 'MLB 482' });
+
+  const result = await importFile(admin, 'assets', ['Namn;Typ;Regnr', 'Volvo;Fordon;MLB 19C']);
+
+  expect(result).toMatchObject({ created_count: 1, updated_count: 0 });
+});
+
+test('takes the active driver when a deactivated user has the same name', async () => {
+  const { admin, operator } = await createCrew();
+  await updateUser(admin, operator, { is_active: false });
+  const driver = await inviteUser(admin, { name: operator.name });
+
+  await importFile(admin, 'assets', ['Namn;Typ;Förare', `Bil 4;Fordon;${operator.name}`]);
+
+  expect(await fetchRecords(admin, 'assets')).toMatchObject([{ default_driver_id: driver.id }]);
+});
+
+test('refuses an unknown checklist', async () => {
+  const lines = ['Namn;Typ;Checklista', 'Bil 4;Fordon;Kranbil'];
+
+  expect(await fetchImportErrors(await createCompanyAdmin(), 'assets', lines)).toEqual([[2, 'Checklista', 'no_match']]);
 });

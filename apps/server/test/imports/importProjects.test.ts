@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCompanyAdmin, createCrew, createProject, inviteUser } from '../support/fixtures';
-import { pullChanges } from '../support/requests';
+import { fetchBody, pullChanges } from '../support/requests';
 import { fetchImportErrors, fetchRecords, importFile } from './importRequests';
 
 test("puts an imported project's foreman in its chat", async () => {
@@ -56,4 +56,22 @@ test('imports 5,000 rows', async () => {
   const lines = Array.from({ length: 5000 }, (_, index) => `Projekt ${index};${admin.name}`);
 
   expect(await importFile(admin, 'projects', ['Namn;Arbetsledare', ...lines])).toMatchObject({ created_count: 5000 });
+});
+
+test('refuses a name that two stored projects have', async () => {
+  const admin = await createCompanyAdmin();
+  await createProject(admin, { name: 'Norrby' });
+  await createProject(admin, { name: 'Norrby' });
+
+  expect(await fetchImportErrors(admin, 'projects', ['Namn', 'Norrby'])).toEqual([[2, 'Namn', 'ambiguous_match']]);
+});
+
+test('keeps an imported value when an earlier PUT arrives again', async () => {
+  const admin = await createCompanyAdmin();
+  const project = await createProject(admin, { name: 'Norrby' });
+  await importFile(admin, 'projects', ['Namn;Kund', 'Norrby;Haninge kommun']);
+
+  const storedProject = await fetchBody(admin, 'PUT', `/projects/${project.id}`, project);
+
+  expect(storedProject.customer_name).toBe('Haninge kommun');
 });

@@ -82,3 +82,14 @@ test('refuses an operator', async () => {
 
   expect(await sendRequest(operator, 'GET', EXPORT_PATH)).toMatchObject(createRefusal(403, 'forbidden'));
 });
+
+test('exports the lines between from and to, both inclusive', async () => {
+  const { foreman, project } = await createWorkDay();
+  for (const lineDate of ['2026-04-30', '2026-05-01', '2026-05-31']) {
+    await createWorkLine(foreman, project, { date: lineDate });
+  }
+
+  const rows = await exportRows(foreman);
+
+  expect(rows.map((row) => row[0])).toEqual(['Date', new Date('2026-05-01'), new Date('2026-05-31')]);
+});

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createCompanyAdmin, createProject, createWorkDay, getDate } from '../support/fixtures';
 import { createRefusal, fetchBody, sendRequest } from '../support/requests';
-import { createWorkLine } from '../support/siteFixtures';
+import { createWorkLine, fetchWorkLines } from '../support/siteFixtures';
 
 test('lets a foreman enter hours for a crew member', async () => {
   const { operator, foreman, project } = await createWorkDay();
@@ -82,4 +82,14 @@ test("answers 404 for the totals of another company's project", async () => {
   const response = await sendRequest(await createCompanyAdmin(), 'GET', `/projects/${project.id}/work-totals`);
 
   expect(response).toMatchObject(createRefusal(404, 'not_found'));
+});
+
+test('keeps the other lines when one is deleted', async () => {
+  const { operator, project } = await createWorkDay();
+  const line = await createWorkLine(operator, project);
+  const otherLine = await createWorkLine(operator, project);
+
+  await fetchBody(operator, 'DELETE', `/work-lines/${line.id}`);
+
+  expect(await fetchWorkLines(operator)).toEqual([otherLine]);
 });

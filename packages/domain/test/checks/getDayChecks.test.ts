@@ -56,3 +56,15 @@ test("does not accept the next evening's check for a night shift", () => {
 
   expect(getChecks([nightJob], [nextEveningCheck]).uncheckedJobs).toEqual([nightJob]);
 });
+
+test("does not accept the user's check of another asset", () => {
+  expect(getChecks([job], [{ ...check, asset_id: 'van' }]).uncheckedJobs).toEqual([job]);
+});
+
+test('expects a check from each user of one machine', () => {
+  expect(getChecks([job, { ...job, user_id: 'omar' }], []).uncheckedJobs).toHaveLength(2);
+});
+
+test("does not list the next day's checks", () => {
+  expect(getChecks([], [{ ...check, date: '2026-05-13' }]).passedChecks).toEqual([]);
+});

@@ -20,3 +20,9 @@ test("leaves out yesterday's day shift", () => {
 test('leaves out a night shift from two days ago', () => {
   expect(getCurrentJobs([{ ...lastNightsShift, date: '2026-05-10' }], today, '05:00')).toEqual([]);
 });
+
+test("keeps last night's shift after noon while it runs", () => {
+  const longShift = { ...lastNightsShift, end_time: '13:00' };
+
+  expect(getCurrentJobs([longShift], today, '12:30')).toEqual([longShift]);
+});

@@ -9,9 +9,9 @@ const assets = [
   { id: 'van', kind: 'vehicle', checklist_id: null },
 ];
 
-function getTodoKinds(overrides) {
+function getTodoKinds(overrides, earlierJobs = []) {
   const noRecords = { checks: [], workLines: [], unconfirmedTrips: [], unassignedTrips: [], diaryEntries: [] };
-  return getTodos({ ...noRecords, jobs: [job], ...overrides }, assets).map((todo) => todo.kind);
+  return getTodos({ ...noRecords, jobs: [job], ...overrides }, assets, earlierJobs).map((todo) => todo.kind);
 }
 
 test('lists each to-do once for two jobs on the same project and machine', () => {
@@ -57,4 +57,12 @@ test.each([
   ['hours_missing', "another project's hours", { workLines: [{ project_id: 'school', date, hours: 4 }] }],
 ])('keeps %s in spite of %s', (expectedKind, _description, unrelatedRecords) => {
   expect(getTodoKinds(unrelatedRecords)).toContain(expectedKind);
+});
+
+test("clears a night shift's check to-do with a check made after midnight", () => {
+  expect(getTodoKinds({ checks: [{ asset_id: 'excavator', date: '2026-05-13' }] })).not.toContain('check_missing');
+});
+
+test("asks only for the hours of an earlier day's job", () => {
+  expect(getTodoKinds({ jobs: [] }, [job])).toEqual(['hours_missing']);
 });

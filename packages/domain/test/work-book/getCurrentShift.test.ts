@@ -20,3 +20,9 @@ test.each([
 test('puts work without a job on today', () => {
   expect(getCurrentShift([], TODAY, '02:00')).toEqual({ date: TODAY, asset_id: null });
 });
+
+test("puts no work on yesterday's day shift", () => {
+  const dayShift = { date: '2026-05-11', start_time: '07:00', end_time: '16:00', asset_id: 'truck' };
+
+  expect(getCurrentShift([dayShift], TODAY, '08:00')).toEqual({ date: TODAY, asset_id: null });
+});
