@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { sendMessage } from '../support/chatFixtures';
-import { createCompanyAdmin, createCrew, createUser, createWorkDay, getDate, updateUser } from '../support/fixtures';
+import {
+  createAsset,
+  createCompanyAdmin,
+  createCrew,
+  createUser,
+  createWorkDay,
+  getDate,
+  updateUser,
+} from '../support/fixtures';
 import { registerDevice } from '../support/registerDevice';
 import { changeDeviationStatus, fetchDeviations, reportDeviation } from '../support/reportDeviation';
 import { anonymous, createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
@@ -123,4 +131,15 @@ test('refuses to erase an active user', async () => {
   expect(await sendRequest(admin, 'POST', `/users/${operator.id}/erasure`)).toMatchObject(
     createRefusal(409, 'user_active'),
   );
+});
+
+test('removes only the erased user as a default driver', async () => {
+  const { admin, foreman, operator } = await createCrew();
+  for (const { id, name } of [foreman, operator])
+    await createAsset(admin, { kind: 'vehicle', name, default_driver_id: id });
+
+  await eraseUser(admin, operator);
+
+  const assets = (await pullChanges(admin)).getRecords('assets');
+  expect(assets.flatMap((asset) => asset.default_driver_id ?? [])).toEqual([foreman.id]);
 });

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@groundworks/domain/common/dates';
 import { expect, test } from 'vitest';
+import { runWriteTransaction } from '../../src/database/transactions';
 import { createAsset, createCrew } from '../support/fixtures';
 import { createIngestToken, ingestPositions } from '../support/ingestPositions';
 import { fetchBody } from '../support/requests';
@@ -100,4 +101,30 @@ test('deletes the latest position of a van that is parked after a private trip',
   await eraseUser(admin, driver);
 
   expect(await queryTimestamps('latest_positions', van)).toEqual([]);
+});
+
+test("keeps the places and purpose of a colleague's private trip", async () => {
+  const { admin, driver, van } = await createTrips();
+  const [{ id, start_place, end_place }] = await queryTrips(van);
+  await fetchBody(admin, 'PUT', `/trips/${id}`, { user_id: admin.id });
+  await fetchBody(admin, 'PUT', `/trips/${id}`, { type: 'private', purpose: 'School', state: 'confirmed' });
+
+  await eraseUser(admin, driver);
+
+  expect((await queryTrips(van))[0]).toMatchObject({ start_place, end_place, purpose: 'School' });
+});
+
+test.each([
+  ['unconfirmed', ''],
+  ['confirmed', 'Depot'],
+])('leaves the named start of the %s trip after a private one as %j', async (state, expectedPlace) => {
+  const { admin, driver, van } = await createTrips();
+  const [, , { id }] = await queryTrips(van);
+  await runWriteTransaction(server.context, { companyId: van.company_id }, ({ transaction }) =>
+    transaction.updateTable('trips').set({ state, start_place: 'Depot' }).where('id', '=', id).execute(),
+  );
+
+  await eraseUser(admin, driver);
+
+  expect((await queryTrips(van))[2].start_place).toBe(expectedPlace);
 });

@@ -1,6 +1,9 @@
 import { decodeJwt } from 'jose';
 import { expect, test } from 'vitest';
-import { createCompanyAdmin, createCrew, generateEmail, updateUser } from '../support/fixtures';
+import { countAttempts } from '../../src/features/auth/countAttempts';
+import { deleteExpiredCredentialsTask } from '../../src/features/auth/deleteExpiredCredentials';
+import { getAddressLimit } from '../../src/features/auth/rateLimits';
+import { createCompanyAdmin, createCrew, generateEmail, inviteUser, updateUser } from '../support/fixtures';
 import { anonymous, createRefusal, sendRequest } from '../support/requests';
 import { clock, server, testServer } from '../support/testServer';
 
@@ -8,8 +11,8 @@ function signIn({ email, password }, ipAddress = '192.0.2.1') {
   return sendRequest({ headers: { 'x-forwarded-for': ipAddress } }, 'POST', '/auth/sign-in', { email, password });
 }
 
-async function failSignIns(email, attemptCount) {
-  await Promise.all(Array.from({ length: attemptCount }, () => signIn({ email, password: 'incorrect' })));
+async function failSignIns(email, attemptCount, ipAddress?: string) {
+  await Promise.all(Array.from({ length: attemptCount }, () => signIn({ email, password: 'incorrect' }, ipAddress)));
 }
 
 test('issues an access token that carries company_id and role', async () => {
@@ -106,4 +109,39 @@ test('logs no password, token or e-mail address', async () => {
   expect(
     [admin.email, admin.password, body.access_token, body.refresh_token].filter((secret) => log.includes(secret)),
   ).toEqual([]);
+});
+
+test('refuses an invited account that has no password yet', async () => {
+  const { email } = await inviteUser(await createCompanyAdmin());
+
+  expect(await signIn({ email, password: 'any password' })).toMatchObject(createRefusal(401, 'invalid_credentials'));
+});
+
+test('limits an account to 50 failures across IP addresses', async () => {
+  const admin = await createCompanyAdmin();
+  for (let index = 10; index < 15; index++) await failSignIns(admin.email, 10, `192.0.2.${index}`);
+
+  expect(await signIn(admin, '192.0.2.15')).toMatchObject(createRefusal(429, 'rate_limited'));
+});
+
+test.each([
+  ['/auth/sign-in', '192.0.2.20'],
+  ['/auth/set-password', '192.0.2.21'],
+])('refuses %s after 500 failures from its IP address', async (path, ipAddress) => {
+  const { email, password } = await createCompanyAdmin();
+  await countAttempts(server.context.database, clock.getCurrentTime(), getAddressLimit(server.context, ipAddress), 500);
+  const caller = { headers: { 'x-forwarded-for': ipAddress } };
+
+  const response = await sendRequest(caller, 'POST', path, { email, password, code: '00000-00000' });
+
+  expect(response).toMatchObject(createRefusal(429, 'rate_limited'));
+});
+
+test('keeps the limit when expired credentials are deleted', async () => {
+  const admin = await createCompanyAdmin();
+  await failSignIns(admin.email, 10);
+
+  await deleteExpiredCredentialsTask.run(server.context, {});
+
+  expect(await signIn(admin)).toMatchObject(createRefusal(429, 'rate_limited'));
 });

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@groundworks/domain/common/dates';
 import { expect, test } from 'vitest';
 import { deleteExpiredCredentialsTask } from '../../src/features/auth/deleteExpiredCredentials';
-import { createCompanyAdmin, startUserSession } from '../support/fixtures';
+import { createCompanyAdmin, createCrew, startUserSession, updateUser } from '../support/fixtures';
 import { anonymous, createRefusal, fetchBody, sendRequest } from '../support/requests';
 import { clock, server } from '../support/testServer';
 
@@ -97,4 +97,20 @@ test('deletes only the token families that have expired', async () => {
     .where('user_id', '=', admin.id)
     .execute();
   expect(families).toHaveLength(1);
+});
+
+test('accepts a repeated sign-out', async () => {
+  const body = { refresh_token: (await createCompanyAdmin()).refreshToken };
+  await fetchBody(anonymous, 'POST', '/auth/sign-out', body);
+
+  expect(await sendRequest(anonymous, 'POST', '/auth/sign-out', body)).toMatchObject({ status: 204 });
+});
+
+test('keeps the earlier tokens of a reactivated user revoked', async () => {
+  const { admin, operator } = await createCrew();
+  await updateUser(admin, operator, { is_active: false });
+
+  await updateUser(admin, operator, { is_active: true });
+
+  expect(await refreshTokens(operator.refreshToken)).toMatchObject(createRefusal(401, 'invalid_refresh_token'));
 });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { createAsset, createCompanyAdmin, createCrew, updateUser } from '../support/fixtures';
+import { createAsset, createCompanyAdmin, createCrew, startUserSession, updateUser } from '../support/fixtures';
 import { openSocket } from '../support/openSocket';
+import { anonymous, fetchBody } from '../support/requests';
 
 test('announces a change to the sockets of that company only', async () => {
   const { admin, operator } = await createCrew();
@@ -26,4 +27,24 @@ test.each([{ is_active: false }, { role: 'foreman' }])("closes the user's socket
   await updateUser(admin, operator, changes);
 
   expect(await closeCode).toBe(4401);
+});
+
+test("closes a device's socket on its sign-out", async () => {
+  const admin = await createCompanyAdmin();
+  const { closeCode } = await openSocket(admin);
+
+  await fetchBody(anonymous, 'POST', '/auth/sign-out', { refresh_token: admin.refreshToken });
+
+  expect(await closeCode).toBe(4401);
+});
+
+test("keeps the socket of the user's other device open on sign-out", async () => {
+  const admin = await createCompanyAdmin();
+  const otherDevice = await startUserSession(admin.email);
+  const { events } = await openSocket(otherDevice);
+
+  await fetchBody(anonymous, 'POST', '/auth/sign-out', { refresh_token: admin.refreshToken });
+  await createAsset(otherDevice);
+
+  await expect.poll(() => events).toContainEqual({ channel: 'record_changes' });
 });
