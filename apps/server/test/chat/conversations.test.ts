@@ -7,7 +7,7 @@ import {
   fetchMessageBodies,
   sendMessage,
 } from '../support/chatFixtures';
-import { createCompanyAdmin, createCrew, createUser, updateUser } from '../support/fixtures';
+import { createCompanyAdmin, createCrew, createUser, inviteUser, updateUser } from '../support/fixtures';
 import { createRefusal, fetchBody, pullChanges, sendRequest } from '../support/requests';
 
 test('gives a pair one direct conversation, also when both start it at once', async () => {
@@ -140,4 +140,63 @@ test('delivers a direct message to someone who has left the conversation', async
   await sendMessage(sender, conversation.id, 'Are you there?');
 
   expect((await fetchMembership(recipient, conversation.id)).unread.count).toBe(1);
+});
+
+test('gives each pair its own direct conversation', async () => {
+  const { admin, sender, conversation } = await createDirectConversation();
+
+  const otherConversation = await fetchBody(admin, 'POST', '/conversations', { user_ids: [sender.id] });
+
+  expect(otherConversation.id).not.toBe(conversation.id);
+});
+
+test('reopens the direct conversation with a deactivated user', async () => {
+  const { admin, sender, recipient, conversation } = await createDirectConversation();
+  await updateUser(admin, recipient, { is_active: false });
+
+  expect(await fetchBody(sender, 'POST', '/conversations', { user_ids: [recipient.id] })).toEqual(conversation);
+});
+
+test.each([
+  ['a new group', () => '/conversations'],
+  ['an existing group', ({ id }) => `/conversations/${id}/members`],
+])('refuses a deactivated user in %s', async (_description, getPath) => {
+  const { admin, operator, conversation } = await createGroupConversation();
+  const { id } = await inviteUser(admin, { is_active: false });
+
+  const response = await sendRequest(admin, 'POST', getPath(conversation), {
+    name: 'Crew',
+    user_ids: [operator.id, id],
+  });
+
+  expect(response).toMatchObject(createRefusal(409, 'user_inactive'));
+});
+
+test('renames no other group', async () => {
+  const { admin, foreman, operator, conversation } = await createGroupConversation();
+  await fetchBody(admin, 'POST', '/conversations', { name: 'Office', user_ids: [foreman.id, operator.id] });
+
+  await fetchBody(admin, 'PATCH', `/conversations/${conversation.id}`, { name: 'Night shift' });
+
+  const groups = (await pullChanges(admin)).getRecords('conversations');
+  expect(groups.map(({ name }) => name).sort()).toEqual(['Night shift', 'Office']);
+});
+
+test("removes only the member who leaves a group from the others' phones", async () => {
+  const { foreman, operator, conversation } = await createGroupConversation();
+  const member = await fetchMembership(operator, conversation.id);
+  const { cursor } = await pullChanges(foreman);
+
+  await fetchBody(operator, 'DELETE', `/conversations/${conversation.id}/membership`);
+
+  expect((await pullChanges(foreman, cursor)).getDeletedIds('members')).toEqual([member.id]);
+});
+
+test('keeps the other conversations of someone who leaves a group', async () => {
+  const { foreman, operator, conversation } = await createGroupConversation();
+  const directConversation = await fetchBody(operator, 'POST', '/conversations', { user_ids: [foreman.id] });
+
+  await fetchBody(operator, 'DELETE', `/conversations/${conversation.id}/membership`);
+
+  expect((await pullChanges(operator)).getRecords('conversations')).toEqual([directConversation]);
 });

@@ -149,3 +149,20 @@ test('announces a message neither to the sending device nor to a non-member', as
   const expectedEvents = [{ channel: 'record_changes' }];
   await expect.poll(() => sockets.map((socket) => socket.events)).toEqual([expectedEvents, expectedEvents]);
 });
+
+test('lists no message of another conversation', async () => {
+  const { admin, sender, conversation } = await createDirectConversation();
+  await sendMessage(sender, conversation.id, 'Private');
+
+  const otherConversation = await fetchBody(admin, 'POST', '/conversations', { user_ids: [sender.id] });
+
+  expect(await fetchMessageBodies(admin, otherConversation.id)).toEqual([]);
+});
+
+test('answers a repeat with the stored message after its sender has left', async () => {
+  const { sender, conversation } = await createDirectConversation();
+  const message = await sendMessage(sender, conversation.id, 'Gravel');
+  await fetchBody(sender, 'DELETE', `/conversations/${conversation.id}/membership`);
+
+  expect((await putMessage(sender, conversation, { body: 'Gravel' }, message.id)).body).toEqual(message);
+});

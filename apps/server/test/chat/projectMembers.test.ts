@@ -99,3 +99,31 @@ test("refuses to leave a project's conversation", async () => {
 
   expect(response).toMatchObject(createRefusal(403, 'forbidden'));
 });
+
+test("moves someone to the other project's conversation with their job", async () => {
+  const { admin, operator, job } = await createProjectConversation();
+  const otherProject = await createProject(admin);
+
+  await fetchBody(admin, 'PUT', `/jobs/${job.id}`, { ...job, project_id: otherProject.id });
+
+  expect(await pullChatProjectIds(operator)).toEqual([otherProject.id]);
+});
+
+test("leaves a project's foreman in only its conversation when another project is saved", async () => {
+  const { admin, foreman } = await createCrew();
+  const project = await createProject(admin, { foreman_id: foreman.id });
+
+  await createProject(admin);
+
+  expect(await pullChatProjectIds(foreman)).toEqual([project.id]);
+});
+
+test("refuses to add a member to a project's conversation", async () => {
+  const { admin, operator, conversation } = await createProjectConversation();
+
+  const response = await sendRequest(operator, 'POST', `/conversations/${conversation.id}/members`, {
+    user_ids: [admin.id],
+  });
+
+  expect(response).toMatchObject(createRefusal(403, 'forbidden'));
+});

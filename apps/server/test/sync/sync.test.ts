@@ -154,3 +154,16 @@ test('refuses a malformed cursor', async () => {
     createRefusal(400, 'invalid_request'),
   );
 });
+
+test('expires a cursor that is ahead of a restored database', async () => {
+  const admin = await createCompanyAdmin();
+  const { cursor } = await pullChanges(admin);
+
+  await server.context.database
+    .updateTable('sync_versions')
+    .set((builder) => ({ version: builder('version', '-', 1) }))
+    .where('company_id', '=', admin.company_id)
+    .execute();
+
+  expect(await sendRequest(admin, 'GET', `/sync?cursor=${cursor}`)).toMatchObject(createRefusal(410, 'cursor_expired'));
+});
