@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@groundworks/domain/common/dates';
 import { describe, expect, test, vi } from 'vitest';
 import { deleteAbandonedFilesTask } from '../../src/features/attachments/deleteAbandonedFiles';
-import { createCompanyAdmin } from '../support/fixtures';
+import { createCompanyAdmin, createCrew, startUserSession } from '../support/fixtures';
 import { deviationBody, reportDeviation } from '../support/reportDeviation';
 import { fetchBody } from '../support/requests';
 import { clock, server, testServer } from '../support/testServer';
@@ -107,4 +107,39 @@ describe('after a run that failed to delete a file', () => {
 
     expect(await listStoredFiles(user.company_id)).toEqual([]);
   });
+});
+
+test("keeps a record's photo readable when the company's abandoned one is deleted", async () => {
+  const { foreman, operator } = await createCrew();
+  const id = await uploadAttachment(operator);
+  await reportDeviation(operator, { photo_ids: [id] });
+  await uploadAttachment(operator);
+
+  await runTaskAfterDays(8);
+
+  expect((await downloadAttachment(foreman, id)).status).toBe(200);
+});
+
+test('keeps a photo that was removed from its record and added again', async () => {
+  const { user, id } = await uploadPhoto();
+  const deviation = await reportDeviation(user, { photo_ids: [id] });
+  await removePhotos(user, deviation);
+  await fetchBody(user, 'PUT', `/deviations/${deviation.id}`, { ...deviationBody, photo_ids: [id] });
+
+  await runTaskAfterDays(8);
+
+  expect(await listStoredFiles(user.company_id)).toEqual([id]);
+});
+
+test("keeps an upload with a recent chunk when the company's idle one is deleted", async () => {
+  const user = await createCompanyAdmin();
+  const id = randomUUID();
+  await createUpload(user, id, 1000);
+  await createUpload(user, randomUUID(), 1000);
+  clock.advanceTime(4 * DAY_MS);
+  await sendChunk(await startUserSession(user.email), id, 0, createPdf(300));
+
+  await runTaskAfterDays(4);
+
+  expect(await listStoredFiles(user.company_id)).toHaveLength(1);
 });

@@ -254,3 +254,20 @@ test("refuses a colleague's creation with the same id", async () => {
 
   expect(await createUpload(await createUser(user), id, 1000)).toMatchObject(createRefusal(403, 'forbidden'));
 });
+
+test('restarts a partial upload from offset 0 on a new creation', async () => {
+  const { user, id, content } = await startUpload();
+  await sendChunk(user, id, 0, content.subarray(0, 300));
+
+  await createUpload(user, id, content.length);
+
+  expect(await fetchOffset(user, id)).toBe('0');
+});
+
+test("leaves an upload unchanged when the user's other one finishes", async () => {
+  const { user, id } = await startUpload();
+
+  await uploadAttachment(user);
+
+  expect(await fetchOffset(user, id)).toBe('0');
+});

@@ -113,3 +113,25 @@ test("refuses to repeat a closed project's job", async () => {
     createRefusal(409, 'project_closed'),
   );
 });
+
+test('copies a job when only a colleague is booked at that time', async () => {
+  const { foreman, job } = await createWorkDay();
+  await createJob(foreman, { ...job, date: FRIDAY, user_id: foreman.id, asset_id: null });
+
+  expect(await copyToFriday(foreman, job.date)).toEqual({ created_count: 1, skipped_count: 0 });
+});
+
+test('copies a job without an asset', async () => {
+  const { foreman, job } = await createWorkDay();
+  await createJob(foreman, { ...job, date: THURSDAY, asset_id: null });
+
+  expect(await copyToFriday(foreman, THURSDAY)).toEqual({ created_count: 1, skipped_count: 0 });
+});
+
+test('repeats a job through the 62nd day', async () => {
+  const { foreman, repeatPath } = await createThursdayJob();
+
+  await fetchBody(foreman, 'POST', repeatPath, { to: '2100-03-10' });
+
+  expect((await fetchCopies(foreman)).at(-1).date).toBe('2100-03-10');
+});

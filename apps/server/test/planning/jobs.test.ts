@@ -139,3 +139,23 @@ test('lists each job once across pages', async () => {
   expect([firstPage.items.length, lastPage.items.length, lastPage.next_cursor]).toEqual([200, 41, null]);
   expect(new Set([...firstPage.items, ...lastPage.items].map(({ id }) => id)).size).toBe(241);
 });
+
+test.each([
+  ['person', ({ admin, operator }) => updateUser(admin, operator, { is_active: false })],
+  ['asset', ({ admin, asset }) => fetchBody(admin, 'PUT', `/assets/${asset.id}`, { ...asset, is_active: false })],
+])('keeps the job of a deactivated %s editable', async (_description, deactivateRecord) => {
+  const workDay = await createWorkDay();
+  const { foreman, job } = workDay;
+  await deactivateRecord(workDay);
+
+  const editedJob = await fetchBody(foreman, 'PUT', `/jobs/${job.id}`, { ...job, end_time: '12:00' });
+
+  expect(editedJob.end_time).toBe('12:00');
+});
+
+test('lists only the jobs of the named project', async () => {
+  const { admin, job } = await createWorkDay();
+  await createJob(admin, { ...job, project_id: (await createProject(admin)).id });
+
+  expect(await fetchJobIds(admin, `project_id=${job.project_id}`)).toEqual([job.id]);
+});
