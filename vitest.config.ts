@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     // Each file's server has its own pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(availableParallelism(), 3),
+    maxWorkers: Math.min(availableParallelism(), 4),
     // Loading the server's packages again for each file would take a third of the run.
     isolate: false,
     testTimeout: 120_000,
