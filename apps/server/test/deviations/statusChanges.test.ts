@@ -69,3 +69,11 @@ test('closes a reopened deviation with the same comment as before', async () => 
 
   expect(await changeDeviationStatus(foreman, deviation.id, 'closed', 'Replaced')).toMatchObject({ status: 'closed' });
 });
+
+test('accepts only closing after 200 status changes', async () => {
+  const { foreman, deviation } = await createReportedDeviation();
+  for (let index = 0; index < 200; index++) await changeDeviationStatus(foreman, deviation.id, 'open', `Note ${index}`);
+
+  await expect(changeDeviationStatus(foreman, deviation.id, 'in_progress')).rejects.toThrow('too_many_status_changes');
+  expect(await changeDeviationStatus(foreman, deviation.id, 'closed')).toMatchObject({ status: 'closed' });
+});

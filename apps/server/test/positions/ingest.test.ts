@@ -174,3 +174,12 @@ test("requests no trip detection for a machine's positions", async () => {
     await sql`SELECT asset_id FROM trip_detection_requests WHERE company_id = ${admin.company_id}`.execute(database);
   expect(rows).toEqual([{ asset_id: vehicle.id }]);
 });
+
+test('leaves a deactivated asset out of the latest positions', async () => {
+  const { admin, vehicle, token } = await createTrackedVehicle();
+  await ingestPositions(token, createRecord());
+
+  await fetchBody(admin, 'PUT', `/assets/${vehicle.id}`, { ...vehicle, is_active: false, updated_at: undefined });
+
+  expect(await fetchLatestPositions(admin)).toEqual([]);
+});

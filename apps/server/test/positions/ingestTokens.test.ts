@@ -94,3 +94,12 @@ test('lists only the other tokens after one is revoked', async () => {
 
   expect((await fetchBody(admin, 'GET', '/ingest-tokens')).items).toMatchObject([{ name: 'Test trackers' }]);
 });
+
+test('refuses more than 200 tokens', async () => {
+  const admin = await createCompanyAdmin();
+  for (let tokenCount = 0; tokenCount < 200; tokenCount++) await createIngestToken(admin);
+
+  const response = await sendRequest(admin, 'POST', '/ingest-tokens', { name: 'Trackers' });
+
+  expect(response).toMatchObject(createRefusal(409, 'too_many_tokens'));
+});
