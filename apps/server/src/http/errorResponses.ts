@@ -55,7 +55,8 @@ export function registerErrorResponses(app: App, errorReporter: ErrorReporter): 
     const expectedError = convertExpectedError(error);
     if (expectedError) return sendError(reply, expectedError);
 
-    request.log.error({ err: error }, 'request failed');
+    // This line has the request id, and the reporter logs the error itself.
+    request.log.error({ req: request }, 'request failed');
     errorReporter.reportError(error, { companyId: request.companyId });
     return sendError(reply, new HttpError(500, 'internal_error', `request ${request.id} failed on the server`));
   });
