@@ -131,7 +131,7 @@ test("lets a foreman delete an operator's entry", async () => {
   await launchSignedIn(foreman, `/projects/${project.id}?tab=diary`);
 
   await pressButton('Edit entry');
-  await pressButton('Delete');
+  await pressButton('Delete entry');
 
   await screen.findByText('Nothing in the last two weeks');
   await waitFor(async () => expect(await fetchDiaryEntries(operator)).toEqual([]));

@@ -60,7 +60,7 @@ test('deletes a manual trip', async () => {
   const trip = await createManualTrip(operator, vehicle.id);
   await launchSignedIn(operator, `/trips/${trip.id}`);
 
-  await pressButton('Delete');
+  await pressButton('Delete trip');
 
   await waitForTrips(operator, []);
 });

@@ -68,6 +68,7 @@ function DiaryEntryForm({ project, entry }: { project: Project; entry: DiaryEntr
         <DeleteRecordButton
           table="diary_entries"
           recordId={entry.id}
+          label={t`Delete entry`}
           question={t`Delete this diary entry?`}
           onDeleted={form.deleteDraft}
         />

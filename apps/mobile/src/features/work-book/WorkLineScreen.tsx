@@ -69,6 +69,7 @@ function WorkLineForm({ project, line, isMaterial, work }: WorkLineProps & { wor
         <DeleteRecordButton
           table="work_lines"
           recordId={line.id}
+          label={t`Delete line`}
           question={t`Delete this line?`}
           onDeleted={form.deleteDraft}
         />

@@ -12,12 +12,19 @@ import { SubmitButton } from './SubmitButton';
 interface DeleteRecordButtonProps {
   table: QueuedTable;
   recordId: string;
+  label: string;
   question: string;
   onDeleted: () => void;
 }
 
 /** Asks `question`, queues the deletion and leaves the screen. */
-export function DeleteRecordButton({ table, recordId, question, onDeleted }: DeleteRecordButtonProps): ReactNode {
+export function DeleteRecordButton({
+  table,
+  recordId,
+  label,
+  question,
+  onDeleted,
+}: DeleteRecordButtonProps): ReactNode {
   const { t } = useLingui();
   const { outbox } = useSession();
   const confirmAction = useConfirmation();
@@ -35,7 +42,7 @@ export function DeleteRecordButton({ table, recordId, question, onDeleted }: Del
     <SubmitButton
       variant="destructive"
       icon={Trash}
-      label={t`Delete`}
+      label={label}
       mutation={mutation}
       onPress={() => confirmAction({ title: question, confirmLabel: t`Delete`, isDestructive: true }, mutation.mutate)}
     />

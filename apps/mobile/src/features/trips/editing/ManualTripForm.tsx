@@ -80,7 +80,13 @@ export function ManualTripForm({ trip, suggestions }: ManualTripFormProps): Reac
       <DraftNotice form={form} />
       <ManualTripFields suggestedPurpose={suggestions?.purpose} tripId={id} form={form} />
       {trip && (
-        <DeleteRecordButton table="trips" recordId={id} question={t`Delete this trip?`} onDeleted={form.deleteDraft} />
+        <DeleteRecordButton
+          table="trips"
+          recordId={id}
+          label={t`Delete trip`}
+          question={t`Delete this trip?`}
+          onDeleted={form.deleteDraft}
+        />
       )}
     </Screen>
   );
