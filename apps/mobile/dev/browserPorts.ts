@@ -9,7 +9,7 @@ import { BrowserDatabaseAdapter } from './BrowserDatabaseAdapter';
 const TOAST_DURATION_MS = 2500;
 const TOAST_STYLE =
   'position:fixed;top:12px;left:50%;translate:-50%;z-index:99999;padding:12px 20px;border-radius:24px;' +
-  'background:#353B44;color:#fff;font:600 15px system-ui;pointer-events:none';
+  'width:max-content;max-width:80vw;background:#353B44;color:#fff;font:600 15px Roboto,system-ui;pointer-events:none';
 
 export const browserDatabaseDriver: DatabaseDriver = {
   createAdapter: (options) =>

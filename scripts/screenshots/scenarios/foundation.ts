@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { getDemoId } from '../../../apps/server/dev/demo/demoRecords';
 import { pressButtons } from '../pressButtons';
 import type { Scenario } from '../Scenario';
+import { scrollToEnd } from '../scrollToEnd';
 
 async function openRejectedDeviation(page: Page): Promise<void> {
   await page.route('**/deviations/*', (route) => route.continue({ postData: {} }));
@@ -34,7 +35,11 @@ export const scenarios: Scenario[] = [
     path: '/',
     async prepareScreen(page) {
       await page.context().setOffline(true);
-      await pressButtons(page, / to do$/);
+      await page
+        .getByText(/^Offline/)
+        .last()
+        .waitFor();
+      await scrollToEnd(page);
     },
   },
   { name: 'more', role: 'admin', path: '/more' },

@@ -36,6 +36,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'site-hours', role: 'operator', path: `/work-lines/new?${projectQuery}` },
+  { name: 'site-work-material', role: 'operator', path: `/work-lines/new?${projectQuery}&kind=material` },
   { name: 'site-totals', role: 'foreman', path: `/work-lines/totals?${projectQuery}` },
   {
     name: 'site-totals-offline',
