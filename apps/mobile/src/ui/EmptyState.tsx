@@ -6,6 +6,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { spacing, useColors } from './theme';
 
+const MAX_TEXT_WIDTH = 420;
+
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
@@ -53,5 +55,5 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
-  text: { textAlign: 'center' },
+  text: { maxWidth: MAX_TEXT_WIDTH, textAlign: 'center' },
 });

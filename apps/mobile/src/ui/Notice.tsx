@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../api/errorMessages';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
-import { radius, spacing, type Tone, toneColors, TOUCH_TARGET_SIZE, useColors } from './theme';
+import { contentWidth, radius, spacing, type Tone, toneColors, TOUCH_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 interface NoticeAction {
@@ -43,21 +43,25 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
+  // The neutral tone's background is the screen's own.
+  const backgroundColor = colors[tone === 'neutral' ? 'surface' : background];
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }, !isFullWidth && styles.rounded]}>
-      <Icon size={20} color={colors[foreground]} />
-      <View style={styles.content}>
-        <SplitRow trailing={action && <ActionLink {...action} />}>
-          <Text
-            role="alert"
-            accessibilityLiveRegion="polite"
-            variant="detailLabel"
-            color={foreground}
-            style={styles.message}
-          >
-            {message}
-          </Text>
-        </SplitRow>
+    <View style={[{ backgroundColor }, !isFullWidth && styles.rounded]}>
+      <View style={styles.row}>
+        <Icon size={20} color={colors[foreground]} />
+        <View style={styles.content}>
+          <SplitRow trailing={action && <ActionLink {...action} />}>
+            <Text
+              role="alert"
+              accessibilityLiveRegion="polite"
+              variant="detailLabel"
+              color={foreground}
+              style={styles.message}
+            >
+              {message}
+            </Text>
+          </SplitRow>
+        </View>
       </View>
     </View>
   );
@@ -78,7 +82,7 @@ export function ErrorNotice({ error, onRetry }: { error: Error | null; onRetry?:
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { ...contentWidth, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   rounded: { borderRadius: radius.control },
   content: { flex: 1 },
   message: { paddingVertical: spacing.sm },

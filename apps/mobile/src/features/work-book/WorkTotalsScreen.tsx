@@ -62,9 +62,9 @@ export function WorkTotalsScreen(): ReactNode {
   if (!project) return <MissingRecordScreen title={t`Totals`} />;
 
   const choices: Choice<typeof range>[] = [
-    { value: 'project', label: t`So far` },
     { value: 'this_week', label: t`This week` },
     { value: 'last_week', label: t`Last week` },
+    { value: 'project', label: t`So far` },
   ];
   return (
     <Screen title={t`Totals`} subtitle={project.name} isRefreshable>

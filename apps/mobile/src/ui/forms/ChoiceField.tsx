@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useFontScale } from '../fontScale';
 import { Text } from '../Text';
 import { type ColorName, radius, spacing, TOUCH_TARGET_SIZE, useColors } from '../theme';
 import { Touchable } from '../Touchable';
@@ -24,6 +25,13 @@ interface ChoiceFieldProps<Value> extends FieldProps {
   onChange: (value: NoInfer<Value>) => void;
 }
 
+/** Four or six choices form equal columns, fewer at large text sizes. Other counts are sized by their labels. */
+function getWidthStyle(choiceCount: number, fontScale: number): ViewStyle {
+  if (choiceCount === 4) return { flexBasis: `${45 * fontScale}%` };
+  if (choiceCount === 6) return { flexBasis: `${30 * fontScale}%` };
+  return { minWidth: '28%' };
+}
+
 /** One of a few choices, each a large button. */
 export function ChoiceField<Value extends string>({
   choices,
@@ -32,6 +40,7 @@ export function ChoiceField<Value extends string>({
   ...field
 }: ChoiceFieldProps<Value>): ReactNode {
   const colors = useColors();
+  const widthStyle = getWidthStyle(choices.length, useFontScale());
 
   function renderChoice({ selectedColor = 'text', selectedIcon: Icon = Check, ...choice }: Choice<Value>): ReactNode {
     const isSelected = choice.value === value;
@@ -45,7 +54,7 @@ export function ChoiceField<Value extends string>({
         aria-label={choice.label}
         aria-checked={isSelected}
         onPress={() => onChange(choice.value)}
-        style={[styles.choice, !isSelected && styles.unselectedChoice, stateStyle]}
+        style={[styles.choice, widthStyle, !isSelected && styles.unselectedChoice, stateStyle]}
       >
         {isSelected && <Icon size={ICON_SIZE} strokeWidth={2.5} color={colors.surface} />}
         <Text variant="label" color={isSelected ? 'surface' : 'text'}>
@@ -68,7 +77,6 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   choice: {
     flexGrow: 1,
-    minWidth: '28%',
     maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
