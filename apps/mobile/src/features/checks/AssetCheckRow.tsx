@@ -11,7 +11,7 @@ export function AssetCheckRow({ check }: { check: Check }): ReactNode {
     <CheckRow
       check={check}
       title={formatRelativeDate(check.date)}
-      subtitle={`${usersById.get(check.user_id)?.name ?? ''} · ${formatTime(check.submitted_at)}`}
+      subtitle={`${formatTime(check.submitted_at)} · ${usersById.get(check.user_id)?.name ?? ''}`}
     />
   );
 }

@@ -16,6 +16,7 @@ import { MissingRecordScreen } from '../../ui/MissingRecordScreen';
 import { OutboxBadge } from '../../ui/OutboxBadge';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { AssetRow } from '../assets/AssetRow';
 import { OutOfServiceButton } from '../assets/OutOfServiceButton';
@@ -30,18 +31,15 @@ function ResultSection({ title, results }: { title: string; results: CheckResult
   function renderResult({ item_id, label, result, note, photo_id }: CheckResult): ReactNode {
     const { message, icon, tone } = answerLabels[result];
     return (
-      <ListRow
-        key={item_id}
-        title={label[language]}
-        subtitle={note}
-        trailing={<Badge label={t(message)} icon={icon} tone={tone} />}
-      >
+      <View key={item_id}>
+        <ListRow title={label[language]} trailing={<Badge label={t(message)} icon={icon} tone={tone} />} />
+        {note ? <Text style={styles.detail}>{note}</Text> : null}
         {photo_id !== null && (
-          <View style={styles.photo}>
+          <View style={styles.detail}>
             <PhotoStrip photoIds={[photo_id]} />
           </View>
         )}
-      </ListRow>
+      </View>
     );
   }
 
@@ -90,4 +88,4 @@ export function CheckScreen(): ReactNode {
   return <Screen title={t`Pre-start check`}>{check && <CheckDetails check={check} />}</Screen>;
 }
 
-const styles = StyleSheet.create({ photo: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ detail: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

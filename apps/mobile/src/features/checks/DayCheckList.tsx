@@ -28,7 +28,7 @@ export function DayCheckList({ failedChecks, uncheckedJobs, passedChecks }: DayC
     const [assetName, userName] = getNames(record);
     if ('results' in record) {
       return (
-        <CheckRow check={record} title={assetName} subtitle={`${userName} · ${formatTime(record.submitted_at)}`} />
+        <CheckRow check={record} title={assetName} subtitle={`${formatTime(record.submitted_at)} · ${userName}`} />
       );
     }
     const missingLabel = t({ message: 'Missing', context: 'check' });
