@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { useDependencies } from '../../../ports/Dependencies';
 import { useSession } from '../../../session/SessionContext';
 import { Card } from '../../../ui/Card';
@@ -30,7 +31,7 @@ function CopyCard({ title, instruction, value, copyLabel }: CopyCardProps): Reac
         <Text variant="detail" color="textMuted">
           {instruction}
         </Text>
-        <Text selectable variant="detailLabel" numberOfLines={4}>
+        <Text selectable variant="detail" numberOfLines={4} style={styles.value}>
           {value}
         </Text>
         <SubmitButton
@@ -89,3 +90,8 @@ export function IngestTokenInstructions({ token }: { token: string }): ReactNode
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The system fonts draw a key's I and l alike.
+  value: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
+});
