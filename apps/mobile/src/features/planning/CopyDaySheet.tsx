@@ -18,8 +18,9 @@ interface SourceDayListProps {
 
 function SourceDayList({ targetDate, onClose }: SourceDayListProps): ReactNode {
   const { t } = useLingui();
-  const { formatRelativeDate } = useFormatters();
+  const { formatLongDate, formatRelativeDate } = useFormatters();
   const { sourceDays = [], mutation } = usePlanCopy(targetDate);
+  const targetDay = formatLongDate(targetDate);
   if (mutation.isPending) return <LoadingState />;
 
   function copyDay(sourceDate: string): void {
@@ -29,7 +30,7 @@ function SourceDayList({ targetDate, onClose }: SourceDayListProps): ReactNode {
   return (
     <>
       <Text color="textMuted">
-        {t`The copies are drafts. Jobs are left out when the person is already booked, the project is closed, or the person or machine is deactivated.`}
+        {t`The jobs become drafts on ${targetDay}. People who are already booked, closed projects and anything deactivated are left out.`}
       </Text>
       <ErrorNotice error={mutation.error} />
       {sourceDays.length > 0 && (

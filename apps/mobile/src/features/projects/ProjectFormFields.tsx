@@ -51,7 +51,7 @@ function UtilityMarkingFields({ form }: ProjectFieldsProps): ReactNode {
         {...expiryField}
         mode="date"
         label={t`Valid until`}
-        hint={t`My Day warns the crew from three days before.`}
+        hint={t`My Day warns the crew three days ahead.`}
         onClear={() => expiryField.onChange(null)}
       />
     </Section>

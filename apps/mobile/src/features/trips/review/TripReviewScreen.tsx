@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import UserX from 'lucide-react-native/icons/user-x';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 import { useReferenceData } from '../../../session/ReferenceData';
 import { RowGroup } from '../../../ui/Card';
@@ -52,7 +52,7 @@ function UnassignedTripsLink({ tripCount }: { tripCount: number }): ReactNode {
     <RowGroup>
       <LinkRow
         href="/trips/review/unassigned"
-        icon={UserX}
+        icon={UserSearch}
         tone="warning"
         title={t`Trips without a driver (${tripCount})`}
       />

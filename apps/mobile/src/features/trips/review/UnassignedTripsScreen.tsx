@@ -10,7 +10,7 @@ import { useUnassignedTrips } from '../queries';
 export function UnassignedTripsScreen(): ReactNode {
   const { t } = useLingui();
   const trips = useUnassignedTrips();
-  const explanation = t`A trip gets its driver from the day's plan, or else from the vehicle's default driver.`;
+  const explanation = t`A trip gets its driver from the day's plan, or else from the vehicle's usual driver.`;
   return (
     <Screen title={t`Trips without a driver`} isScrollable={false}>
       {trips && (
