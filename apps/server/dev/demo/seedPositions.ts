@@ -5,6 +5,7 @@ import { runUnsyncedTransaction, type TenantScope } from '../../src/database/tra
 import { getCompany } from '../../src/features/companies/queries';
 import { storePositions } from '../../src/features/positions/ingest/storePositions';
 import type { Fix } from '../../src/features/positions/ingest/validateRecord';
+import { createIngestToken, revokeIngestToken } from '../../src/features/positions/ingestTokens';
 import { queryLatestPositions } from '../../src/features/positions/queries';
 import type { DemoContext } from './DemoContext';
 import { demoPlaces } from './demoPlaces';
@@ -58,11 +59,11 @@ function createRecentTracks(nowMs: number): Track[] {
 }
 
 /** Stores the track as if it arrived when it ended, which is then the tracker's last contact. */
-async function storeTrack(scope: TenantScope, { asset, fixes }: Track): Promise<void> {
+async function storeTrack(scope: TenantScope, token: string, { asset, fixes }: Track): Promise<void> {
   const lastFix = fixes.at(-1);
   if (!lastFix) return;
-  const tracker = { company_id: scope.companyId, tracker_id: asset.tracker_id, fixes };
-  await storePositions(scope.transaction, [tracker], new Date(lastFix.epoch_ms));
+  const tracker = { tokenIndex: 0, trackerId: asset.tracker_id, fixes };
+  await storePositions(scope.transaction, [token], [tracker], new Date(lastFix.epoch_ms));
 }
 
 /** Adds positions only after each asset's latest one, so that the tracks of two starts never interleave. */
@@ -79,9 +80,11 @@ export async function seedPositions(context: DemoContext): Promise<void> {
     const hasVanDrivenToday = (latestTimesByAssetId.get(van.id) ?? 0) > morningMs - 8 * HOUR_MS;
     if (!hasVanDrivenToday) tracks.push(createVanTrack(Math.min(morningMs, nowMs - RECENT_HISTORY_MS)));
 
+    const { id: tokenId, token } = await createIngestToken(scope, 'Demo history');
     for (const { asset, fixes } of tracks) {
       const newFixes = fixes.filter((fix) => fix.epoch_ms > (latestTimesByAssetId.get(asset.id) ?? 0));
-      await storeTrack(scope, { asset, fixes: newFixes });
+      await storeTrack(scope, token, { asset, fixes: newFixes });
     }
+    await revokeIngestToken(scope, tokenId);
   });
 }

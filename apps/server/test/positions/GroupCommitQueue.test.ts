@@ -1,10 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { GroupCommitQueue } from '../../src/features/positions/ingest/GroupCommitQueue';
 
 const limits = { fullWeight: 10, maxDelayMs: 20, maxCommitCount: 2 };
 
-beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'setImmediate'] }));
+beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout'] }));
 afterEach(() => vi.useRealTimers());
+
+async function runEventLoop() {
+  for (let iterationCount = 0; iterationCount < 5; iterationCount++) await setImmediate();
+}
 
 /** Returns a queue that is committing the item `first`. Each commit stays in progress until the test settles it. */
 async function createBusyQueue() {
@@ -14,7 +19,7 @@ async function createBusyQueue() {
     (items) => new Promise((resolve, reject) => commits.push({ items, resolve, reject })),
   );
   const firstResult = queue.submitItem('first', 1);
-  await vi.advanceTimersByTimeAsync(0);
+  await runEventLoop();
   return { queue, commits, firstResult, getGroups: () => commits.map((commit) => commit.items) };
 }
 
@@ -29,11 +34,24 @@ test('commits without a delay when idle', async () => {
 test('groups the items that arrive during a commit into the next one', async () => {
   const { queue, commits, getGroups } = await createBusyQueue();
   queue.submitItem('second', 1);
-  await vi.advanceTimersByTimeAsync(1);
+  await runEventLoop();
   queue.submitItem('third', 1);
 
   commits[0].resolve();
-  await vi.advanceTimersByTimeAsync(0);
+  await runEventLoop();
+
+  expect(getGroups()).toEqual([['first'], ['second', 'third']]);
+});
+
+test('lets an item of the event loop iteration after a commit join the waiting group', async () => {
+  const { queue, commits, firstResult, getGroups } = await createBusyQueue();
+  queue.submitItem('second', 1);
+
+  commits[0].resolve();
+  await firstResult;
+  await setImmediate();
+  queue.submitItem('third', 1);
+  await runEventLoop();
 
   expect(getGroups()).toEqual([['first'], ['second', 'third']]);
 });
@@ -50,7 +68,7 @@ test('commits a small group after maxDelayMs when the commit in progress is bloc
   const { queue, getGroups } = await createBusyQueue();
 
   queue.submitItem('second', 1);
-  await vi.advanceTimersByTimeAsync(limits.maxDelayMs);
+  vi.advanceTimersByTime(limits.maxDelayMs);
 
   expect(getGroups()).toEqual([['first'], ['second']]);
 });
@@ -60,7 +78,7 @@ test('runs at most maxCommitCount commits, oldest group first', async () => {
   for (const item of ['second', 'third', 'fourth']) queue.submitItem(item, limits.fullWeight);
 
   commits[0].resolve();
-  await vi.advanceTimersByTimeAsync(limits.maxDelayMs);
+  await runEventLoop();
 
   expect(getGroups()).toEqual([['first'], ['second'], ['third']]);
 });
@@ -71,6 +89,7 @@ test('starts the next commit after a failed one', async () => {
 
   commits[0].reject(new Error('connection lost'));
   await expect(firstResult).rejects.toThrow('connection lost');
+  await runEventLoop();
 
   expect(getGroups()).toEqual([['first'], ['second']]);
 });

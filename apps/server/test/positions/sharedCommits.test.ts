@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createServer } from '../../src/createServer';
 import { runReadTransaction } from '../../src/database/transactions';
 import { createAsset, getPastTimestamp } from '../support/fixtures';
+import { createIngestToken } from '../support/ingestPositions';
 import { openSocket } from '../support/openSocket';
 import { createRefusal, sendRequest } from '../support/requests';
 import { errorReporter, server } from '../support/testServer';
@@ -87,6 +88,15 @@ test('rejects a tracker_id that only another company of the commit has', async (
     [],
     [{ index: 0, code: 'unknown_tracker' }],
   ]);
+});
+
+test("stores one position when two of a company's tokens send the same record in a commit", async () => {
+  const { admin, token } = await createTrackedVehicle();
+  const record = createRecord();
+
+  await ingestTogether([token, record], [await createIngestToken(admin), record]);
+
+  expect(await queryStoredPositions(admin)).toHaveLength(1);
 });
 
 test('refuses an invalid token without failing the other requests of its commit', async () => {

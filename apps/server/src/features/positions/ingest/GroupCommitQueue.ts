@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 export interface GroupLimits {
   /** A group of this weight takes no more items, and commits beside the commits in progress. */
   fullWeight: number;
@@ -41,8 +43,7 @@ export class GroupCommitQueue<Item, Result> {
   private addGroup(): Group<Item, Result> {
     const group: Group<Item, Result> = { items: [], resolvers: [], weight: 0, isOverdue: false };
     this.waitingGroups.push(group);
-    // Lets the other items of this event loop iteration join the group.
-    setImmediate(() => this.startCommits());
+    void this.startCommitsAfterArrivals();
     setTimeout(() => {
       group.isOverdue = true;
       this.startCommits();
@@ -53,6 +54,18 @@ export class GroupCommitQueue<Item, Result> {
   private canCommit(group: Group<Item, Result>): boolean {
     if (this.commitCount === 0) return true;
     return this.commitCount < this.limits.maxCommitCount && (this.isFull(group) || group.isOverdue);
+  }
+
+  /** Waits for an event loop iteration that adds no item, so that the requests that have yet to be parsed join too. */
+  private async startCommitsAfterArrivals(): Promise<void> {
+    // The current iteration has already polled its sockets.
+    await setImmediate();
+    let itemCount;
+    while (itemCount !== this.waitingGroups[0]?.items.length) {
+      itemCount = this.waitingGroups[0]?.items.length;
+      await setImmediate();
+    }
+    this.startCommits();
   }
 
   private startCommits(): void {
@@ -67,7 +80,7 @@ export class GroupCommitQueue<Item, Result> {
     this.commitCount++;
     const result = this.commitItems(items).finally(() => {
       this.commitCount--;
-      this.startCommits();
+      void this.startCommitsAfterArrivals();
     });
     for (const resolve of resolvers) resolve(result);
   }

@@ -2,14 +2,13 @@ import type { Position } from '@groundworks/domain/positions/schemas';
 import { STOP_TIMEOUT_MS } from '@groundworks/domain/trips/detectTrips';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connectDatabase';
+import { hashSecretToken } from '../../../http/secretTokens';
 import type { Fix } from './validateRecord';
 
-interface Tracker {
-  company_id: string;
-  tracker_id: string;
-}
-
-export interface TrackerFixes extends Tracker {
+export interface TrackerFixes {
+  /** The index of the token that sent the fixes. */
+  tokenIndex: number;
+  trackerId: string;
   fixes: Fix[];
 }
 
@@ -18,20 +17,29 @@ export interface CompanyPosition extends Position {
 }
 
 interface StoreResult {
-  unknown_trackers: Tracker[];
+  /** One for each token. Null for a token that is invalid or revoked. */
+  company_ids: (string | null)[];
+  unknown_trackers: { company_id: string; tracker_id: string }[];
   /** The positions that became their asset's latest. */
   new_latest_positions: CompanyPosition[];
 }
 
 /**
- * Stores the fixes of known trackers, records the contact with every tracker and requests trip detection, in one
- * statement. That statement restricts its transaction to the trackers' companies. `trackers` must have no duplicates.
+ * In one statement: looks up `tokens`, restricts the transaction to their companies, stores the fixes of known trackers,
+ * records the contact with every tracker, and requests trip detection. Nothing is cached, so a revoked token or a
+ * changed `tracker_id` holds in every process.
  */
-export function storePositions(database: Database, trackers: TrackerFixes[], now: Date): Promise<StoreResult> {
+export function storePositions(
+  database: Database,
+  tokens: string[],
+  trackers: TrackerFixes[],
+  now: Date,
+): Promise<StoreResult> {
   const fixes = trackers.flatMap((tracker) => tracker.fixes);
   const storeCall = sql<StoreResult>`store_positions(
-    company_ids => ${trackers.map((tracker) => tracker.company_id)},
-    tracker_ids => ${trackers.map((tracker) => tracker.tracker_id)},
+    token_hashes => ${tokens.map(hashSecretToken)},
+    token_indexes => ${trackers.map((tracker) => tracker.tokenIndex)},
+    tracker_ids => ${trackers.map((tracker) => tracker.trackerId)},
     tracker_indexes => ${trackers.flatMap((tracker, index) => tracker.fixes.map(() => index))},
     times_ms => ${fixes.map((fix) => fix.epoch_ms)},
     lats => ${fixes.map((fix) => fix.lat)},
