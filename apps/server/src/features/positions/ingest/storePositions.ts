@@ -24,6 +24,11 @@ interface StoreResult {
   new_latest_positions: CompanyPosition[];
 }
 
+/** The driver would quote and escape every element, which takes a fifth of a batch's time. */
+function formatArray(values: (number | boolean | null)[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 /**
  * In one statement: looks up `tokens`, restricts the transaction to their companies, stores the fixes of known trackers,
  * records the contact with every tracker, and requests trip detection. Nothing is cached, so a revoked token or a
@@ -35,17 +40,25 @@ export function storePositions(
   trackers: TrackerFixes[],
   now: Date,
 ): Promise<StoreResult> {
-  const fixes = trackers.flatMap((tracker) => tracker.fixes);
+  const fixes: Fix[] = [];
+  const trackerIndexes: number[] = [];
+  for (const [trackerIndex, tracker] of trackers.entries()) {
+    for (const fix of tracker.fixes) {
+      fixes.push(fix);
+      trackerIndexes.push(trackerIndex);
+    }
+  }
+
   const storeCall = sql<StoreResult>`store_positions(
     token_hashes => ${tokens.map(hashSecretToken)},
     token_indexes => ${trackers.map((tracker) => tracker.tokenIndex)},
     tracker_ids => ${trackers.map((tracker) => tracker.trackerId)},
-    tracker_indexes => ${trackers.flatMap((tracker, index) => tracker.fixes.map(() => index))},
-    times_ms => ${fixes.map((fix) => fix.epoch_ms)},
-    lats => ${fixes.map((fix) => fix.lat)},
-    lons => ${fixes.map((fix) => fix.lon)},
-    speeds_kmh => ${fixes.map((fix) => fix.speed_kmh)},
-    ignitions => ${fixes.map((fix) => fix.ignition)},
+    tracker_indexes => ${formatArray(trackerIndexes)},
+    times_ms => ${formatArray(fixes.map((fix) => fix.epoch_ms))},
+    lats => ${formatArray(fixes.map((fix) => fix.lat))},
+    lons => ${formatArray(fixes.map((fix) => fix.lon))},
+    speeds_kmh => ${formatArray(fixes.map((fix) => fix.speed_kmh))},
+    ignitions => ${formatArray(fixes.map((fix) => fix.ignition))},
     server_time => ${now},
     stop_timeout => ${`${STOP_TIMEOUT_MS} ms`}
   )`;
