@@ -4,15 +4,15 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create as parseFont } from 'fontkit';
 
-const { resolve } = createRequire(import.meta.url);
-const emojiFontPath = resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');
-const symbolFontPath = resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
+const require = createRequire(import.meta.url);
+const emojiFontPath = require.resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');
+const symbolFontPath = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
 
 /** In order of preference. Roboto covers Latin Extended, Greek and Cyrillic. */
 export const pdfFonts = {
   Roboto: {
-    normal: resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
-    bold: resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
+    normal: require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
+    bold: require.resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
   },
   NotoEmoji: { normal: emojiFontPath, bold: emojiFontPath },
   DejaVuSans: { normal: symbolFontPath, bold: symbolFontPath },
