@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createCrew } from '../support/fixtures';
 import { changeDeviationStatus, reportDeviation } from '../support/reportDeviation';
-import { fetchBody } from '../support/requests';
+import { createRefusal, fetchBody, sendRequest } from '../support/requests';
 
 async function createReportedDeviation() {
   const crew = await createCrew();
@@ -70,10 +70,14 @@ test('closes a reopened deviation with the same comment as before', async () => 
   expect(await changeDeviationStatus(foreman, deviation.id, 'closed', 'Replaced')).toMatchObject({ status: 'closed' });
 });
 
-test('accepts only closing after 200 status changes', async () => {
+test.each([
+  ['in_progress', createRefusal(409, 'too_many_status_changes')],
+  ['closed', { status: 200, body: { status: 'closed' } }],
+])('answers a change to %s after 200 status changes with %j', async (status, expectedResponse) => {
   const { foreman, deviation } = await createReportedDeviation();
   for (let index = 0; index < 200; index++) await changeDeviationStatus(foreman, deviation.id, 'open', `Note ${index}`);
 
-  await expect(changeDeviationStatus(foreman, deviation.id, 'in_progress')).rejects.toThrow('too_many_status_changes');
-  expect(await changeDeviationStatus(foreman, deviation.id, 'closed')).toMatchObject({ status: 'closed' });
+  const response = await sendRequest(foreman, 'POST', `/deviations/${deviation.id}/status`, { status });
+
+  expect(response).toMatchObject(expectedResponse);
 });
