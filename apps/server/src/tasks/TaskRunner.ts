@@ -7,9 +7,6 @@ import { createTaskLease } from './createTaskLease';
 const RESTART_DELAY_MS = 1000;
 const RESULT_WRITE_TIMEOUT_MS = 5000;
 
-// Without batching, a failure to store a task's result is an unhandled rejection. With it, the worker pool shuts down.
-const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
-
 /**
  * Keeps one worker pool running. A database failure can leave a task locked by a pool that isn't running it, so the
  * pool is then replaced: it finishes its running tasks, and the lease unlocks whatever it still holds.
@@ -65,7 +62,7 @@ export class TaskRunner {
       setTimeout(RESULT_WRITE_TIMEOUT_MS, undefined, { ref: false }),
     );
 
-    const runner = await run({ ...this.options, events, preset });
+    const runner = await run({ ...this.options, events });
     await stopRequest;
     await Promise.race([Promise.all([runner.stop(), runner.promise]), resultWriteTimeout]);
   }

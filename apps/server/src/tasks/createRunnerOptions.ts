@@ -31,6 +31,9 @@ export function createRunnerOptions(context: ServerContext, tasks: Task[]): Runn
     pgPool: context.pool,
     concurrency: CONCURRENT_TASK_COUNT,
     noHandleSignals: true,
+    // graphile-worker tracks the write of a task's result only when it batches. Otherwise a pool can exit before the
+    // write, and a failed write is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => context.logger[logLevels[level]](message)),
     taskList: Object.fromEntries(
       tasks.map((task) => [task.name, (payload: unknown) => runTask(context, task, payload)]),
