@@ -1,10 +1,14 @@
 import type { Language } from '@groundworks/domain/common/fields';
 import type { Content, PageOrientation, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { Piscina } from 'piscina';
+import type { TextContext } from './layOutText';
 import { PAGE_MARGIN, pdfColors, pdfStyles } from './pdfStyles';
 
 const MAX_THREAD_COUNT = 2;
 const THREAD_IDLE_TIMEOUT_MS = 60_000;
+const FONT_SIZE = 9.5;
+// A4, in points.
+const pageWidths = { portrait: 595.28, landscape: 841.89 };
 
 const labels = {
   en: { page: 'Page', of: 'of', unprintableText: '[characters that cannot be shown]' },
@@ -30,6 +34,7 @@ export interface PdfTask {
   labels: typeof labels.en;
   ruleColor: string;
   sideMargin: number;
+  textContext: TextContext;
 }
 
 /** Renders A4 documents in worker threads, because pdfmake blocks the event loop for seconds on a large one. */
@@ -48,13 +53,19 @@ export class PdfRenderer {
         info: { title, creator: 'Groundworks' },
         pageSize: 'A4',
         pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN + 12],
-        defaultStyle: { fontSize: 9.5, lineHeight: 1.15, color: pdfColors.text },
+        defaultStyle: { fontSize: FONT_SIZE, lineHeight: 1.15, color: pdfColors.text },
         styles: pdfStyles,
       },
       footerText,
       labels: labels[definition.language],
       ruleColor: pdfColors.border,
       sideMargin: PAGE_MARGIN,
+      textContext: {
+        width: pageWidths[definition.pageOrientation ?? 'portrait'] - 2 * PAGE_MARGIN,
+        fontSize: FONT_SIZE,
+        styles: pdfStyles,
+        placeholder: labels[definition.language].unprintableText,
+      },
     });
     return Buffer.from(bytes);
   }

@@ -5,33 +5,64 @@ import { createRequire } from 'node:module';
 import { create as parseFont } from 'fontkit';
 
 const require = createRequire(import.meta.url);
-const emojiFontPath = require.resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');
-const symbolFontPath = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
 
-/** In order of preference. Roboto covers Latin Extended, Greek and Cyrillic. */
+/** @typedef {{ normal: string, bold: string }} FontFamily The paths of its files. */
+/** @typedef {{ text: string, font: string }} FontRun */
+
+/**
+ * @param {string} path
+ * @returns {FontFamily}
+ */
+function createSingleWeightFamily(path) {
+  return { normal: path, bold: path };
+}
+
+/**
+ * In order of preference. Roboto covers Latin Extended, Greek and Cyrillic, and DejaVu Sans covers symbols, Hebrew,
+ * Armenian and Georgian.
+ *
+ * @type {Record<string, FontFamily>}
+ */
 export const pdfFonts = {
   Roboto: {
     normal: require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
     bold: require.resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
   },
-  NotoEmoji: { normal: emojiFontPath, bold: emojiFontPath },
-  DejaVuSans: { normal: symbolFontPath, bold: symbolFontPath },
+  NotoEmoji: createSingleWeightFamily(
+    require.resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
+  ),
+  NotoSansArabic: createSingleWeightFamily(
+    require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
+  ),
+  DejaVuSans: createSingleWeightFamily(require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf')),
+  NotoSansEthiopic: createSingleWeightFamily(
+    require.resolve('@expo-google-fonts/noto-sans-ethiopic/400Regular/NotoSansEthiopic_400Regular.ttf'),
+  ),
+  NotoSansThai: createSingleWeightFamily(
+    require.resolve('@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf'),
+  ),
+  NotoSansDevanagari: createSingleWeightFamily(
+    require.resolve('@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf'),
+  ),
+  NotoSansSC: createSingleWeightFamily(
+    require.resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
+  ),
 };
 
 const DEFAULT_FONT = 'Roboto';
-const CONTROL_CHARACTER_PATTERN = /(?![\n\t])\p{Control}/gu;
 const GLYPHLESS_CHARACTER_PATTERN = /[\p{Control}\p{Default_Ignorable_Code_Point}]/gu;
-// DejaVu Sans has these scripts, but pdfmake would put their words in reverse order.
-const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Nko}]/u;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const REPLACED_WORDS_PATTERN = /\uFFFD( *\uFFFD)*/g;
+// The time to shape a grapheme, and to wrap a run without spaces, grows with the square of its length.
+const MAX_GRAPHEME_LENGTH = 32;
+const MAX_RUN_LENGTH = 64;
 
 const graphemeSegmenter = new Intl.Segmenter();
 
-const fontCoverages = Object.entries(pdfFonts).map(([name, { normal: path }]) => {
+const parsedFonts = Object.entries(pdfFonts).map(([name, { normal: path }]) => {
   const font = parseFont(readFileSync(path));
   if (font.type !== 'TTF') throw new Error(`font ${name} must be of type TTF, received ${font.type}`);
-  return { name, characters: new Set(font.characterSet.map((codePoint) => String.fromCodePoint(codePoint))) };
+  return { name, font, characters: new Set(font.characterSet.map((codePoint) => String.fromCodePoint(codePoint))) };
 });
 
 /**
@@ -41,30 +72,59 @@ const fontCoverages = Object.entries(pdfFonts).map(([name, { normal: path }]) =>
  * @returns {string | undefined}
  */
 function findFont(text) {
-  if (RIGHT_TO_LEFT_PATTERN.test(text)) return undefined;
   const characters = Array.from(text.replace(GLYPHLESS_CHARACTER_PATTERN, ''));
-  return fontCoverages.find((font) => characters.every((character) => font.characters.has(character)))?.name;
+  return parsedFonts.find((font) => characters.every((character) => font.characters.has(character)))?.name;
+}
+
+/**
+ * @param {string} text
+ * @returns {boolean}
+ */
+export function needsFontRuns(text) {
+  return findFont(text) !== DEFAULT_FONT || text.split(' ').some((word) => word.length > MAX_RUN_LENGTH);
+}
+
+/**
+ * @param {string} text
+ * @param {string} placeholder Replaces consecutive words that no font can draw.
+ * @returns {string}
+ */
+export function replaceUnprintableText(text, placeholder) {
+  const graphemes = Array.from(graphemeSegmenter.segment(text), ({ segment }) =>
+    segment.length <= MAX_GRAPHEME_LENGTH && findFont(segment) ? segment : REPLACEMENT_CHARACTER,
+  );
+  return graphemes.join('').replace(REPLACED_WORDS_PATTERN, placeholder);
 }
 
 /**
  * Splits `text` into runs of one font each, because pdfmake has no font fallback.
  *
  * @param {string} text
- * @param {string} placeholder Replaces consecutive words that no font can draw.
- * @returns {string | { text: { text: string, font: string }[] }}
+ * @returns {FontRun[]}
  */
-export function assignFonts(text, placeholder) {
-  const normalizedText = text.normalize('NFC').replace(CONTROL_CHARACTER_PATTERN, '');
-  if (findFont(normalizedText) === DEFAULT_FONT) return normalizedText;
-
-  /** @type {{ text: string, font: string }[]} */
+export function splitIntoFontRuns(text) {
+  /** @type {FontRun[]} */
   const runs = [];
-  for (const { segment } of graphemeSegmenter.segment(normalizedText)) {
-    const font = findFont(segment);
-    const run = font ? { text: segment, font } : { text: REPLACEMENT_CHARACTER, font: DEFAULT_FONT };
+  for (const { segment } of graphemeSegmenter.segment(text)) {
+    const font = findFont(segment) ?? DEFAULT_FONT;
     const previousRun = runs.at(-1);
-    if (previousRun?.font === run.font) previousRun.text += run.text;
-    else runs.push(run);
+    if (previousRun?.font === font && previousRun.text.length < MAX_RUN_LENGTH) previousRun.text += segment;
+    else runs.push({ text: segment, font });
   }
-  return { text: runs.map((run) => ({ ...run, text: run.text.replace(REPLACED_WORDS_PATTERN, placeholder) })) };
+  return runs;
+}
+
+/**
+ * Returns the width of `text` in em, at normal weight.
+ *
+ * @param {string} text
+ * @returns {number}
+ */
+export function measureTextWidth(text) {
+  let widthEm = 0;
+  for (const run of splitIntoFontRuns(text)) {
+    const font = parsedFonts.find(({ name }) => name === run.font)?.font;
+    if (font) widthEm += font.layout(run.text).advanceWidth / font.unitsPerEm;
+  }
+  return widthEm;
 }

@@ -1,7 +1,8 @@
 // @ts-check
 // This file is JavaScript because a worker thread loads it directly, without the TypeScript loader of tsx or Vitest.
 import pdfmake from 'pdfmake';
-import { assignFonts, pdfFonts } from './pdfFonts.js';
+import { layOutText } from './layOutText.js';
+import { pdfFonts } from './pdfFonts.js';
 
 /** @import { Content } from 'pdfmake/interfaces' */
 /** @import { PdfTask } from './PdfRenderer' */
@@ -13,25 +14,12 @@ pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => fontPaths.includes(path));
 
 /**
- * Returns a copy of `content` with `assignFonts` applied to every string. Option values are ASCII, and stay as they are.
- *
- * @param {Content} content
- * @param {string} placeholder
- * @returns {Content}
- */
-function assignContentFonts(content, placeholder) {
-  /** @type {(key: string, value: unknown) => unknown} */
-  const convertValue = (_key, value) => (typeof value === 'string' ? assignFonts(value, placeholder) : value);
-  return JSON.parse(JSON.stringify(content), convertValue);
-}
-
-/**
  * Adds the parts of a definition that are functions, which cannot be passed to a thread.
  *
  * @param {PdfTask} task
  * @returns {Promise<Buffer>}
  */
-export default function renderPdf({ definition, footerText, labels, ruleColor, sideMargin }) {
+export default function renderPdf({ definition, footerText, labels, ruleColor, sideMargin, textContext }) {
   pdfmake.setTableLayouts({
     rows: {
       hLineWidth: (index) => (index === 0 ? 0 : 0.5),
@@ -44,18 +32,21 @@ export default function renderPdf({ definition, footerText, labels, ruleColor, s
     },
   });
 
+  /** @type {(pageNumber: number, pageCount: number) => Content} */
+  const createFooter = (pageNumber, pageCount) => ({
+    style: 'caption',
+    margin: [sideMargin, 18, sideMargin, 0],
+    columns: [
+      { text: footerText, width: '85%' },
+      { text: `${labels.page} ${pageNumber} ${labels.of} ${pageCount}`, alignment: 'right' },
+    ],
+  });
+
   return pdfmake
     .createPdf({
       ...definition,
-      content: assignContentFonts(definition.content, labels.unprintableText),
-      footer: (pageNumber, pageCount) => ({
-        style: 'caption',
-        margin: [sideMargin, 18, sideMargin, 0],
-        columns: [
-          { text: assignFonts(footerText, labels.unprintableText), width: '85%' },
-          { text: `${labels.page} ${pageNumber} ${labels.of} ${pageCount}`, alignment: 'right' },
-        ],
-      }),
+      content: layOutText(definition.content, textContext),
+      footer: (pageNumber, pageCount) => layOutText(createFooter(pageNumber, pageCount), textContext),
     })
     .getBuffer();
 }

@@ -22,12 +22,29 @@ test('prints an emoji in the footer', async () => {
   expect(await renderText({ footerText: 'Road 73 🚧' })).toContain('Road 73 🚧');
 });
 
-test.each(['محمد علي', 'ሰላም'])('prints one note in place of %s, whose script it cannot draw', async (name) => {
-  expect(await renderText({ content: `Met ${name} on site` })).toContain(
+test.each([
+  ['Arabic', 'محمد'],
+  ['Hebrew', 'שלום'],
+  ['Ethiopic', 'ሰላም'],
+  ['Thai', 'สมชาย'],
+  ['Devanagari', 'कमल'],
+  ['Chinese', '王小明'],
+])('prints a name in %s script', async (_script, name) => {
+  expect(await renderText({ content: `Met ${name} on site` })).toContain(name);
+});
+
+test('prints one note in place of consecutive words that no font can draw', async () => {
+  expect(await renderText({ content: 'Met 김 민준 on site' })).toContain(
     'Met [characters that cannot be shown] on site',
   );
 });
 
 test('leaves out a control character', async () => {
   expect(await renderText({ content: 'Laid\u0007 pipe' })).toContain('Laid pipe');
+});
+
+test('wraps a word that is longer than a line', async () => {
+  const word = 'storangen'.repeat(100);
+
+  expect((await renderText({ content: word })).replaceAll(' ', '')).toContain(word);
 });
