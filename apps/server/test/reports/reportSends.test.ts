@@ -115,6 +115,13 @@ test.each([
   expect(response).toMatchObject(createRefusal(400, 'invalid_request'));
 });
 
+test("uses the sender's language by default", async () => {
+  const { foreman, project } = await createWorkDay();
+  await fetchBody(foreman, 'PATCH', '/me', { language: 'sv' });
+
+  expect(await createReportSend(foreman, project)).toMatchObject({ language: 'sv' });
+});
+
 test('refuses an operator', async () => {
   const { operator, project } = await createWorkDay();
 

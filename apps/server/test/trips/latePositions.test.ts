@@ -141,6 +141,22 @@ test('splits a trip when late positions show a stop in it', async () => {
   ]);
 });
 
+test('keeps each typed place with its part of a split trip', async () => {
+  const { operator, token } = await createTrackedVehicle();
+  const records = createTrackRecords([createDrive(5), createStop(7), createDrive(5), createStop(6)]);
+  await detectRecords(token, [...records.slice(0, 4), ...records.slice(30)]);
+  const [trip] = await fetchTrips(operator);
+  await saveTrip(operator, trip, { start_place: 'Yard', end_place: 'Quarry' });
+
+  await detectRecords(token, records.slice(4, 30));
+
+  const coordinates = expect.stringMatching(/^\d+\.\d+, \d+\.\d+$/);
+  expect(await fetchTrips(operator)).toMatchObject([
+    { start_place: 'Yard', end_place: coordinates },
+    { start_place: coordinates, end_place: 'Quarry' },
+  ]);
+});
+
 test('keeps the assigned driver of a trip that is extended', async () => {
   const { admin, trip, detectLateRecords } = await createPartialTrip();
   await saveTrip(admin, trip, { user_id: admin.id });
