@@ -7,6 +7,7 @@ import { ErrorNotice } from '../../../ui/Notice';
 import { PageSheet } from '../../../ui/Sheet';
 import { BaseMap } from '../map/BaseMap';
 import { type Cluster, clusterItems, getExpansionCamera } from '../map/clusterItems';
+import { getMarkerWidths } from '../map/getMarkerWidths';
 import { STREET_ZOOM } from '../map/projection';
 import { useMapSize } from '../map/useMapSize';
 import { useLatestPositions } from '../useLatestPositions';
@@ -68,8 +69,10 @@ export function FleetMap(): ReactNode {
     camera,
     mapSize,
   );
-  const markers = clusters.map((cluster) => ({
-    ...createFleetMarker(i18n, cluster, selectedId),
+  const markerLocations = clusters.map(([item]) => item.position);
+  const markerWidths = getMarkerWidths(markerLocations, camera.zoom);
+  const markers = clusters.map((cluster, index) => ({
+    ...createFleetMarker(i18n, cluster, selectedId, markerWidths[index]),
     onPress: () => openCluster(cluster),
   }));
 

@@ -19,6 +19,7 @@ export function createFleetMarker(
   i18n: I18n,
   cluster: Cluster<LocatedFleetItem>,
   selectedId: string | undefined,
+  maxWidth: number | undefined,
 ): Omit<MapMarker, 'onPress'> {
   const [item] = cluster;
   const otherCount = cluster.length - 1;
@@ -33,6 +34,8 @@ export function createFleetMarker(
     id: item.id,
     coordinates: item.position,
     accessibilityLabel: otherCount > 0 ? i18n._(msg`${name} and ${otherCount} more`) : name,
-    content: <MarkerContent {...symbol} label={otherCount > 0 ? `${name} (+${otherCount})` : name} />,
+    content: (
+      <MarkerContent {...symbol} maxWidth={maxWidth} label={otherCount > 0 ? `${name} (+${otherCount})` : name} />
+    ),
   };
 }

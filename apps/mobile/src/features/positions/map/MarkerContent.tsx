@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MARKER_ANCHOR_OFFSET } from '../../../ports/MapView';
 import { Text } from '../../../ui/Text';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '../../../ui/theme';
+import { MAX_MARKER_WIDTH } from './getMarkerWidths';
 import { mapColors } from './mapColors';
 
 const SYMBOL_SIZE = 42;
@@ -42,10 +43,11 @@ export function MarkerSymbol(props: MarkerSymbolProps): ReactNode {
 
 export const MarkerContent = memo(function MarkerContent({
   label,
+  maxWidth = MAX_MARKER_WIDTH,
   ...symbol
-}: MarkerSymbolProps & { label: string }): ReactNode {
+}: MarkerSymbolProps & { label: string; maxWidth?: number }): ReactNode {
   return (
-    <View style={[styles.marker, { paddingTop: MARKER_ANCHOR_OFFSET - getSymbolSize(symbol) / 2 }]}>
+    <View style={[styles.marker, { maxWidth, paddingTop: MARKER_ANCHOR_OFFSET - getSymbolSize(symbol) / 2 }]}>
       <MarkerSymbol {...symbol} />
       <View style={[styles.label, { backgroundColor: symbol.isSelected ? mapColors.selected : mapColors.surface }]}>
         <Text
@@ -63,7 +65,7 @@ export const MarkerContent = memo(function MarkerContent({
 });
 
 const styles = StyleSheet.create({
-  marker: { minWidth: TOUCH_TARGET_SIZE, maxWidth: 200, alignItems: 'center', gap: 2 },
+  marker: { minWidth: TOUCH_TARGET_SIZE, alignItems: 'center', gap: 2 },
   symbol: { alignItems: 'center', justifyContent: 'center', borderWidth: 3, borderRadius: radius.pill },
   label: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: spacing.sm },
 });

@@ -2,8 +2,8 @@ import type { Coordinates } from '@groundworks/domain/positions/schemas';
 import type { MapCamera } from '../../../ports/MapView';
 import { fitCamera, type Point, projectCoordinates, type Size } from './projection';
 
-// A marker with a typical label.
-const MARKER_SIZE: Size = { width: 104, height: 68 };
+// A marker with a short label.
+export const MIN_MARKER_SIZE: Size = { width: 104, height: 68 };
 
 /** A cluster is drawn at the position of its first item. */
 export type Cluster<Item> = [Item, ...Item[]];
@@ -20,7 +20,7 @@ export function clusterItems<Item extends { position: Coordinates }>(
   for (const item of items) {
     const point = projectCoordinates(item.position, camera.zoom);
     if (!isWithinRange(point, center, mapSize)) continue;
-    const cluster = clusters.find((candidate) => isWithinRange(point, candidate.point, MARKER_SIZE));
+    const cluster = clusters.find((candidate) => isWithinRange(point, candidate.point, MIN_MARKER_SIZE));
     if (cluster) cluster.members.push(item);
     else clusters.push({ point, members: [item] });
   }
