@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '../session/SessionContext';
 import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { type ScreenHeaderProps, StackHeader, TabHeader } from './ScreenHeader';
+import { sideFooterStyles, useHasSideFooter } from './sideFooter';
 import { SyncBanner } from './SyncBanner';
 import { SyncRefreshControl } from './SyncRefreshControl';
 import { contentWidth, spacing, useColors } from './theme';
@@ -43,41 +44,50 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isSignedIn = use(SessionContext) !== null;
   const [footerHeight, setFooterHeight] = useState(0);
+  // A footer that is false while loading keeps its column, so that the content doesn't jump.
+  const hasSideFooter = useHasSideFooter() && footer !== undefined;
   // The tab bar covers the bottom inset, and a native header the top one.
   const bottomInset = isTabRoot ? 0 : insets.bottom;
   const safeArea = { paddingTop: isTabRoot ? insets.top : 0, paddingLeft: insets.left, paddingRight: insets.right };
+  const contentStyle = [styles.fill, hasSideFooter && { marginBottom: bottomInset }];
 
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-        {isTabRoot ? <TabHeader {...header} /> : <StackHeader {...header} />}
+        {isTabRoot ? <TabHeader {...header} isFullWidth={hasSideFooter} /> : <StackHeader {...header} />}
         {subheader}
       </MaxFontScaleContext>
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          ref={scrollViewRef}
-          style={styles.fill}
-          contentContainerStyle={styles.content}
-          bottomOffset={footerHeight + spacing.xl}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+      <View style={[styles.fill, hasSideFooter && sideFooterStyles.container]}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            ref={scrollViewRef}
+            style={contentStyle}
+            contentContainerStyle={styles.content}
+            bottomOffset={(hasSideFooter ? 0 : footerHeight) + spacing.xl}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={contentStyle}>{children}</View>
+        )}
+        <KeyboardStickyView
+          enabled={!isTabRoot}
+          offset={{ opened: bottomInset }}
+          style={hasSideFooter && sideFooterStyles.footer}
         >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.fill}>{children}</View>
-      )}
-      <KeyboardStickyView enabled={!isTabRoot} offset={{ opened: bottomInset }}>
-        <View
-          style={{ paddingBottom: bottomInset, backgroundColor: colors.background }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-            {isSignedIn && <SyncBanner />}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </MaxFontScaleContext>
-        </View>
-      </KeyboardStickyView>
+          <View
+            style={{ paddingBottom: bottomInset, backgroundColor: colors.background }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              {isSignedIn && <SyncBanner />}
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </MaxFontScaleContext>
+          </View>
+        </KeyboardStickyView>
+      </View>
     </View>
   );
 }

@@ -39,9 +39,14 @@ export const StackHeader = memo(function StackHeader({ title, subtitle, headerAc
 });
 
 /** The large title of a tab's first screen. */
-export function TabHeader({ title, subtitle, headerAction }: ScreenHeaderProps): ReactNode {
+export function TabHeader({
+  title,
+  subtitle,
+  headerAction,
+  isFullWidth,
+}: ScreenHeaderProps & { isFullWidth: boolean }): ReactNode {
   return (
-    <View style={styles.tabHeader}>
+    <View style={[styles.tabHeader, !isFullWidth && contentWidth]}>
       <View style={styles.tabTitle}>
         {subtitle ? (
           <Text variant="detail" color="textMuted">
@@ -60,7 +65,6 @@ export function TabHeader({ title, subtitle, headerAction }: ScreenHeaderProps):
 const styles = StyleSheet.create({
   stackTitle: { alignItems: Platform.OS === 'ios' ? 'center' : 'stretch' },
   tabHeader: {
-    ...contentWidth,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.lg,
