@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { App, ValibotTypeProvider } from '../../../http/App';
 import { getBearerToken } from '../../../http/authentication';
@@ -7,12 +7,6 @@ import { IngestPipeline } from './IngestPipeline';
 import { IngestBodySchema, type IngestResult, IngestResultSchema } from './schemas';
 import { convertOsmAndRequest, convertTraccarForward } from './trackerProtocols';
 
-// The commit checks the ingest token. Log lines and browser security headers would cost more than storing the record.
-const INGEST_ROUTE_OPTIONS = {
-  config: { access: 'public', isTrackerRoute: true },
-  logLevel: 'warn',
-  compress: false,
-} as const;
 const TokenParamsSchema = v.object({ token: v.pipe(v.string(), v.maxLength(100)) });
 const response = { 200: IngestResultSchema };
 const description = 'Takes the header `Authorization: Bearer <ingest token>`.';
@@ -20,6 +14,15 @@ const description = 'Takes the header `Authorization: Bearer <ingest token>`.';
 export function registerIngestRoutes(app: App, context: ServerContext): void {
   const pipeline = new IngestPipeline(context);
   app.addHook('onClose', () => pipeline.stopPipeline());
+
+  // The commit checks the ingest token. A logger, log lines and browser security headers for each request would cost
+  // more than storing its record.
+  const logger = app.log.child({}, { level: 'warn' });
+  const routeOptions = {
+    config: { access: 'public', isTrackerRoute: true },
+    childLoggerFactory: (): FastifyBaseLogger => logger,
+    compress: false,
+  } as const;
 
   function ingestRequest(request: FastifyRequest, token: string, records: unknown[]): Promise<IngestResult> {
     // The queue limits the number of validated records, so a waiting request must not keep its body as well.
@@ -30,7 +33,7 @@ export function registerIngestRoutes(app: App, context: ServerContext): void {
   app.post(
     '/ingest/positions',
     {
-      ...INGEST_ROUTE_OPTIONS,
+      ...routeOptions,
       schema: { summary: 'Store tracker records', description, body: IngestBodySchema, response },
     },
     (request) => ingestRequest(request, getBearerToken(request), request.body),
@@ -39,7 +42,7 @@ export function registerIngestRoutes(app: App, context: ServerContext): void {
   app.post(
     '/ingest/traccar',
     {
-      ...INGEST_ROUTE_OPTIONS,
+      ...routeOptions,
       schema: { summary: 'Store a position that Traccar forwards as JSON', description, response },
     },
     (request) => ingestRequest(request, getBearerToken(request), [convertTraccarForward(request.body)]),
@@ -53,7 +56,7 @@ export function registerIngestRoutes(app: App, context: ServerContext): void {
       (_request, body, onParsed) => onParsed(null, Object.fromEntries(new URLSearchParams(body))),
     );
     plugin.withTypeProvider<ValibotTypeProvider>().route({
-      ...INGEST_ROUTE_OPTIONS,
+      ...routeOptions,
       method: ['GET', 'POST'],
       url: '/ingest/osmand/:token',
       schema: { summary: 'Store a position in the OsmAnd protocol', params: TokenParamsSchema, response },
