@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { runReadTransaction } from '../../database/transactions';
 import { MissingFileError } from '../../ports/FileStore';
@@ -36,7 +35,9 @@ async function loadPhoto(context: ServerContext, objectKey: string, maxBytes: nu
   }
 
   try {
-    const original = await buffer(await context.fileStore.readFile(objectKey));
+    const stream = await context.fileStore.readFile(objectKey);
+    // The `buffer` stream consumer copies through a Blob, which takes a third more of the event loop.
+    const original = Buffer.concat(await stream.toArray());
     return await shrinkPhoto(original, maxBytes).catch(skipPhoto);
   } catch (error) {
     if (error instanceof MissingFileError) return skipPhoto(error);
