@@ -55,8 +55,8 @@ export function registerErrorResponses(app: App, errorReporter: ErrorReporter): 
     const expectedError = convertExpectedError(error);
     if (expectedError) return sendError(reply, expectedError);
 
-    // This line has the request id, and the reporter logs the error itself.
-    request.log.error({ req: request }, 'request failed');
+    // The reporter logs the error itself. The id is explicit because ingest requests share a logger that has none.
+    request.log.error({ req: request, requestId: request.id }, 'request failed');
     errorReporter.reportError(error, { companyId: request.companyId });
     return sendError(reply, new HttpError(500, 'internal_error', `request ${request.id} failed on the server`));
   });

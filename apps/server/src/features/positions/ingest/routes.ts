@@ -15,8 +15,8 @@ export function registerIngestRoutes(app: App, context: ServerContext): void {
   const pipeline = new IngestPipeline(context);
   app.addHook('onClose', () => pipeline.stopPipeline());
 
-  // The commit checks the ingest token. A logger, log lines and browser security headers for each request would cost
-  // more than storing its record.
+  // The commit checks the ingest token. For throughput, a request has no logger, log line or browser security header
+  // of its own.
   const logger = app.log.child({}, { level: 'warn' });
   const routeOptions = {
     config: { access: 'public', isTrackerRoute: true },
