@@ -3,6 +3,7 @@ import { msg } from '@lingui/core/macro';
 import type { MapMarker } from '../../../ports/MapView';
 import { assetIcons } from '../../assets/assetIcons';
 import type { Cluster } from '../map/clusterItems';
+import { MAX_MARKER_WIDTH } from '../map/getMarkerWidths';
 import { mapColors } from '../map/mapColors';
 import { MarkerContent } from '../map/MarkerContent';
 import type { LocatedFleetItem } from './FleetItem';
@@ -19,13 +20,15 @@ export function createFleetMarker(
   i18n: I18n,
   cluster: Cluster<LocatedFleetItem>,
   selectedId: string | undefined,
-  maxWidth: number | undefined,
+  availableWidth: number | undefined,
 ): Omit<MapMarker, 'onPress'> {
   const [item] = cluster;
   const otherCount = cluster.length - 1;
   const isSelected = item.id === selectedId;
   const isCountVisible = otherCount > 0 && !isSelected;
   const name = isCountVisible ? item.asset.name : formatLabel(i18n, item);
+  // A truncated status can read as another one: "…kontakt" for "ingen kontakt", or "…8 km/h" for "38 km/h".
+  const maxWidth = isCountVisible || item.status === 'idle' ? availableWidth : MAX_MARKER_WIDTH;
   const symbol = isCountVisible
     ? { color: mapColors.foreground, count: cluster.length }
     : { color: mapColors[item.status], icon: assetIcons[item.asset.kind], isSelected };
